@@ -1,0 +1,65 @@
+import Joi from 'joi';
+import type { Currency } from './countries.ts';
+import { DomainError } from './errors.ts';
+
+export interface AmountRange {
+  minimum: number;
+  maximum: number;
+  /** The amount must be a multiple of this value. */
+  step?: number;
+}
+
+/** A round amount worth about one US dollar, in minor units. Limits and suggested amounts are multiples of it. */
+export const REFERENCE_AMOUNTS: Record<Currency, number> = {
+  USD: 100,
+  HNL: 2500,
+  GTQ: 1000,
+  NIO: 4000,
+  DOP: 5000,
+  JMD: 15_000,
+};
+
+export function getTopUpRange(currency: Currency): AmountRange {
+  return { minimum: 100, maximum: 1000 * REFERENCE_AMOUNTS[currency] };
+}
+
+export function getTipRange(currency: Currency): AmountRange {
+  return { minimum: 1, maximum: 50 * REFERENCE_AMOUNTS[currency] };
+}
+
+export function getMerchantPaymentRange(currency: Currency): AmountRange {
+  return { minimum: 1, maximum: 2000 * REFERENCE_AMOUNTS[currency] };
+}
+
+const AMOUNT_SCHEMA = Joi.number()
+  .integer()
+  .min(Joi.ref('$minimum'))
+  .max(Joi.ref('$maximum'))
+  .multiple(Joi.ref('$step'));
+
+export function findAmountError(
+  field: string,
+  amount: number,
+  { minimum, maximum, step = 1 }: AmountRange,
+  currency: Currency,
+): DomainError | undefined {
+  const { error } = AMOUNT_SCHEMA.validate(amount, { context: { minimum, maximum, step } });
+  if (!error) return undefined;
+  return error.details[0]?.type === 'number.multiple'
+    ? new DomainError('amount_not_multiple', `${field}=${amount} is not a multiple of step=${step}`, {
+        field,
+        currency,
+        amount: step,
+      })
+    : new DomainError('amount_out_of_range', `${field}=${amount} is outside [${minimum}, ${maximum}]`, {
+        field,
+        currency,
+        minimum,
+        maximum,
+      });
+}
+
+export function assertAmountInRange(field: string, amount: number, range: AmountRange, currency: Currency): void {
+  const error = findAmountError(field, amount, range, currency);
+  if (error) throw error;
+}

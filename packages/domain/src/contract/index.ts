@@ -1,0 +1,52 @@
+import type { Static, TSchema } from 'typebox';
+import { ACCOUNT_ROUTES } from './accounts.ts';
+import { CATALOGUE_ROUTES } from './catalogue.ts';
+import { COURIER_ROUTES } from './couriers.ts';
+import { MERCHANT_COUNTER_ROUTES } from './merchant-counter.ts';
+import { ORDER_ROUTES } from './orders.ts';
+import { PAYMENT_ROUTES } from './payments.ts';
+import { SYSTEM_ROUTES } from './system.ts';
+
+/** Every route of the REST API. The app imports only types from `contract/`, so TypeBox stays out of its bundle. */
+export const CONTRACT = {
+  ...ACCOUNT_ROUTES,
+  ...CATALOGUE_ROUTES,
+  ...ORDER_ROUTES,
+  ...COURIER_ROUTES,
+  ...PAYMENT_ROUTES,
+  ...MERCHANT_COUNTER_ROUTES,
+  ...SYSTEM_ROUTES,
+};
+
+export type Contract = typeof CONTRACT;
+export type RouteKey = keyof Contract;
+
+type PathParameterName<Key extends string> = Key extends `${string}{${infer Name}}${infer Rest}`
+  ? Name | PathParameterName<Rest>
+  : never;
+
+type RoutePart<Key extends RouteKey, Part extends string> =
+  Contract[Key] extends Record<Part, infer Schema extends TSchema> ? Static<Schema> : undefined;
+
+export type RouteParams<Key extends RouteKey> = Record<PathParameterName<Key>, string>;
+export type RouteQuery<Key extends RouteKey> = RoutePart<Key, 'query'>;
+export type RouteBody<Key extends RouteKey> = RoutePart<Key, 'body'>;
+export type RouteResponse<Key extends RouteKey> = RoutePart<Key, 'response'>;
+
+/** The property is omitted if the route lacks that part, and optional if the part has no required field. */
+type InputPart<Name extends string, Value> = [Value] extends [undefined]
+  ? unknown
+  : Partial<Value> extends Value
+    ? Partial<Record<Name, Value>>
+    : Record<Name, Value>;
+
+/** What a client supplies to call a route. */
+export type RouteInput<Key extends RouteKey> = InputPart<'params', RouteParams<Key>> &
+  InputPart<'query', RouteQuery<Key>> &
+  (Contract[Key] extends { binaryBody: object } ? { body: Uint8Array } : InputPart<'body', RouteBody<Key>>);
+
+/** A rest-parameter tuple that makes the input optional when the route requires none. */
+export type RouteArguments<Key extends RouteKey, Extra = unknown> =
+  Partial<RouteInput<Key>> extends RouteInput<Key>
+    ? [input?: RouteInput<Key> & Extra]
+    : [input: RouteInput<Key> & Extra];

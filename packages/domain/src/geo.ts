@@ -1,0 +1,43 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+const EARTH_RADIUS_KM = 6371.0088;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
+/** Great-circle distance by the haversine formula. */
+export function calculateDistanceKm(from: Point, to: Point): number {
+  const latitudeTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const longitudeTerm = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const cosineProduct = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(latitudeTerm + cosineProduct * longitudeTerm)));
+}
+
+/** Degrees clockwise from north, in [0, 360). A planar approximation for distances within a city. */
+export function calculateHeading(from: Point, to: Point): number {
+  const eastOffset = (to.lng - from.lng) * Math.cos(from.lat * RADIANS_PER_DEGREE);
+  return (Math.atan2(eastOffset, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
+}
+
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
+}
+
+export function offsetPoint(origin: Point, eastKm: number, northKm: number): Point {
+  return {
+    lat: origin.lat + northKm / KM_PER_DEGREE,
+    lng: origin.lng + eastKm / (KM_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
+  };
+}
+
+/** Shoelace formula on a local planar projection. `vertices` does not repeat its first point. */
+export function calculatePolygonAreaKm2(vertices: readonly Point[]): number {
+  let doubledArea = 0;
+  vertices.forEach((vertex, index) => {
+    const nextVertex = vertices[(index + 1) % vertices.length] ?? vertex;
+    doubledArea += vertex.lng * nextVertex.lat - nextVertex.lng * vertex.lat;
+  });
+  return (Math.abs(doubledArea) / 2) * KM_PER_DEGREE ** 2 * Math.cos((vertices[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
+}

@@ -1,0 +1,47 @@
+import { PAYMENT_METHODS, type ErrandKind, type OrderType, type PaymentMethod } from './enums.ts';
+
+/** The traits of an order type that the app and the server both read. The server adds an `OrderTypePolicy`. */
+export interface OrderTypeTraits {
+  hasMerchantStep: boolean;
+  /** If false, the pickup equals the drop-off and the pickup step marks the start of the trip. */
+  hasPickupLeg: boolean;
+  paymentMethods: readonly PaymentMethod[];
+  /** The step at which the courier's phone asks for the customer's code. */
+  codeStep: 'pickup' | 'deliver';
+  allowsPhotoProof: boolean;
+  /** `order`: subtotal and delivery fee. `delivery_fee`: the subtotal is the customer's own money. */
+  discountScope: 'order' | 'delivery_fee' | 'none';
+  /** If true, the order becomes `delivered` only after its payment has been captured. */
+  requiresCaptureBeforeDelivery: boolean;
+}
+
+const MERCHANT_ORDER_TRAITS: OrderTypeTraits = {
+  hasMerchantStep: true,
+  hasPickupLeg: true,
+  paymentMethods: PAYMENT_METHODS,
+  codeStep: 'deliver',
+  allowsPhotoProof: true,
+  discountScope: 'order',
+  requiresCaptureBeforeDelivery: false,
+};
+
+export const ORDER_TYPE_TRAITS: Record<OrderType, OrderTypeTraits> = {
+  delivery: MERCHANT_ORDER_TRAITS,
+  shop: MERCHANT_ORDER_TRAITS,
+  ride: { ...MERCHANT_ORDER_TRAITS, hasMerchantStep: false, codeStep: 'pickup', allowsPhotoProof: false },
+  errand: { ...MERCHANT_ORDER_TRAITS, hasMerchantStep: false, discountScope: 'delivery_fee' },
+  cash: {
+    hasMerchantStep: false,
+    hasPickupLeg: false,
+    paymentMethods: ['card'],
+    codeStep: 'deliver',
+    allowsPhotoProof: false,
+    discountScope: 'none',
+    requiresCaptureBeforeDelivery: true,
+  },
+};
+
+/** True if the courier pays a third party in cash and records a receipt. */
+export function isPurchaseErrand(errandKind: ErrandKind | null | undefined): boolean {
+  return errandKind === 'buy' || errandKind === 'pay';
+}

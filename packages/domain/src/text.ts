@@ -1,0 +1,8 @@
+export function removeDiacritics(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}
+
+/** The form in which two strings are compared when case, diacritics and repeated whitespace are insignificant. */
+export function normalizeText(text: string): string {
+  return removeDiacritics(text).toLowerCase().replace(/\s+/g, ' ').trim();
+}
