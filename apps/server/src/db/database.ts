@@ -1,0 +1,49 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder, type Selectable } from 'kysely';
+import pg from 'pg';
+import type { DB } from './generated/schema.ts';
+
+export type Database = Kysely<DB>;
+export type Row<Table extends keyof DB> = Selectable<DB[Table]>;
+
+export interface DatabaseOptions {
+  poolSize?: number;
+  /** Receives errors of idle connections. The pool replaces such a connection on its next use. */
+  onConnectionError?: (error: Error) => void;
+}
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function createDatabase(
+  databaseUrl: string,
+  { poolSize = 10, onConnectionError }: DatabaseOptions = {},
+): Database {
+  // Amounts, counts and their sums stay far below Number.MAX_SAFE_INTEGER.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  const handleConnectionError = (error: Error): void => onConnectionError?.(error);
+  pool.on('error', handleConnectionError);
+  // Without a listener, an error on a checked-out connection between two queries would terminate the process.
+  pool.on('connect', (client) => client.on('error', handleConnectionError));
+
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Encodes a `jsonb` parameter. `pg` would otherwise encode an array as a PostgreSQL array. */
+export function encodeJson<Value>(value: Value): RawBuilder<Value> {
+  return sql<Value>`${JSON.stringify(value)}::jsonb`;
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505' && error.constraint === constraintName;
+}

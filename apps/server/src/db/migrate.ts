@@ -1,0 +1,29 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './database.ts';
+import { ACCOUNTS_AND_CATALOGUE_SQL } from './migrations/0001-accounts-and-catalogue.ts';
+import { ORDERS_SQL } from './migrations/0002-orders.ts';
+import { MONEY_SQL } from './migrations/0003-money.ts';
+
+/** Append only: a released migration is never edited. */
+const MIGRATION_SQL_BY_NAME: Record<string, string> = {
+  '0001-accounts-and-catalogue': ACCOUNTS_AND_CATALOGUE_SQL,
+  '0002-orders': ORDERS_SQL,
+  '0003-money': MONEY_SQL,
+};
+
+/** Applies pending migrations in one transaction. Kysely's advisory lock serialises concurrent callers. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const migrations: Record<string, Migration> = {};
+  for (const [name, statements] of Object.entries(MIGRATION_SQL_BY_NAME)) {
+    migrations[name] = {
+      up: async (transaction) => {
+        await sql.raw(statements).execute(transaction);
+      },
+    };
+  }
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+  }).migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}
