@@ -1,0 +1,66 @@
+import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import type { UserChannelData } from '@superapp/domain/contract/realtime.ts';
+import { isOrderActive } from '@superapp/domain/order-transitions.ts';
+import type { QueryClient } from '@tanstack/react-query';
+import type { Store } from '../state/persistence.ts';
+import { updateUserAtom } from '../state/session.ts';
+import { createQueryKey, invalidateRoutes } from './queries.ts';
+
+/** Restarts a fetch in progress, whose response may predate a value that was just written to the cache. */
+function restartFetch(queryClient: QueryClient, queryKey: readonly unknown[]): void {
+  const filters = { queryKey, exact: true };
+  if (queryClient.isFetching(filters) === 0) return;
+  void queryClient.cancelQueries(filters).then(() => queryClient.refetchQueries(filters));
+}
+
+/** Writes an order from a socket event or a command response to its detail query and to the active lists. */
+export function applyOrderUpdate(queryClient: QueryClient, order: Order): void {
+  const detailKey = createQueryKey('GET /orders/{orderId}', { params: { orderId: order.id } });
+  const cachedVersion = queryClient.getQueryData(detailKey)?.version ?? 0;
+  if (order.version < cachedVersion) return;
+  queryClient.setQueryData(detailKey, order);
+  if (order.version === cachedVersion) return;
+  if (cachedVersion > 0) restartFetch(queryClient, detailKey);
+
+  for (const relation of order.relations) {
+    const listKey = createQueryKey('GET /orders', { query: { relation, state: 'active' } });
+    queryClient.setQueryData(listKey, (page) => {
+      if (!page) return page;
+      const otherOrders = page.items.filter(({ id }) => id !== order.id);
+      const items = isOrderActive(order) ? [order, ...otherOrders] : otherOrders;
+      return { ...page, items: items.sort((first, second) => second.createdAt.localeCompare(first.createdAt)) };
+    });
+    restartFetch(queryClient, listKey);
+  }
+  if (!isOrderActive(order)) {
+    void queryClient.invalidateQueries({ queryKey: createQueryKey('GET /orders', { query: { state: 'past' } }) });
+    invalidateRoutes(queryClient, 'GET /courier/earnings', 'GET /promotions', 'GET /service-area');
+  }
+  invalidateRoutes(queryClient, 'GET /merchant');
+}
+
+export function applyUserChannelData(queryClient: QueryClient, store: Store, data: UserChannelData): void {
+  switch (data.kind) {
+    case 'account':
+      return store.set(updateUserAtom, data.user);
+    case 'order':
+      return applyOrderUpdate(queryClient, data.order);
+    case 'order_unassigned':
+      return invalidateRoutes(queryClient, 'GET /orders');
+    case 'offers': {
+      const offersKey = createQueryKey('GET /courier/offers', {});
+      queryClient.setQueryData(offersKey, { items: data.offers, nextCursor: null });
+      return restartFetch(queryClient, offersKey);
+    }
+    case 'payment':
+      queryClient.setQueryData(
+        createQueryKey('GET /payments/{paymentId}', { params: { paymentId: data.payment.id } }),
+        data.payment,
+      );
+      return invalidateRoutes(queryClient, 'GET /merchant/payments');
+    case 'wallet':
+      return invalidateRoutes(queryClient, 'GET /wallet', 'GET /wallet/transactions');
+    case 'merchant':
+      return invalidateRoutes(queryClient, 'GET /merchant');
+  }
+}

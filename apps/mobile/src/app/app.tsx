@@ -1,0 +1,89 @@
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { createStore, Provider as StoreProvider, useAtomValue, useStore } from 'jotai';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { AppState, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConnectionContext } from '../api/connection.ts';
+import { createI18n } from '../i18n/i18n.ts';
+import { RootNavigator } from '../navigation/root-navigator.tsx';
+import { ServicesContext, useServices, type AppServices } from '../platform/services.ts';
+import type { Store } from '../state/persistence.ts';
+import { sessionAtom, UserContext } from '../state/session.ts';
+import { ConnectionBanner } from '../ui/connection-banner.tsx';
+import { DialogProvider } from '../ui/dialog.tsx';
+import { ScreenBoundary } from '../ui/screen-boundary.tsx';
+import { LoadingState } from '../ui/states.tsx';
+import { useColors } from '../ui/theme.ts';
+import { ToastProvider } from '../ui/toast.tsx';
+import { useSessionScope } from './use-session-scope.ts';
+
+const ZERO_METRICS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+
+function SessionRoot(): ReactNode {
+  const scope = useSessionScope(useServices(), useStore());
+  const session = useAtomValue(sessionAtom);
+  const { i18n } = useTranslation();
+  const language = session?.user.language;
+  useLayoutEffect(() => {
+    if (language && language !== i18n.language) void i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  if (!scope || scope.token !== (session?.token ?? null)) return <LoadingState />;
+  return (
+    <QueryClientProvider client={scope.queryClient}>
+      <ConnectionContext value={scope}>
+        <UserContext value={session?.user ?? null}>
+          <ToastProvider>
+            <DialogProvider>
+              <ConnectionBanner>
+                <ScreenBoundary>
+                  <RootNavigator session={session} />
+                </ScreenBoundary>
+              </ConnectionBanner>
+            </DialogProvider>
+          </ToastProvider>
+        </UserContext>
+      </ConnectionContext>
+    </QueryClientProvider>
+  );
+}
+
+export interface AppProps {
+  services: AppServices;
+  /** Lets the entry point read and write the app's atoms. */
+  store?: Store;
+}
+
+export function App({ services, store: providedStore }: AppProps): ReactNode {
+  const [store] = useState(() => providedStore ?? createStore());
+  const [i18n] = useState(() => createI18n(services.deviceLanguage));
+  const colors = useColors();
+
+  useEffect(() => services.network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [services]);
+  useEffect(() => {
+    // iOS reports `inactive` for system overlays, which is not a return from the background.
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state !== 'background'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <I18nextProvider i18n={i18n}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics ?? ZERO_METRICS}>
+            <View style={{ flex: 1, backgroundColor: colors.background }}>
+              <StatusBar style="auto" />
+              <ScreenBoundary>
+                <SessionRoot />
+              </ScreenBoundary>
+            </View>
+          </SafeAreaProvider>
+        </I18nextProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

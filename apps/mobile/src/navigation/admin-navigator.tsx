@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+import { RoleNavigator } from './role-navigator.tsx';
+import type { ScreenDefinition } from './routes.ts';
+
+const SCREENS: ScreenDefinition[] = [];
+
+export function AdminNavigator(): ReactNode {
+  return <RoleNavigator screens={SCREENS} />;
+}

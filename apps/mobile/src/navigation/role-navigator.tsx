@@ -1,0 +1,96 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { joinDetails } from '../i18n/formatters.ts';
+import { useServices } from '../platform/services.ts';
+import { ScreenBoundary } from '../ui/screen-boundary.tsx';
+import { useColors, useIsWideLayout } from '../ui/theme.ts';
+import type { ScreenDefinition, StackParamList, TabDefinition } from './routes.ts';
+import { TabBar } from './tab-bar.tsx';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+interface RoleNavigatorProps {
+  /** Without tabs, the first screen is the root. Both arrays must be constants. */
+  tabs?: readonly TabDefinition[];
+  screens: readonly ScreenDefinition[];
+  sidebarHeader?: ReactNode;
+  /** Mounted beside the screens for as long as the role is active, with access to navigation. */
+  children?: ReactNode;
+}
+
+function TabNavigator({
+  tabs,
+  sidebarHeader,
+}: {
+  tabs: readonly TabDefinition[];
+  sidebarHeader: ReactNode;
+}): ReactNode {
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false, tabBarPosition: useIsWideLayout() ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} sidebarHeader={sidebarHeader} />}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function mapNamesToPaths(definitions: readonly { name: string; path: string }[]): Record<string, string> {
+  return Object.fromEntries(definitions.map(({ name, path }) => [name, path]));
+}
+
+/** Builds one role's navigation and URLs from the tabs and screens that its features define. */
+export function RoleNavigator({ tabs, screens, sidebarHeader, children }: RoleNavigatorProps): ReactNode {
+  const { basePath, linkPrefixes } = useServices();
+  const translate = useCommonTexts();
+  const colors = useColors();
+  const isDark = useColorScheme() === 'dark';
+
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, ...colors, card: colors.background } }),
+    [colors, isDark],
+  );
+  const linking = useMemo(
+    (): LinkingOptions<StackParamList> => ({
+      prefixes: linkPrefixes,
+      config: {
+        path: basePath || undefined,
+        initialRouteName: tabs ? 'Tabs' : screens[0]?.name,
+        screens: { ...(tabs && { Tabs: { screens: mapNamesToPaths(tabs) } }), ...mapNamesToPaths(screens) },
+      },
+    }),
+    [basePath, linkPrefixes, tabs, screens],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options) => joinDetails(options?.title as string | undefined, translate('appName')),
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children: screen }) => <ScreenBoundary>{screen}</ScreenBoundary>}
+      >
+        {tabs && (
+          <Stack.Screen name="Tabs">{() => <TabNavigator tabs={tabs} sidebarHeader={sidebarHeader} />}</Stack.Screen>
+        )}
+        {screens.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,88 @@
+import type { CountryCode, Language } from '@superapp/domain/countries.ts';
+import type { Point } from '@superapp/domain/geo.ts';
+import type { ComponentType } from 'react';
+import { createRequiredContext } from './create-required-context.ts';
+import type { MapViewProps } from './map.ts';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Reports false only when the device is known to be offline. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface DevicePosition extends Point {
+  heading: number;
+  /** By the device's clock. */
+  timestampMs: number;
+}
+
+export interface LocationService {
+  /** Prompts if needed. Resolves to whether the permission is granted. */
+  requestPermission(): Promise<boolean>;
+  /** Rejects if no position is available. */
+  getCurrentPosition(): Promise<DevicePosition>;
+  /** Resolves to the function that stops watching. */
+  watchPosition(listener: (position: DevicePosition) => void): Promise<() => void>;
+}
+
+export interface Photo {
+  /** A local URI for previews. */
+  uri: string;
+  /** JPEG data, already downscaled. */
+  bytes: Uint8Array;
+}
+
+export interface PhotoPicker {
+  pickPhoto(source: 'camera' | 'library'): Promise<Photo | 'cancelled' | 'denied'>;
+}
+
+export interface QrScannerProps {
+  /** Called once per mount. Remount the scanner to scan again. */
+  onScan(text: string): void;
+  /** The camera permission is denied, or there is no camera. */
+  onUnavailable(): void;
+}
+
+export interface Monitoring {
+  captureError(error: unknown): void;
+  /** `data` must not contain card fields, codes or tokens. */
+  addBreadcrumb(category: string, message: string, data?: Record<string, string | number>): void;
+}
+
+/** Everything that depends on the device or the deployment. An entry point creates it and passes it to `App`. */
+export interface AppServices {
+  /** Without a trailing slash. */
+  apiUrl: string;
+  /** The path under which the web app is served, such as `/app`. Empty at the root and on phones. */
+  basePath: string;
+  /** URL prefixes that open the app. */
+  linkPrefixes: string[];
+  deviceLanguage: Language;
+  deviceCountry: CountryCode | null;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  createWebSocket(url: string): WebSocket;
+  createUuid(): string;
+  loadFonts(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  /** Null where the platform has no settings screen for the app. */
+  openSettings: (() => Promise<void>) | null;
+  playAlertSound(): void;
+  storage: KeyValueStorage;
+  /** Holds the session. */
+  secureStorage: KeyValueStorage;
+  network: NetworkMonitor;
+  location: LocationService;
+  photoPicker: PhotoPicker;
+  monitoring: Monitoring;
+  /** Fills its parent. */
+  MapView: ComponentType<MapViewProps>;
+  /** Fills its parent. */
+  QrScanner: ComponentType<QrScannerProps>;
+}
+
+export const [ServicesContext, useServices] = createRequiredContext<AppServices>('ServicesContext');

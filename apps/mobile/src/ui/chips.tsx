@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Icon, type IconComponent } from './icon.tsx';
+import { Row, Touchable } from './layout.tsx';
+import { Text } from './text.tsx';
+import { SCREEN_MARGIN } from './theme.ts';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** `radio` for one of several values, `checkbox` for an independent filter. */
+  role?: 'radio' | 'checkbox';
+  icon?: IconComponent;
+}
+
+export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipProps): ReactNode {
+  const color = isSelected ? 'background' : 'text';
+  return (
+    <Touchable role={role} aria-checked={isSelected} aria-label={label} onPress={() => onPress()} paddingY={4}>
+      <Row background={isSelected ? 'text' : 'surface'} radius="pill" paddingX={14} paddingY={9} gap={6}>
+        {icon && <Icon icon={icon} size={15} color={color} />}
+        <Text variant="captionStrong" color={color}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipGroupProps<Value> {
+  /** The group's accessible name. */
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** A single choice among wrapping chips. */
+export function ChipGroup<Value>({ label, choices, value, onChange }: ChipGroupProps<Value>): ReactNode {
+  return (
+    <Row role="radiogroup" aria-label={label} wrap style={{ columnGap: 8 }}>
+      {choices.map((choice) => (
+        <Chip
+          key={choice.label}
+          label={choice.label}
+          isSelected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** A horizontally scrolling row with the screen margin at both ends. */
+export function ScrollRow({ gap = 8, children }: { gap?: number; children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{ gap, paddingHorizontal: SCREEN_MARGIN }}
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,144 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { use, useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { IconButton, type ButtonVariant } from './button.tsx';
+import { Divider, Row, Stack } from './layout.tsx';
+import { Heading, Text } from './text.tsx';
+import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
+
+export function BackButton({
+  variant = 'secondary',
+  onPress,
+}: {
+  variant?: ButtonVariant;
+  onPress?: () => void;
+}): ReactNode {
+  const translate = useCommonTexts();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ArrowLeft}
+      variant={variant}
+      label={translate('back')}
+      onPress={onPress ?? (() => navigation.goBack())}
+    />
+  );
+}
+
+/** Sets the browser tab's title. */
+export function useScreenTitle(title: string | undefined): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+}
+
+function useIsTabScreen(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
+/** The bottom safe-area inset, or 0 where the tab bar already covers it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
+  return useIsTabScreen() && !isWideLayout ? 0 : bottom;
+}
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the standard header. Null removes it. */
+  header?: ReactNode;
+  headerActions?: ReactNode;
+  /** Replaces the back button's default action. */
+  onBack?: () => void;
+  /** Pinned at the bottom: the primary action, and the reason while it is disabled. */
+  footer?: ReactNode;
+  /** The content's maximum width. */
+  width?: keyof typeof CONTENT_WIDTHS;
+  /** Pass false if the content scrolls by itself, such as a `PagedList`. It then gets no margin either. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of a screen: safe areas, header, scrolling content and a pinned footer that stays above the keyboard. */
+export function Screen({
+  title,
+  subtitle,
+  header,
+  headerActions,
+  onBack,
+  footer,
+  width = 'narrow',
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactNode {
+  const colors = useColors();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const isTabScreen = useIsTabScreen();
+  const isWideLayout = useIsWideLayout();
+  const navigation = useNavigation();
+  useScreenTitle(title);
+
+  const hasBackButton = onBack !== undefined || (!isTabScreen && navigation.canGoBack());
+  const columnStyle: ViewStyle = { width: '100%', maxWidth: CONTENT_WIDTHS[width], alignSelf: 'center' };
+  const outerPadding = isWideLayout ? 8 : 0;
+  const standardHeader = (
+    <Row gap={12} paddingX={SCREEN_MARGIN} paddingY={12}>
+      {hasBackButton && <BackButton onPress={onBack} />}
+      <Stack flex={1}>
+        <Heading variant={hasBackButton ? 'heading' : 'title'} numberOfLines={2}>
+          {title}
+        </Heading>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Stack>
+      {headerActions}
+    </Row>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
+      <Stack
+        role="main"
+        flex={1}
+        paddingX={outerPadding}
+        style={{ paddingTop: top + outerPadding, paddingBottom: bottomInset }}
+      >
+        <Stack style={columnStyle}>{header === undefined ? standardHeader : header}</Stack>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              columnStyle,
+              { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 24 },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Stack flex={1} style={columnStyle}>
+            {children}
+          </Stack>
+        )}
+        {footer ? (
+          <>
+            <Divider />
+            <Stack
+              gap={8}
+              paddingX={SCREEN_MARGIN}
+              paddingY={12}
+              style={[columnStyle, { maxWidth: CONTENT_WIDTHS.narrow }]}
+            >
+              {footer}
+            </Stack>
+          </>
+        ) : null}
+      </Stack>
+    </KeyboardAvoidingView>
+  );
+}
