@@ -1,0 +1,75 @@
+import type { Place } from '@superapp/domain/contract/primitives.ts';
+import { COUNTRY_CODES, type CountryCode } from '@superapp/domain/countries.ts';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { Suspense, useState, type ReactNode } from 'react';
+import { createLazyComponent } from '../../platform/lazy-component.tsx';
+import { useUser } from '../../state/session.ts';
+import { Icon, type IconComponent } from '../../ui/icon.tsx';
+import { Stack, Touchable } from '../../ui/layout.tsx';
+import { Field } from '../../ui/text-field.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useAddressTexts } from './texts.ts';
+
+const PlacePickerSheet = createLazyComponent(async () => (await import('./place-picker-sheet.tsx')).PlacePickerSheet);
+
+interface PlaceFieldProps {
+  label: string;
+  value: Place | null;
+  onChange: (place: Place) => void;
+  error?: string;
+  icon?: IconComponent;
+  /** The country to search. Defaults to the user's. */
+  country?: CountryCode;
+}
+
+/** A form field that opens a picker with a map pin, search and the user's known addresses. */
+export function PlaceField({ label, value, onChange, error, icon = MapPin, country }: PlaceFieldProps): ReactNode {
+  const translate = useAddressTexts();
+  const user = useUser();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const valueText = value?.text ?? translate('choosePlace');
+  return (
+    <Field label={label} error={error}>
+      <Touchable
+        aria-label={`${label}: ${valueText}`}
+        onPress={() => setIsPickerOpen(true)}
+        direction="row"
+        gap={10}
+        paddingX={12}
+        paddingY={4}
+        background="surface"
+        border={error ? 'danger' : 'surface'}
+        radius="control"
+        style={{ minHeight: 50, borderWidth: 2 }}
+      >
+        <Icon icon={icon} color={value ? 'primary' : 'mutedText'} />
+        <Stack flex={1}>
+          <Text variant={value ? 'label' : 'body'} color={value ? 'text' : 'mutedText'} numberOfLines={2}>
+            {valueText}
+          </Text>
+          {value?.note ? (
+            <Text variant="caption" numberOfLines={1}>
+              {value.note}
+            </Text>
+          ) : null}
+        </Stack>
+        <Icon icon={ChevronRight} color="mutedText" />
+      </Touchable>
+      {isPickerOpen && (
+        <Suspense>
+          <PlacePickerSheet
+            title={label}
+            country={country ?? user.country ?? COUNTRY_CODES[0]}
+            initialPlace={value}
+            onClose={() => setIsPickerOpen(false)}
+            onSelect={(place) => {
+              setIsPickerOpen(false);
+              onChange(place);
+            }}
+          />
+        </Suspense>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Place } from '@superapp/domain/contract/primitives.ts';
+import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
+import Joi from 'joi';
+import { useAtomValue, useSetAtom } from 'jotai';
+import type { ReactNode } from 'react';
+import { addRecentAddressAtom, convertToPlace, selectedPointAtom } from '../../state/selected-address.ts';
+import { Button } from '../../ui/button.tsx';
+import { Stack } from '../../ui/layout.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { useAppForm } from '../../ui/use-app-form.ts';
+import { KnownAddresses } from './known-addresses.tsx';
+import { PinDetails } from './pin-details.tsx';
+import { LocateButton, PinMap } from './pin-map.tsx';
+import { PlaceSearch } from './place-search.tsx';
+import { useAddressTexts } from './texts.ts';
+import { useMapPin } from './use-map-pin.ts';
+
+interface PlacePickerSheetProps {
+  title: string;
+  country: CountryCode;
+  initialPlace: Place | null;
+  onSelect: (place: Place) => void;
+  onClose: () => void;
+}
+
+export function PlacePickerSheet({
+  title,
+  country,
+  initialPlace,
+  onSelect,
+  onClose,
+}: PlacePickerSheetProps): ReactNode {
+  const translate = useAddressTexts();
+  const selectedPoint = useAtomValue(selectedPointAtom);
+  const addRecentAddress = useSetAtom(addRecentAddressAtom);
+  const pin = useMapPin(initialPlace ?? selectedPoint ?? getCountry(country).capital, country);
+
+  function selectPlace(place: Place): void {
+    addRecentAddress(place);
+    onSelect(convertToPlace(place));
+  }
+
+  const form = useAppForm({
+    schema: Joi.object<{ note?: string }>({ note: pin.noteRule }),
+    defaultValues: { note: initialPlace?.note ?? '' },
+    onSubmit: ({ note }) => selectPlace({ ...pin.place, note }),
+  });
+
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label={translate('confirmPlace')} onPress={form.submit} />}>
+      <PlaceSearch pin={pin}>
+        <Stack radius="card" background="mapLand" style={{ height: 240, overflow: 'hidden' }}>
+          <PinMap pin={pin} />
+          <Stack style={{ position: 'absolute', top: 8, left: 8 }}>
+            <LocateButton pin={pin} />
+          </Stack>
+        </Stack>
+        <PinDetails pin={pin} control={form.control} />
+        <KnownAddresses onSelect={selectPlace} />
+      </PlaceSearch>
+    </Sheet>
+  );
+}

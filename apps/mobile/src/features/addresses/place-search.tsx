@@ -1,0 +1,61 @@
+import { searchPlaces } from '@superapp/domain/gazetteer.ts';
+import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { useServices } from '../../platform/services.ts';
+import { Stack } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { SearchField } from '../../ui/text-field.tsx';
+import { useAddressTexts } from './texts.ts';
+import type { MapPin } from './use-map-pin.ts';
+
+const MAX_RESULT_COUNT = 6;
+
+function LocationNotice({ status }: { status: MapPin['locationStatus'] }): ReactNode {
+  const translate = useAddressTexts();
+  const translateCommon = useCommonTexts();
+  const { openSettings } = useServices();
+  if (status !== 'denied' && status !== 'unavailable') return null;
+  const action = openSettings
+    ? { label: translateCommon('openSettings'), onPress: () => void openSettings() }
+    : undefined;
+  return <Notice tone="highlight" message={translate(`location.${status}`)} action={action} />;
+}
+
+/** A gazetteer search whose results replace `children` while there is search text. */
+export function PlaceSearch({ pin, children }: { pin: MapPin; children: ReactNode }): ReactNode {
+  const translate = useAddressTexts();
+  const [searchText, setSearchText] = useState('');
+  const results = searchText.trim()
+    ? searchPlaces(pin.country, searchText, pin.place).slice(0, MAX_RESULT_COUNT)
+    : null;
+  return (
+    <>
+      <SearchField label={translate('search')} value={searchText} onChangeText={setSearchText} />
+      {results ? (
+        <Stack style={{ minHeight: 220 }}>
+          {results.length === 0 && <Notice message={translate('noResults')} />}
+          {results.map((result) => (
+            <ListRow
+              key={`${result.text}:${result.lat}:${result.lng}`}
+              icon={MapPinIcon}
+              title={result.text}
+              onPress={() => {
+                Keyboard.dismiss();
+                setSearchText('');
+                pin.moveTo(result);
+              }}
+            />
+          ))}
+        </Stack>
+      ) : (
+        <>
+          <LocationNotice status={pin.locationStatus} />
+          {children}
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Place } from '@superapp/domain/contract/primitives.ts';
+import type { CountryCode } from '@superapp/domain/countries.ts';
+import { createOptionalTextRule, createTextRule } from '@superapp/domain/field-rules.ts';
+import { findNearestPlace } from '@superapp/domain/gazetteer.ts';
+import type { Point } from '@superapp/domain/geo.ts';
+import { LIMITS } from '@superapp/domain/limits.ts';
+import type { StringSchema } from 'joi';
+import { useRef, useState } from 'react';
+import { useServices } from '../../platform/services.ts';
+
+type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
+
+export interface MapPin {
+  country: CountryCode;
+  place: Place;
+  /** True if no gazetteer entry is near, so that `place.text` holds coordinates. */
+  isUnnamed: boolean;
+  /** Requires a note if `isUnnamed`. */
+  noteRule: StringSchema;
+  /** `resetCount` increases when the camera must return to an unchanged `point`. */
+  camera: { point: Point; resetCount: number };
+  locationStatus: LocationStatus;
+  /** Follows the map's centre without moving the camera. */
+  followCenter: (point: Point) => void;
+  /** Moves the pin and the camera. A point without `text` is reverse-geocoded. */
+  moveTo: (target: Point | Place) => void;
+  moveToDevicePosition: () => Promise<void>;
+}
+
+function formatCoordinates({ lat, lng }: Point): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+function resolvePlace(target: Point | Place, country: CountryCode): Place {
+  const text = 'text' in target ? target.text : findNearestPlace(target, country)?.text;
+  return { lat: target.lat, lng: target.lng, text: text ?? formatCoordinates(target) };
+}
+
+export function useMapPin(initialTarget: Point | Place, country: CountryCode): MapPin {
+  const { location } = useServices();
+  const [place, setPlace] = useState(() => resolvePlace(initialTarget, country));
+  const [camera, setCamera] = useState<MapPin['camera']>({ point: place, resetCount: 0 });
+  const [locationStatus, setLocationStatus] = useState<LocationStatus>('idle');
+  const moveCountRef = useRef(0);
+
+  function followCenter(target: Point | Place): void {
+    moveCountRef.current += 1;
+    setPlace(resolvePlace(target, country));
+  }
+
+  function moveTo(target: Point | Place): void {
+    followCenter(target);
+    setCamera(({ point, resetCount }) => ({
+      point: target,
+      resetCount: point.lat === target.lat && point.lng === target.lng ? resetCount + 1 : resetCount,
+    }));
+  }
+
+  async function moveToDevicePosition(): Promise<void> {
+    const initialMoveCount = moveCountRef.current;
+    setLocationStatus('locating');
+    try {
+      if (!(await location.requestPermission())) return setLocationStatus('denied');
+      const { lat, lng } = await location.getCurrentPosition();
+      // A late position must not replace a place that the user chose meanwhile.
+      if (moveCountRef.current === initialMoveCount) moveTo({ lat, lng });
+      setLocationStatus('idle');
+    } catch {
+      setLocationStatus('unavailable');
+    }
+  }
+
+  const isUnnamed = place.text === formatCoordinates(place);
+  const noteRule = (isUnnamed ? createTextRule : createOptionalTextRule)(LIMITS.noteLength);
+  return { country, place, isUnnamed, noteRule, camera, locationStatus, followCenter, moveTo, moveToDevicePosition };
+}

@@ -1,0 +1,29 @@
+import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import { MINIMUM_PURCHASE_AGE } from '@superapp/domain/limits.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import type { ReactNode } from 'react';
+import { Badge } from '../../ui/badge.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+
+/** Renders nothing for an order without items. */
+export function OrderLines({ order }: { order: Pick<Order, 'items' | 'currency'> }): ReactNode {
+  if (order.items.length === 0) return null;
+  return (
+    <Stack gap={10}>
+      {order.items.map((line, index) => (
+        <Row key={index} gap={8} align="flex-start">
+          <Text variant="label" isNumeric>{`${line.qty} ×`}</Text>
+          <Stack flex={1}>
+            <Text>{line.name}</Text>
+            {line.options.length > 0 && (
+              <Text variant="caption">{line.options.map(({ name }) => name).join(', ')}</Text>
+            )}
+          </Stack>
+          {line.ageRestricted && <Badge tone="highlight" label={`${MINIMUM_PURCHASE_AGE}+`} />}
+          <Text isNumeric>{formatMoney(line.unitPrice * line.qty, order.currency)}</Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
