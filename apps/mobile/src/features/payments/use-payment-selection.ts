@@ -1,0 +1,76 @@
+import type { Card } from '@superapp/domain/contract/payments.ts';
+import type { PaymentMethod } from '@superapp/domain/enums.ts';
+import { useState } from 'react';
+import { useDescribeError } from '../../i18n/describe-error.ts';
+import { useDraft } from '../../state/drafts.ts';
+import { useCards, useHasCardPayments, useWallet } from './payment-queries.ts';
+import { usePaymentTexts } from './texts.ts';
+
+/** The methods of a payment that is captured at once. */
+export const ELECTRONIC_PAYMENT_METHODS = ['wallet', 'card'] as const;
+
+interface PaymentAmounts {
+  /** Omitted while unknown. */
+  amount?: number;
+  /** Blocks every method except cash. */
+  outstandingBalance?: number;
+}
+
+export interface PaymentSelection<Method extends PaymentMethod = PaymentMethod> {
+  /** The payment fields of a request body. */
+  payment: { paymentMethod: Method; cardId?: string };
+  /** A translated sentence, or undefined if the payment can be sent. */
+  blockedReason: string | undefined;
+  availableMethods: readonly PaymentMethod[];
+  card: Card | undefined;
+  /** 0 unless the wallet is selected and its balance is below `amount`. */
+  walletShortfall: number;
+  outstandingBalance: number;
+  selectMethod: (paymentMethod: PaymentMethod, cardId?: string) => void;
+}
+
+/** Preselects the method that the user chose last, and the default card. */
+export function usePaymentSelection<Method extends PaymentMethod>(
+  allowedMethods: readonly Method[],
+  { amount = 0, outstandingBalance = 0 }: PaymentAmounts = {},
+): PaymentSelection<Method | 'card'> {
+  const translate = usePaymentTexts();
+  const describeError = useDescribeError();
+  const cardsQuery = useCards();
+  const walletQuery = useWallet();
+  const hasCardPayments = useHasCardPayments();
+  const [lastMethod, setLastMethod] = useDraft<PaymentMethod | null>('lastPaymentMethod', null);
+  const [choice, setChoice] = useState<{ method: PaymentMethod | null; cardId?: string }>({ method: lastMethod });
+
+  const cards = cardsQuery.data?.items ?? [];
+  const availableMethods = allowedMethods.filter((method) => method !== 'card' || hasCardPayments);
+  const paymentMethod =
+    [choice.method, cards.length > 0 && 'card', 'cash', 'wallet']
+      .map((preferredMethod) => availableMethods.find((method) => method === preferredMethod))
+      .find(Boolean) ?? 'card';
+  const card = paymentMethod === 'card' ? (cards.find(({ id }) => id === choice.cardId) ?? cards[0]) : undefined;
+  const walletShortfall =
+    paymentMethod === 'wallet' && walletQuery.data ? Math.max(0, amount - walletQuery.data.balance) : 0;
+
+  function findBlockedReason(): string | undefined {
+    if (availableMethods.length === 0) return translate('cardsUnavailable');
+    if (cardsQuery.isLoading) return translate('methodsLoading');
+    if (paymentMethod === 'card' && !card)
+      return cardsQuery.error ? describeError(cardsQuery.error) : translate('cardRequired');
+    if (outstandingBalance > 0 && paymentMethod !== 'cash') return translate('outstandingBlocked');
+    return walletShortfall > 0 ? translate('walletBlocked') : undefined;
+  }
+
+  return {
+    payment: { paymentMethod, cardId: card?.id },
+    blockedReason: findBlockedReason(),
+    availableMethods,
+    card,
+    walletShortfall,
+    outstandingBalance,
+    selectMethod: (method, cardId) => {
+      setChoice({ method, cardId });
+      if (availableMethods.length > 1) setLastMethod(method);
+    },
+  };
+}
