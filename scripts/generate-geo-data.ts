@@ -1,0 +1,74 @@
+/** Writes countries.json, the gazetteer and the land outlines. docs/data-credits.md lists the sources and licences. */
+import { getCountryByCode } from '@countrystatecity/countries';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { readGeoNamesRecords } from './geo/geonames.ts';
+import { getOutline } from './geo/outlines.ts';
+import { collectPlaces, getLocalName } from './geo/places.ts';
+
+const OUTPUT_DIRECTORY = `${import.meta.dirname}/../packages/domain/src`;
+/** The source has an ambiguous "$" for three of the currencies. */
+const CURRENCY_SYMBOLS = { SV: '$', HN: 'L', GT: 'Q', NI: 'C$', DO: 'RD$', JM: 'J$' };
+/** Drawn on the offline map, so that a land border does not look like a coast. */
+const NEIGHBOUR_CODES = ['MX', 'BZ', 'CR', 'HT'];
+const CAPITAL_FEATURE_CODE = 'PPLC';
+
+function roundCoordinate(degrees: number, fractionDigits = 4): number {
+  return Number(degrees.toFixed(fractionDigits));
+}
+
+/** One element per line, which keeps diffs readable. */
+function formatRows(rows: unknown[]): string {
+  return `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]`;
+}
+
+async function loadCountry(code: string): Promise<NonNullable<Awaited<ReturnType<typeof getCountryByCode>>>> {
+  const country = await getCountryByCode(code);
+  if (!country) throw new Error(`code=${code} is not in @countrystatecity/countries`);
+  return country;
+}
+
+const geoNamesRecords = await readGeoNamesRecords();
+
+const countryRows = [];
+const placeSections = [];
+for (const [code, symbol] of Object.entries(CURRENCY_SYMBOLS)) {
+  const country = await loadCountry(code);
+  const records = geoNamesRecords.filter((record) => record.countryCode === code);
+  const capital = records.find((record) => record.featureCode === CAPITAL_FEATURE_CODE);
+  const [timezone] = country.timezones;
+  if (!capital || !timezone) throw new Error(`code=${code} has no capital or no time zone`);
+  countryRows.push({
+    name: country.name,
+    code,
+    currency: country.currency,
+    symbol,
+    flag: country.emoji,
+    callingCode: country.phonecode,
+    utcOffsetMinutes: timezone.gmtOffset / 60,
+    capital: {
+      text: getLocalName(capital.name),
+      lat: roundCoordinate(capital.latitude),
+      lng: roundCoordinate(capital.longitude),
+    },
+  });
+  const places = await collectPlaces(code, records, getOutline(country.numeric_code));
+  const placeRows = places.map(({ name, city, lat, lng, population }) => [
+    name,
+    city,
+    roundCoordinate(lat),
+    roundCoordinate(lng),
+    population,
+  ]);
+  placeSections.push(`"${code}": ${formatRows(placeRows)}`);
+  console.log(`${code}: ${places.length} places`);
+}
+
+const outlinedCountries = await Promise.all([...Object.keys(CURRENCY_SYMBOLS), ...NEIGHBOUR_CODES].map(loadCountry));
+const landPolygons = outlinedCountries
+  .flatMap((country) => getOutline(country.numeric_code))
+  .map((polygon) => polygon.map((ring) => ring.map((position) => position.map((value) => roundCoordinate(value, 3)))));
+
+await mkdir(`${OUTPUT_DIRECTORY}/generated`, { recursive: true });
+await writeFile(`${OUTPUT_DIRECTORY}/countries.json`, `${formatRows(countryRows)}\n`);
+await writeFile(`${OUTPUT_DIRECTORY}/generated/places.json`, `{\n${placeSections.join(',\n')}\n}\n`);
+await writeFile(`${OUTPUT_DIRECTORY}/generated/land-polygons.json`, `${formatRows(landPolygons)}\n`);
