@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
+import { SIGN_IN_SCREENS } from '../features/sign-in/routes.ts';
 import { RoleNavigator } from './role-navigator.tsx';
-import type { ScreenDefinition } from './routes.ts';
-
-const SCREENS: ScreenDefinition[] = [];
 
 export function SignInNavigator(): ReactNode {
-  return <RoleNavigator screens={SCREENS} />;
+  return <RoleNavigator screens={SIGN_IN_SCREENS} />;
 }

@@ -1,0 +1,96 @@
+import type { Payment } from '@superapp/domain/contract/payments.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import Check from 'lucide-react-native/icons/check';
+import Coins from 'lucide-react-native/icons/coins';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries.ts';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { useDescribeError } from '../../i18n/describe-error.ts';
+import { useTimeFormatters } from '../../i18n/formatters.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useCountry } from '../../state/session.ts';
+import { Button } from '../../ui/button.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Card, Stack } from '../../ui/layout.tsx';
+import { ValueRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { EmptyState, QueryPlaceholder } from '../../ui/states.tsx';
+import { Heading, Text } from '../../ui/text.tsx';
+import { formatCard } from '../payments/card-format.ts';
+import { PaymentPendingState } from '../payments/payment-sheet.tsx';
+import { findPaymentError, isPaymentUnresolved, useLivePayment } from '../payments/use-live-payment.ts';
+import { usePayAtShopTexts } from './texts.ts';
+
+function Receipt({ payment }: { payment: Payment }): ReactNode {
+  const translate = usePayAtShopTexts();
+  const translateCommon = useCommonTexts();
+  const { formatDayAndTime } = useTimeFormatters(useCountry().code);
+  const formatAmount = (amount: number): string => formatMoney(amount, payment.currency);
+  return (
+    <>
+      <Stack align="center" gap={6} paddingY={20}>
+        <Stack background="primary" radius="pill" padding={18} style={{ marginBottom: 12 }}>
+          <Icon icon={Check} size={40} color="onPrimary" />
+        </Stack>
+        <Heading aria-live="polite">{translate('paid')}</Heading>
+        <Text variant="display" isNumeric>
+          {formatAmount(payment.amount)}
+        </Text>
+        <Text color="mutedText" align="center">
+          {payment.merchantName}
+        </Text>
+      </Stack>
+      {payment.cashback > 0 && (
+        <Notice
+          tone="highlight"
+          icon={Coins}
+          message={translate('cashbackEarned', { amount: formatAmount(payment.cashback) })}
+        />
+      )}
+      <Card>
+        <ValueRow label={translate('receiptNumber')} value={`#${payment.number}`} />
+        <ValueRow label={translate('date')} value={formatDayAndTime(payment.createdAt)} />
+        <ValueRow
+          label={translate('paidWith')}
+          value={payment.card ? formatCard(payment.card) : translateCommon(`paymentMethod.${payment.paymentMethod}`)}
+        />
+        {payment.refundedAmount > 0 && (
+          <ValueRow label={translate('refunded')} value={formatAmount(payment.refundedAmount)} color="primary" />
+        )}
+      </Card>
+    </>
+  );
+}
+
+export function ReceiptScreen({ route, navigation }: ScreenProps<'PaymentReceipt'>): ReactNode {
+  const translate = usePayAtShopTexts();
+  const translateCommon = useCommonTexts();
+  const describeError = useDescribeError();
+  const query = useApiQuery('GET /payments/{paymentId}', { params: { paymentId: route.params.paymentId } });
+  const payment = useLivePayment(query.data);
+
+  function renderContent(): ReactNode {
+    if (!payment) return <QueryPlaceholder query={query} />;
+    if (isPaymentUnresolved(payment)) return <PaymentPendingState />;
+    const error = findPaymentError(payment);
+    if (!error) return <Receipt payment={payment} />;
+    return (
+      <EmptyState
+        illustration="failure"
+        title={translate('nothingCharged')}
+        message={describeError(error)}
+        action={{ label: translate('scanAgain'), onPress: () => navigation.replace('PayAtShop') }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={translate('receiptTitle')}
+      footer={<Button label={translateCommon('done')} onPress={() => navigation.popToTop()} />}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}

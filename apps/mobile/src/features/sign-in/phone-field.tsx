@@ -1,0 +1,67 @@
+import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import type { Control, Path } from 'react-hook-form';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { FormTextField } from '../../ui/form-fields.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Touchable } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
+import { CountrySheet, Flag } from './country-sheet.tsx';
+import { useSignInTexts } from './texts.ts';
+
+const EXAMPLE_NUMBERS: Record<CountryCode, string> = {
+  SV: '7012 3456',
+  HN: '9123 4567',
+  GT: '5123 4567',
+  NI: '8123 4567',
+  DO: '809 234 5678',
+  JM: '876 210 1234',
+};
+
+interface PhoneFieldProps<Input extends { phone: string }, Output> {
+  control: Control<Input, unknown, Output>;
+  country: CountryCode;
+  onCountryChange: (country: CountryCode) => void;
+  onSubmitEditing: () => void;
+}
+
+export function PhoneField<Input extends { phone: string }, Output>({
+  country,
+  onCountryChange,
+  ...fieldProps
+}: PhoneFieldProps<Input, Output>): ReactNode {
+  const translate = useSignInTexts();
+  const translateCommon = useCommonTexts();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { flag, callingCode } = getCountry(country);
+  return (
+    <>
+      <FormTextField
+        {...fieldProps}
+        name={'phone' as Path<Input>}
+        label={translate('phone')}
+        placeholder={EXAMPLE_NUMBERS[country]}
+        inputMode="tel"
+        autoComplete="tel"
+        leading={
+          <Touchable
+            aria-label={translate('callingCode', { country: translateCommon(`country.${country}`), callingCode })}
+            onPress={() => setIsPickerOpen(true)}
+            direction="row"
+            gap={6}
+            style={{ minHeight: TOUCH_TARGET_SIZE }}
+          >
+            <Flag flag={flag} />
+            <Text variant="label">{`+${callingCode}`}</Text>
+            <Icon icon={ChevronDown} size={16} color="mutedText" />
+          </Touchable>
+        }
+      />
+      {isPickerOpen && (
+        <CountrySheet value={country} onChange={onCountryChange} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </>
+  );
+}
