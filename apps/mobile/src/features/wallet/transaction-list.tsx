@@ -35,7 +35,7 @@ function TransactionRow({ transaction }: { transaction: WalletTransaction }): Re
   const translateCommon = useCommonTexts();
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useTimeFormatters(useCountry().code);
-  const { type, amount, currency, purpose, paymentId, orderId, orderType, merchantName, createdAt } = transaction;
+  const { type, amount, currency, purpose, paymentId, orderType, merchantName, createdAt } = transaction;
   const { icon, tone } = TYPE_STYLES[type];
 
   const purposeLabels: Partial<Record<PaymentPurpose, string>> = {
@@ -46,7 +46,6 @@ function TransactionRow({ transaction }: { transaction: WalletTransaction }): Re
     (purpose && purposeLabels[purpose]) ?? merchantName ?? (orderType && translateCommon(`orderType.${orderType}`));
 
   function getPressHandler(): (() => void) | undefined {
-    if (orderId) return () => navigation.navigate('Tracking', { orderId });
     if (purpose === 'merchant_payment' && paymentId) return () => navigation.navigate('PaymentReceipt', { paymentId });
     return undefined;
   }

@@ -1,0 +1,101 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useApiMutation } from '../api/mutations.ts';
+import { defineTexts } from '../i18n/i18n.ts';
+import { useServices } from '../platform/services.ts';
+import { Button, IconButton } from './button.tsx';
+import { OrderPhoto } from './images.tsx';
+import { Row, Stack } from './layout.tsx';
+import { ErrorNotice, Notice } from './notice.tsx';
+import { Field } from './text-field.tsx';
+import { useShowErrorToast } from './toast.tsx';
+import { useOpenSettingsAction } from './use-open-settings-action.ts';
+
+const usePhotoTexts = defineTexts('photoField', {
+  en: {
+    camera: 'Take photo',
+    library: 'Choose photo',
+    remove: 'Remove photo',
+    denied: 'Allow access to the camera and photos to add one.',
+    retry: 'Upload again',
+  },
+  es: {
+    camera: 'Tomar foto',
+    library: 'Elegir foto',
+    remove: 'Quitar foto',
+    denied: 'Permite el acceso a la cámara y a tus fotos para agregar una.',
+    retry: 'Subir de nuevo',
+  },
+});
+
+const SOURCE_ICONS = { camera: Camera, library: Images };
+type PhotoSource = keyof typeof SOURCE_ICONS;
+
+interface PhotoFieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  sources: readonly PhotoSource[];
+  /** The id of the uploaded photo. */
+  value: string | null;
+  onChange: (photoId: string | null) => void;
+}
+
+/** Picks a photo, uploads it at once and previews it. */
+export function PhotoField({ sources, value, onChange, ...fieldProps }: PhotoFieldProps): ReactNode {
+  const translate = usePhotoTexts();
+  const { photoPicker } = useServices();
+  const showErrorToast = useShowErrorToast();
+  const openSettingsAction = useOpenSettingsAction();
+  const [isDenied, setIsDenied] = useState(false);
+  const upload = useApiMutation('POST /photos', { onSuccess: ({ id }) => onChange(id) });
+
+  async function pickPhoto(source: PhotoSource): Promise<void> {
+    const result = await photoPicker.pickPhoto(source);
+    setIsDenied(result === 'denied');
+    if (typeof result === 'object') upload.mutate({ body: result.bytes });
+  }
+
+  return (
+    <Field {...fieldProps}>
+      {value ? (
+        <Stack>
+          <OrderPhoto photoUrl={`/photos/${value}`} label={fieldProps.label} />
+          <Stack style={{ position: 'absolute', top: 8, right: 8 }}>
+            <IconButton
+              icon={Trash}
+              variant="floating"
+              size="large"
+              label={translate('remove')}
+              onPress={() => onChange(null)}
+            />
+          </Stack>
+        </Stack>
+      ) : (
+        <Row gap={8}>
+          {sources.map((source) => (
+            <Button
+              key={source}
+              flex={1}
+              variant="secondary"
+              size="large"
+              icon={SOURCE_ICONS[source]}
+              label={translate(source)}
+              isLoading={upload.isPending}
+              onPress={() => void pickPhoto(source).catch(showErrorToast)}
+            />
+          ))}
+        </Row>
+      )}
+      {isDenied && <Notice tone="highlight" message={translate('denied')} action={openSettingsAction} />}
+      {upload.isError && (
+        <ErrorNotice
+          error={upload.error}
+          action={{ label: translate('retry'), onPress: () => upload.mutate(upload.variables) }}
+        />
+      )}
+    </Field>
+  );
+}
