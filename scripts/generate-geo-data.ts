@@ -2,14 +2,14 @@
 import { getCountryByCode } from '@countrystatecity/countries';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { readGeoNamesRecords } from './geo/geonames.ts';
-import { getOutline } from './geo/outlines.ts';
+import { getOutline, getRegionOutlines } from './geo/outlines.ts';
 import { collectPlaces, getLocalName } from './geo/places.ts';
 
 const OUTPUT_DIRECTORY = `${import.meta.dirname}/../packages/domain/src`;
 /** The source has an ambiguous "$" for three of the currencies. */
 const CURRENCY_SYMBOLS = { SV: '$', HN: 'L', GT: 'Q', NI: 'C$', DO: 'RD$', JM: 'J$' };
-/** Drawn on the offline map, so that a land border does not look like a coast. */
-const NEIGHBOUR_CODES = ['MX', 'BZ', 'CR', 'HT'];
+/** Also drawn on the offline map. */
+const NEIGHBOUR_CODES = ['MX', 'BZ', 'CR', 'PA', 'HT', 'CU'];
 const CAPITAL_FEATURE_CODE = 'PPLC';
 
 function roundCoordinate(degrees: number, fractionDigits = 4): number {
@@ -64,11 +64,13 @@ for (const [code, symbol] of Object.entries(CURRENCY_SYMBOLS)) {
 }
 
 const outlinedCountries = await Promise.all([...Object.keys(CURRENCY_SYMBOLS), ...NEIGHBOUR_CODES].map(loadCountry));
-const landPolygons = outlinedCountries
-  .flatMap((country) => getOutline(country.numeric_code))
-  .map((polygon) => polygon.map((ring) => ring.map((position) => position.map((value) => roundCoordinate(value, 3)))));
+const outlines = getRegionOutlines(outlinedCountries.map((country) => country.numeric_code));
+const outlineSections = Object.entries(outlines).map(([name, lines]) => {
+  const roundedLines = lines.map((line) => line.map((position) => position.map((value) => roundCoordinate(value, 3))));
+  return `"${name}": ${formatRows(roundedLines)}`;
+});
 
 await mkdir(`${OUTPUT_DIRECTORY}/generated`, { recursive: true });
 await writeFile(`${OUTPUT_DIRECTORY}/countries.json`, `${formatRows(countryRows)}\n`);
 await writeFile(`${OUTPUT_DIRECTORY}/generated/places.json`, `{\n${placeSections.join(',\n')}\n}\n`);
-await writeFile(`${OUTPUT_DIRECTORY}/generated/land-polygons.json`, `${formatRows(landPolygons)}\n`);
+await writeFile(`${OUTPUT_DIRECTORY}/generated/outlines.json`, `{\n${outlineSections.join(',\n')}\n}\n`);

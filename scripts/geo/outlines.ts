@@ -2,8 +2,8 @@ import { offsetPoint, type Point } from '@superapp/domain/geo.ts';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { readFileSync } from 'node:fs';
 import isPointInPolygon from 'point-in-polygon-hao';
-import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
+import { feature, merge, mesh } from 'topojson-client';
+import type { GeometryCollection, MultiPolygon as TopologyPolygons, Topology } from 'topojson-specification';
 
 /** Natural Earth's coastlines are generalised, so a coastal town can lie this far outside its country's outline. */
 const OUTLINE_TOLERANCE_KM = 3;
@@ -31,4 +31,14 @@ export function isWithinOutline(point: Point, outline: Outline): boolean {
       return outline.some((polygon) => isPointInPolygon([lng, lat], polygon) !== false);
     }),
   );
+}
+
+/** The outer rings of the land that the countries cover together, and the borders between them. */
+export function getRegionOutlines(numericCodes: string[]): Record<'coastlines' | 'borders', Position[][]> {
+  const geometries = topology.objects.countries.geometries.filter(({ id }) => numericCodes.includes(String(id)));
+  return {
+    coastlines: merge(topology, geometries as TopologyPolygons[]).coordinates.flatMap((polygon) => polygon.slice(0, 1)),
+    borders: mesh(topology, { type: 'GeometryCollection', geometries }, (first, second) => first !== second)
+      .coordinates,
+  };
 }

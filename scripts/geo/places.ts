@@ -1,5 +1,5 @@
 import { getAllCitiesOfCountry } from '@countrystatecity/countries';
-import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
+import { calculateDistanceKm, estimateTownRadiusKm, type Point } from '@superapp/domain/geo.ts';
 import { normalizeText } from '@superapp/domain/text.ts';
 import type { GeoNamesRecord } from './geonames.ts';
 import { isWithinOutline, type Outline } from './outlines.ts';
@@ -10,8 +10,6 @@ const NEIGHBOURHOOD_FEATURE_CODE = 'PPLX';
 /** Records of one name within this distance are one place. */
 const DUPLICATE_RADIUS_KM = 25;
 const MIN_CITY_POPULATION = 50_000;
-/** Residents per km² of built-up area. It converts a city's population to the radius of its neighbourhoods. */
-const URBAN_DENSITY = 3500;
 
 interface Place extends Point {
   name: string;
@@ -36,7 +34,7 @@ function removeDuplicates(places: Place[]): Place[] {
 
 function findEnclosingCity(place: Place, cities: Place[]): Place | undefined {
   const getRelativeDistance = (city: Place): number =>
-    calculateDistanceKm(city, place) / Math.sqrt(city.population / URBAN_DENSITY / Math.PI);
+    calculateDistanceKm(city, place) / estimateTownRadiusKm(city.population);
   return cities
     .filter((city) => getRelativeDistance(city) <= 1)
     .sort((first, second) => getRelativeDistance(first) - getRelativeDistance(second))[0];

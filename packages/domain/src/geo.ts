@@ -41,3 +41,10 @@ export function calculatePolygonAreaKm2(vertices: readonly Point[]): number {
   });
   return (Math.abs(doubledArea) / 2) * KM_PER_DEGREE ** 2 * Math.cos((vertices[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
 }
+
+const URBAN_RESIDENTS_PER_KM2 = 3500;
+
+/** The radius of a circular built-up area of typical density. */
+export function estimateTownRadiusKm(population: number): number {
+  return Math.sqrt(population / URBAN_RESIDENTS_PER_KM2 / Math.PI);
+}

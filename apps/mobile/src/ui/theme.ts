@@ -22,7 +22,11 @@ const LIGHT_COLORS = {
   shadow: 'rgba(20, 32, 29, 0.16)',
   mapLand: '#ECEFE9',
   mapWater: '#BCDDF0',
-  mapLine: '#FFFFFF',
+  mapCountryside: '#D5E8CC',
+  /** Markers keep their colours in both themes. */
+  mapMarker: '#FFFFFF',
+  mapPickup: '#14201D',
+  mapDropoff: '#006B54',
   /** QR codes keep dark modules on white in both themes, because scanners expect it. */
   codeForeground: '#000000',
   codeBackground: '#FFFFFF',
@@ -53,7 +57,7 @@ const DARK_COLORS: Colors = {
   shadow: 'rgba(0, 0, 0, 0.5)',
   mapLand: '#1E2825',
   mapWater: '#10293A',
-  mapLine: '#2F3C38',
+  mapCountryside: '#16291E',
 };
 
 /** Pairs of a text colour and the tint that it stands on. */

@@ -1,0 +1,28 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+import type { Photo } from '../services.ts';
+
+const MAX_SIDE_PX = 1280;
+const JPEG_QUALITY = 0.75;
+
+async function downscalePhoto({ uri, width, height }: ImagePickerAsset): Promise<Photo> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > MAX_SIDE_PX)
+    context.resize(width > height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX });
+  const image = await context.renderAsync();
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+  return { uri: result.uri, bytes: Uint8Array.from(atob(result.base64 ?? ''), (character) => character.charCodeAt(0)) };
+}
+
+/** Rejects if the chosen file cannot be decoded as an image. */
+export async function pickPhoto(source: 'camera' | 'library'): Promise<Photo | 'cancelled' | 'denied'> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+  const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+  return asset ? downscalePhoto(asset) : 'cancelled';
+}

@@ -1,0 +1,45 @@
+import NetInfo from '@react-native-community/netinfo';
+import { CONSOLE_MONITORING } from '../expo/console-monitoring.ts';
+import { createSharedServices } from '../expo/create-shared-services.ts';
+import type { AppServices, Monitoring } from '../services.ts';
+import { BROWSER_LOCATION } from './browser-location.ts';
+import { LazyMap, LazyQrScanner } from './lazy-views.tsx';
+
+/** Downloads the SDK in the background. Reports made meanwhile are sent in order once it has loaded. */
+function createLazyMonitoring(dsn: string): Monitoring {
+  const monitoringPromise = import('../expo/sentry-monitoring.ts').then(
+    ({ createSentryMonitoring }) => createSentryMonitoring(dsn),
+    () => CONSOLE_MONITORING,
+  );
+  return {
+    captureError: (error) => void monitoringPromise.then((monitoring) => monitoring.captureError(error)),
+    addBreadcrumb: (...breadcrumb) =>
+      void monitoringPromise.then((monitoring) => monitoring.addBreadcrumb(...breadcrumb)),
+  };
+}
+
+export function createWebServices(apiUrl: string): AppServices {
+  const sharedServices = createSharedServices(apiUrl);
+  const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  const monitoring = sentryDsn ? createLazyMonitoring(sentryDsn) : CONSOLE_MONITORING;
+  // NetInfo ignores these events in browsers that have the Network Information API.
+  for (const eventType of ['online', 'offline']) window.addEventListener(eventType, () => void NetInfo.refresh());
+
+  return {
+    ...sharedServices,
+    basePath: process.env.EXPO_BASE_URL ?? '',
+    linkPrefixes: [],
+    openSettings: null,
+    playAlertSound() {
+      // Browsers refuse to play audio before the first interaction with the page.
+      if (navigator.userActivation?.hasBeenActive === false) return;
+      import('../expo/alert-sound.ts').then(({ playAlertSound }) => playAlertSound()).catch(monitoring.captureError);
+    },
+    // Browsers have no keychain.
+    secureStorage: sharedServices.storage,
+    location: BROWSER_LOCATION,
+    monitoring,
+    MapView: LazyMap,
+    QrScanner: LazyQrScanner,
+  };
+}

@@ -1,0 +1,34 @@
+import { Suspense, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SchematicMap } from '../expo/schematic-map.tsx';
+import { createLazyComponent, resetFailedChunks } from '../lazy-component.tsx';
+import type { QrScannerProps } from '../services.ts';
+import type { WebMapProps } from './web-map.tsx';
+
+const WebMap = createLazyComponent(async () => (await import('./web-map.tsx')).WebMap);
+const WebQrScanner = createLazyComponent(async () => (await import('./load-qr-scanner.ts')).loadQrScanner());
+
+/** The rest of the screen stays usable while MapLibre downloads, and if the download fails. */
+export function LazyMap(props: WebMapProps): ReactNode {
+  return (
+    <ErrorBoundary fallback={<SchematicMap {...props} />} onError={resetFailedChunks}>
+      <Suspense>
+        <WebMap {...props} />
+      </Suspense>
+    </ErrorBoundary>
+  );
+}
+
+export function LazyQrScanner(props: QrScannerProps): ReactNode {
+  function handleError(): void {
+    resetFailedChunks();
+    props.onUnavailable();
+  }
+  return (
+    <ErrorBoundary fallback={null} onError={handleError}>
+      <Suspense>
+        <WebQrScanner {...props} />
+      </Suspense>
+    </ErrorBoundary>
+  );
+}

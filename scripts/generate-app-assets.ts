@@ -1,0 +1,62 @@
+/** Writes the app icon and the alert sound. */
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import sharp from 'sharp';
+
+const APP_DIRECTORY = `${import.meta.dirname}/../apps/mobile`;
+const SAMPLE_RATE_HZ = 22_050;
+const BYTES_PER_SAMPLE = 2;
+const WAV_HEADER_BYTES = 44;
+const DURATION_SECONDS = 1.1;
+/** A rising G major arpeggio. */
+const NOTES = [
+  { frequencyHz: 784, startSeconds: 0 },
+  { frequencyHz: 988, startSeconds: 0.14 },
+  { frequencyHz: 1175, startSeconds: 0.28 },
+];
+
+const ICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 64 64">
+  <rect width="64" height="64" fill="#006B54"/>
+  <path d="M32 54C22 44 16 36 16 27a16 16 0 0 1 32 0c0 9-6 17-16 27Z" fill="#FFFFFF"/>
+  <path d="M24.5 27a7.5 7.5 0 0 0 15 0" fill="none" stroke="#006B54" stroke-width="3.5" stroke-linecap="round"/>
+</svg>`;
+
+function calculateAmplitude(timeSeconds: number): number {
+  return NOTES.reduce((sum, { frequencyHz, startSeconds }) => {
+    const elapsedSeconds = Math.max(0, timeSeconds - startSeconds);
+    const envelope = Math.min(1, elapsedSeconds / 0.005) * Math.exp(-7 * elapsedSeconds);
+    return sum + 0.55 * envelope * Math.sin(2 * Math.PI * frequencyHz * elapsedSeconds);
+  }, 0);
+}
+
+/** 16-bit mono PCM. */
+function createAlertWav(): Buffer {
+  const sampleCount = Math.round(SAMPLE_RATE_HZ * DURATION_SECONDS);
+  const wav = Buffer.alloc(WAV_HEADER_BYTES + sampleCount * BYTES_PER_SAMPLE);
+  wav.write('RIFF', 0);
+  wav.writeUInt32LE(wav.length - 8, 4);
+  wav.write('WAVEfmt ', 8);
+  wav.writeUInt32LE(16, 16); // Format chunk size
+  wav.writeUInt16LE(1, 20); // PCM
+  wav.writeUInt16LE(1, 22); // Channel count
+  wav.writeUInt32LE(SAMPLE_RATE_HZ, 24);
+  wav.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
+  wav.writeUInt16LE(BYTES_PER_SAMPLE, 32);
+  wav.writeUInt16LE(8 * BYTES_PER_SAMPLE, 34);
+  wav.write('data', 36);
+  wav.writeUInt32LE(sampleCount * BYTES_PER_SAMPLE, 40);
+  for (let index = 0; index < sampleCount; index += 1) {
+    const sample = Math.round(calculateAmplitude(index / SAMPLE_RATE_HZ) * 0x7fff);
+    wav.writeInt16LE(sample, WAV_HEADER_BYTES + index * BYTES_PER_SAMPLE);
+  }
+  return wav;
+}
+
+async function writeAsset(relativePath: string, content: Buffer): Promise<void> {
+  const path = `${APP_DIRECTORY}/${relativePath}`;
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, content);
+}
+
+await writeAsset('generated/icon.png', await sharp(Buffer.from(ICON_SVG)).removeAlpha().png().toBuffer());
+await writeAsset('src/platform/expo/generated/alert.wav', createAlertWav());
