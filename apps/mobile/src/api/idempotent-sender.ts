@@ -6,7 +6,7 @@ import type { ApiClient } from './api-client.ts';
 import { ApiError } from './api-error.ts';
 
 /** After this long, an identical request expresses a new intent, such as the same lunch on another day. */
-const KEY_TTL_MS = 2 * HOUR_MS;
+export const KEY_TTL_MS = 2 * HOUR_MS;
 
 interface UnresolvedRequest {
   fingerprint: string;

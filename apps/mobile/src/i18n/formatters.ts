@@ -16,6 +16,8 @@ export interface TimeFormatters {
   /** `Today`, `Yesterday`, `Tomorrow` or `Fri, Jan 8`, with the year if it is not the current one. */
   formatDay(instant: Instant): string;
   formatDayAndTime(instant: Instant): string;
+  /** `tomorrow, 8:00 AM`: `formatDayAndTime` for the middle of a sentence. */
+  formatUpcomingTime(instant: Instant): string;
 }
 
 /** Formats instants in the time zone of `country` and the user's language. */
@@ -35,12 +37,23 @@ export function useTimeFormatters(country: CountryCode): TimeFormatters {
       if (relativeDay) return translate(relativeDay);
       return day.locale(language).format(DATE_FORMATS[language] + (day.year() === today.year() ? '' : ' YYYY'));
     }
-    return { formatTime, formatDay, formatDayAndTime: (instant) => `${formatDay(instant)}, ${formatTime(instant)}` };
+    const formatDayAndTime = (instant: Instant): string => `${formatDay(instant)}, ${formatTime(instant)}`;
+    const formatUpcomingTime = (instant: Instant): string =>
+      RELATIVE_DAYS.reduce(
+        (text, day) => text.replace(translate(day), translate(day).toLowerCase()),
+        formatDayAndTime(instant),
+      );
+    return { formatTime, formatDay, formatDayAndTime, formatUpcomingTime };
   }, [apiClient, country, language, translate]);
 }
 
 export function formatDistance(distanceKm: number): string {
   return `${distanceKm.toFixed(distanceKm < 10 ? 1 : 0)}\u00a0km`;
+}
+
+/** `★ 4.8`. Returns undefined if there is no rating yet. */
+export function formatRating({ average }: { average: number | null }): string | undefined {
+  return average === null ? undefined : `★\u00a0${average.toFixed(1)}`;
 }
 
 /** `4:07`. A negative duration is `0:00`. */

@@ -31,6 +31,12 @@ export function convertToPlace({ lat, lng, text, note }: Place): Place {
   return { lat, lng, text, note: note ?? undefined };
 }
 
+/** The selected address as an order's stop. */
+export const selectedPlaceAtom = atom((get) => {
+  const address = get(selectedAddressAtom);
+  return address && convertToPlace(address);
+});
+
 export const addRecentAddressAtom = atom(null, (get, set, place: Place) => {
   const otherAddresses = get(recentAddressesAtom).filter((address) => !isSamePoint(address, place));
   set(recentAddressesAtom, [convertToPlace(place), ...otherAddresses].slice(0, MAX_RECENT_ADDRESSES));

@@ -2,6 +2,9 @@ import type { User } from '@superapp/domain/contract/accounts.ts';
 import { getCountry, type Country } from '@superapp/domain/countries.ts';
 import { atom, useAtomValue } from 'jotai';
 import { createRequiredContext } from '../platform/create-required-context.ts';
+import { cartAtom } from './cart.ts';
+import { draftsAtom } from './drafts.ts';
+import { recentAddressesAtom, selectedAddressAtom } from './selected-address.ts';
 
 export interface Session {
   token: string;
@@ -12,10 +15,19 @@ export interface Session {
 
 export const sessionAtom = atom<Session | null>(null);
 
-/** Replaces the session's user, unless another user has signed in meanwhile. */
+/**
+ * Replaces the session's user, unless another user has signed in meanwhile. A change of country discards the state
+ * that refers to the previous country's merchants, places and currency.
+ */
 export const updateUserAtom = atom(null, (get, set, user: User) => {
   const session = get(sessionAtom);
   if (session?.user.id !== user.id || JSON.stringify(session.user) === JSON.stringify(user)) return;
+  if (session.user.country && session.user.country !== user.country) {
+    set(cartAtom, null);
+    set(selectedAddressAtom, null);
+    set(recentAddressesAtom, []);
+    set(draftsAtom, {});
+  }
   set(sessionAtom, { ...session, user });
 });
 

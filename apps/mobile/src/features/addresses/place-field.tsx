@@ -18,19 +18,28 @@ interface PlaceFieldProps {
   value: Place | null;
   onChange: (place: Place) => void;
   error?: string;
+  placeholder?: string;
   icon?: IconComponent;
   /** The country to search. Defaults to the user's. */
   country?: CountryCode;
 }
 
-/** A form field that opens a picker with a map pin, search and the user's known addresses. */
-export function PlaceField({ label, value, onChange, error, icon = MapPin, country }: PlaceFieldProps): ReactNode {
+/** A control that opens a picker with a map pin, search and the user's known addresses. */
+export function PlaceInput({
+  label,
+  value,
+  onChange,
+  error,
+  placeholder,
+  icon = MapPin,
+  country,
+}: PlaceFieldProps): ReactNode {
   const translate = useAddressTexts();
   const user = useUser();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const valueText = value?.text ?? translate('choosePlace');
   return (
-    <Field label={label} error={error}>
+    <>
       <Touchable
         aria-label={`${label}: ${valueText}`}
         onPress={() => setIsPickerOpen(true)}
@@ -46,7 +55,7 @@ export function PlaceField({ label, value, onChange, error, icon = MapPin, count
         <Icon icon={icon} color={value ? 'primary' : 'mutedText'} />
         <Stack flex={1}>
           <Text variant={value ? 'label' : 'body'} color={value ? 'text' : 'mutedText'} numberOfLines={2}>
-            {valueText}
+            {value?.text ?? placeholder ?? valueText}
           </Text>
           {value?.note ? (
             <Text variant="caption" numberOfLines={1}>
@@ -70,6 +79,14 @@ export function PlaceField({ label, value, onChange, error, icon = MapPin, count
           />
         </Suspense>
       )}
+    </>
+  );
+}
+
+export function PlaceField(props: PlaceFieldProps): ReactNode {
+  return (
+    <Field label={props.label} error={props.error}>
+      <PlaceInput {...props} />
     </Field>
   );
 }

@@ -13,6 +13,7 @@ type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
 export interface MapPin {
   country: CountryCode;
   place: Place;
+  hasMoved: boolean;
   /** True if no gazetteer entry is near, so that `place.text` holds coordinates. */
   isUnnamed: boolean;
   /** Requires a note if `isUnnamed`. */
@@ -31,14 +32,16 @@ function formatCoordinates({ lat, lng }: Point): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-function resolvePlace(target: Point | Place, country: CountryCode): Place {
+/** Names a point that has no `text` after the nearest gazetteer entry, or else by its coordinates. */
+export function resolvePlace(target: Point | Place, country: CountryCode): Place {
   const text = 'text' in target ? target.text : findNearestPlace(target, country)?.text;
   return { lat: target.lat, lng: target.lng, text: text ?? formatCoordinates(target) };
 }
 
 export function useMapPin(initialTarget: Point | Place, country: CountryCode): MapPin {
   const { location } = useServices();
-  const [place, setPlace] = useState(() => resolvePlace(initialTarget, country));
+  const [initialPlace] = useState(() => resolvePlace(initialTarget, country));
+  const [place, setPlace] = useState(initialPlace);
   const [camera, setCamera] = useState<MapPin['camera']>({ point: place, resetCount: 0 });
   const [locationStatus, setLocationStatus] = useState<LocationStatus>('idle');
   const moveCountRef = useRef(0);
@@ -72,5 +75,16 @@ export function useMapPin(initialTarget: Point | Place, country: CountryCode): M
 
   const isUnnamed = place.text === formatCoordinates(place);
   const noteRule = (isUnnamed ? createTextRule : createOptionalTextRule)(LIMITS.noteLength);
-  return { country, place, isUnnamed, noteRule, camera, locationStatus, followCenter, moveTo, moveToDevicePosition };
+  return {
+    country,
+    place,
+    hasMoved: place !== initialPlace,
+    isUnnamed,
+    noteRule,
+    camera,
+    locationStatus,
+    followCenter,
+    moveTo,
+    moveToDevicePosition,
+  };
 }

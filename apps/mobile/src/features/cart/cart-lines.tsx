@@ -1,0 +1,97 @@
+import type { Currency } from '@superapp/domain/countries.ts';
+import { findUnsatisfiedGroup } from '@superapp/domain/item-options.ts';
+import { LIMITS } from '@superapp/domain/limits.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import { useSetAtom } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { getLineKey, listOptionIds, replaceCartLineAtom } from '../../state/cart.ts';
+import { CatalogueImage } from '../../ui/images.tsx';
+import { Row, Stack, Touchable } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Stepper } from '../../ui/stepper.tsx';
+import { Text } from '../../ui/text.tsx';
+import { RADII } from '../../ui/theme.ts';
+import { calculateSubtotal } from './cart-line.ts';
+import { ItemSheet } from './item-sheet.tsx';
+import { useCartTexts } from './texts.ts';
+import type { CheckedLine } from './use-checked-lines.ts';
+
+function CartLineRow({ line, item, problem, currency }: CheckedLine & { currency: Currency }): ReactNode {
+  const translate = useCartTexts();
+  const translateCommon = useCommonTexts();
+  const replaceLine = useSetAtom(replaceCartLineAtom);
+  const [isEditing, setIsEditing] = useState(false);
+  const setQuantity = (qty: number): void => replaceLine(line, { ...line, qty });
+  const groupName = item && findUnsatisfiedGroup(item, listOptionIds(line))?.name;
+
+  return (
+    <Stack gap={8}>
+      <Row gap={8}>
+        <Touchable
+          aria-label={translate('editLine', { name: line.name })}
+          disabled={!item?.inStock}
+          onPress={() => setIsEditing(true)}
+          direction="row"
+          gap={12}
+          flex={1}
+        >
+          <CatalogueImage
+            imageUrl={item?.imageUrl ?? null}
+            fallback="package"
+            style={{ width: 52, height: 52, borderRadius: RADII.control }}
+          />
+          <Stack flex={1}>
+            <Text variant="label">{line.name}</Text>
+            {line.options.length > 0 && (
+              <Text variant="caption">{line.options.map(({ name }) => name).join(', ')}</Text>
+            )}
+            <Text isNumeric>{formatMoney(calculateSubtotal([line]), currency)}</Text>
+          </Stack>
+        </Touchable>
+        {problem !== 'unavailable' && (
+          <Stepper
+            label={line.name}
+            value={line.qty}
+            minimum={0}
+            maximum={LIMITS.lineQuantity}
+            removesAtZero
+            onChange={setQuantity}
+          />
+        )}
+      </Row>
+      {problem === 'unavailable' && (
+        <Notice
+          tone="danger"
+          message={translate('unavailable')}
+          action={{ label: translateCommon('remove'), onPress: () => setQuantity(0) }}
+        />
+      )}
+      {problem === 'invalid_options' && (
+        <Notice
+          tone="highlight"
+          message={groupName ? translate('missingChoice', { groupName }) : translate('optionsChanged')}
+          action={{ label: translate('choose'), onPress: () => setIsEditing(true) }}
+        />
+      )}
+      {isEditing && item && (
+        <ItemSheet
+          item={item}
+          initialLine={line}
+          onSubmit={(nextLine) => replaceLine(line, nextLine)}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function CartLines({ checkedLines, currency }: { checkedLines: CheckedLine[]; currency: Currency }): ReactNode {
+  return (
+    <Stack gap={14}>
+      {checkedLines.map((checkedLine) => (
+        <CartLineRow key={getLineKey(checkedLine.line)} {...checkedLine} currency={currency} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,51 @@
+import { formatMoney } from '@superapp/domain/money.ts';
+import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
+import Coins from 'lucide-react-native/icons/coins';
+import type { ReactNode } from 'react';
+import { Stack } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Skeleton } from '../../ui/states.tsx';
+import { OrderAmounts } from '../orders/order-amounts.tsx';
+import { PaymentMethodField } from '../payments/payment-method-field.tsx';
+import { PromoCodeField } from './promo-code-field.tsx';
+import { useCheckoutTexts } from './texts.ts';
+import type { OrderPlacement } from './use-order-placement.ts';
+
+function QuoteAmounts({ placement: { type, quote, isUpdating, selection } }: { placement: OrderPlacement }): ReactNode {
+  const translate = useCheckoutTexts();
+  if (!quote) return isUpdating && <Skeleton height={96} />;
+  const cashbackKey = selection.payment.paymentMethod === 'cash' ? 'cashbackHint' : 'cashback';
+  return (
+    <Stack aria-busy={isUpdating} gap={12} style={{ paddingTop: 4 }}>
+      <OrderAmounts order={{ ...quote, type }} />
+      {quote.cashback > 0 && (
+        <Notice
+          tone="highlight"
+          icon={Coins}
+          message={translate(cashbackKey, { amount: formatMoney(quote.cashback, quote.currency) })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+interface PaymentFieldsProps {
+  placement: OrderPlacement;
+  /** Omits the amounts and collapses the promo code field. */
+  isCompact?: boolean;
+}
+
+/** Renders nothing while an attempt is unconfirmed, because repeating it must not change its terms. */
+export function PaymentFields({ placement, isCompact }: PaymentFieldsProps): ReactNode {
+  const { type, selection, quote, promoError, isUnconfirmed } = placement;
+  if (isUnconfirmed) return null;
+  return (
+    <Stack gap={isCompact ? 0 : 12}>
+      <PaymentMethodField selection={selection} />
+      {ORDER_TYPE_TRAITS[type].discountScope !== 'none' && (
+        <PromoCodeField quote={quote} promoError={promoError} isCollapsible={isCompact} />
+      )}
+      {!isCompact && <QuoteAmounts placement={placement} />}
+    </Stack>
+  );
+}

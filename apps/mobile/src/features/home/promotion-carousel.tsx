@@ -1,0 +1,77 @@
+import type { Promotion } from '@superapp/domain/contract/catalogue.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '../../api/queries.ts';
+import { useLanguage } from '../../i18n/i18n.ts';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Carousel } from '../../ui/card-layout.tsx';
+import { Illustration } from '../../ui/images.tsx';
+import { Row, Stack, Touchable } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useShowToast } from '../../ui/toast.tsx';
+import { usePromoCode } from '../checkout/use-promo-code.ts';
+import { SERVICES } from './service-tiles.tsx';
+import { useHomeTexts } from './texts.ts';
+
+const CARD_WIDTH = 308;
+const CARD_STYLES = {
+  percent: { background: 'primary', color: 'onPrimary', codeTone: 'highlight', illustration: 'celebration' },
+  fixed: { background: 'highlightTint', color: 'highlight', codeTone: 'neutral', illustration: 'gift' },
+  free_delivery: { background: 'primaryTint', color: 'primary', codeTone: 'highlight', illustration: 'scooter' },
+} as const;
+
+function PromotionCard({ promotion }: { promotion: Promotion }): ReactNode {
+  const translate = useHomeTexts();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
+  const [, setPromoCode] = usePromoCode();
+  const { code, title, minSubtotal, currency, orderTypes } = promotion;
+  const { background, color, codeTone, illustration } = CARD_STYLES[promotion.kind];
+
+  function applyPromotion(): void {
+    setPromoCode({ text: code, isApplied: true });
+    showToast(translate('promotionSaved', { code }));
+    navigation.navigate(SERVICES[orderTypes[0] ?? 'delivery'].screen);
+  }
+
+  return (
+    <Touchable
+      onPress={applyPromotion}
+      direction="row"
+      gap={12}
+      padding={16}
+      background={background}
+      radius="card"
+      style={{ width: CARD_WIDTH }}
+    >
+      <Stack flex={1}>
+        <Text variant="heading" color={color}>
+          {title[language]}
+        </Text>
+        <Text variant="caption" color={color}>
+          {minSubtotal > 0
+            ? translate('promotionMinimum', { amount: formatMoney(minSubtotal, currency) })
+            : translate('promotionHint')}
+        </Text>
+        <Row style={{ paddingTop: 8 }}>
+          <Badge tone={codeTone} label={code} />
+        </Row>
+      </Stack>
+      <Illustration name={illustration} size={56} />
+    </Touchable>
+  );
+}
+
+export function PromotionCarousel(): ReactNode {
+  const promotions = useApiQuery('GET /promotions', {}, { isPersisted: true }).data?.items ?? [];
+  if (promotions.length === 0) return null;
+  return (
+    <Carousel>
+      {promotions.map((promotion) => (
+        <PromotionCard key={promotion.id} promotion={promotion} />
+      ))}
+    </Carousel>
+  );
+}

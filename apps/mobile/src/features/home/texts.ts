@@ -1,0 +1,38 @@
+import { defineTexts } from '../../i18n/i18n.ts';
+
+export const useHomeTexts = defineTexts('home', {
+  en: {
+    title: 'Home',
+    walletBalance: 'Wallet balance: {{amount}}',
+    noOrdersHint: 'Choose a service to place your first one',
+    'service.delivery': 'Delivery',
+    'service.shop': 'Shop',
+    'service.ride': 'Rides',
+    'service.errand': 'Errands',
+    'service.cash': 'Cash',
+    'service.pay': 'Pay',
+    unavailable: 'Unavailable',
+    promotionMinimum: 'On orders from {{amount}}',
+    promotionHint: 'Tap to use it',
+    promotionSaved: "We'll apply {{code}} when you pay.",
+    nearby: 'Near you',
+    seeAll: 'See all',
+  },
+  es: {
+    title: 'Inicio',
+    walletBalance: 'Saldo de la billetera: {{amount}}',
+    noOrdersHint: 'Elige un servicio para hacer el primero',
+    'service.delivery': 'Delivery',
+    'service.shop': 'Tiendas',
+    'service.ride': 'Viajes',
+    'service.errand': 'Mandados',
+    'service.cash': 'Efectivo',
+    'service.pay': 'Pagar',
+    unavailable: 'No disponible',
+    promotionMinimum: 'En compras desde {{amount}}',
+    promotionHint: 'Toca para usarla',
+    promotionSaved: 'Aplicaremos {{code}} cuando pagues.',
+    nearby: 'Cerca de ti',
+    seeAll: 'Ver todo',
+  },
+});

@@ -1,0 +1,111 @@
+import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import Coins from 'lucide-react-native/icons/coins';
+import type { ReactNode } from 'react';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
+import { Button } from '../../ui/button.tsx';
+import { FormTextField } from '../../ui/form-fields.tsx';
+import { Illustration } from '../../ui/images.tsx';
+import { Stack } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Heading } from '../../ui/text.tsx';
+import { PayButton, PaymentPendingState } from '../payments/payment-sheet.tsx';
+import { isPaymentUnresolved } from '../payments/use-live-payment.ts';
+import { useOrderTitle } from '../tracking/order-identity.ts';
+import { OrderLoader } from '../tracking/order-loader.tsx';
+import { useOrderProgress } from '../tracking/use-order-progress.ts';
+import { isRatingAllowed, isTipAllowed } from './rating-rules.ts';
+import { StarPicker } from './star-picker.tsx';
+import { useRatingTexts } from './texts.ts';
+import { TipFields } from './tip-fields.tsx';
+import { useRatingForm, type RatingForm } from './use-rating-form.ts';
+
+function SubmitButton({
+  order,
+  form,
+  starCount,
+  tipAmount,
+  selection,
+  tipPayment,
+}: RatingForm & { order: Order }): ReactNode {
+  const translate = useRatingTexts();
+  const translateCommon = useCommonTexts();
+  const isUnrated = isRatingAllowed(order);
+  const hasTip = tipAmount > 0;
+  const tipLabel = translate(isUnrated ? 'sendWithTip' : 'sendTip');
+  const plainLabel = isUnrated ? translate('send') : translateCommon('done');
+  const paymentReason = hasTip ? selection.blockedReason : undefined;
+  return (
+    <PayButton
+      label={hasTip ? tipLabel : plainLabel}
+      detail={hasTip ? formatMoney(tipAmount, order.currency) : undefined}
+      selection={{
+        ...selection,
+        blockedReason: isUnrated && starCount === 0 ? translate('starsRequired') : paymentReason,
+      }}
+      payment={tipPayment}
+      submitError={form.submitError}
+      isLoading={form.isSubmitting}
+      onPress={form.submit}
+    />
+  );
+}
+
+function OrderRating({ order }: { order: Order }): ReactNode {
+  const translate = useRatingTexts();
+  const navigation = useAppNavigation();
+  const ratingForm = useRatingForm(order);
+  const { form, starCount, tipPayment } = ratingForm;
+  const { courier, currency, cashback = 0 } = order;
+  const headerProps = { title: useOrderProgress(order).phaseText, subtitle: useOrderTitle(order) };
+  const isUnrated = isRatingAllowed(order);
+
+  if (isPaymentUnresolved(tipPayment)) {
+    return (
+      <Screen {...headerProps}>
+        <PaymentPendingState />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...headerProps}
+      headerActions={
+        <Button variant="link" size="small" label={translate('skip')} onPress={() => navigation.goBack()} />
+      }
+      footer={<SubmitButton order={order} {...ratingForm} />}
+    >
+      <Stack align="center" gap={8}>
+        <Illustration name="celebration" size={64} />
+        <Heading variant="title" align="center">
+          {order.rating ? translate('thanks') : translate('question', { context: order.type })}
+        </Heading>
+        <StarPicker value={starCount} isDisabled={!isUnrated} onChange={(count) => form.setValue('stars', count)} />
+      </Stack>
+      {cashback > 0 && (
+        <Notice
+          tone="highlight"
+          icon={Coins}
+          message={translate('cashback', { amount: formatMoney(cashback, currency) })}
+        />
+      )}
+      {isUnrated && (
+        <FormTextField
+          control={form.control}
+          name="comment"
+          label={translate('comment')}
+          placeholder={translate('commentPlaceholder')}
+          multiline
+        />
+      )}
+      {courier && isTipAllowed(order) && <TipFields {...ratingForm} courierName={courier.name} currency={currency} />}
+    </Screen>
+  );
+}
+
+export function RatingScreen({ route }: ScreenProps<'Rating'>): ReactNode {
+  const translate = useRatingTexts();
+  return <OrderLoader orderId={route.params.orderId} title={translate('title')} component={OrderRating} />;
+}

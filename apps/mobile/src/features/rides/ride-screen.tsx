@@ -1,0 +1,124 @@
+import type { Place } from '@superapp/domain/contract/primitives.ts';
+import { RIDE_CLASSES } from '@superapp/domain/enums.ts';
+import type { Point } from '@superapp/domain/geo.ts';
+import { useAtomValue } from 'jotai';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import type { ReactNode } from 'react';
+import { formatDistance } from '../../i18n/formatters.ts';
+import type { MapMarker } from '../../platform/map.ts';
+import { useServices } from '../../platform/services.ts';
+import { selectedPlaceAtom } from '../../state/selected-address.ts';
+import { useCountry } from '../../state/session.ts';
+import { Row, Stack } from '../../ui/layout.tsx';
+import { MapScreen } from '../../ui/map-screen.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { BackButton } from '../../ui/screen.tsx';
+import { Heading, Text } from '../../ui/text.tsx';
+import { PlaceInput } from '../addresses/place-field.tsx';
+import { resolvePlace } from '../addresses/use-map-pin.ts';
+import { useServiceProblem } from '../addresses/use-service-area.ts';
+import { PaymentFields } from '../checkout/payment-fields.tsx';
+import { PlaceOrderButton } from '../checkout/place-order-button.tsx';
+import { useOrderPlacement } from '../checkout/use-order-placement.ts';
+import { FareOption } from './fare-option.tsx';
+import { useRideTexts } from './texts.ts';
+import { useRideDraft } from './use-ride-draft.ts';
+
+const STOP_NAMES = ['pickup', 'dropoff'] as const;
+type StopName = (typeof STOP_NAMES)[number];
+
+interface RideMapProps {
+  stops: Record<StopName, Place | null>;
+  onChange: (stopName: StopName, place: Place) => void;
+}
+
+/** A tap sets the pickup if there is none, and otherwise the drop-off. Both markers can be dragged. */
+function RideMap({ stops, onChange }: RideMapProps): ReactNode {
+  const translate = useRideTexts();
+  const { MapView } = useServices();
+  const country = useCountry();
+  const moveStop = (stopName: StopName, point: Point): void => onChange(stopName, resolvePlace(point, country.code));
+  const markers = STOP_NAMES.flatMap((id): MapMarker[] => {
+    const point = stops[id];
+    return point ? [{ id, kind: id, point, label: translate(id), onDragEnd: (target) => moveStop(id, target) }] : [];
+  });
+  const points = markers.map(({ point }) => point);
+  return (
+    <MapView
+      accessibilityLabel={translate('map')}
+      framedPoints={points.length > 0 ? points : [country.capital]}
+      markers={markers}
+      route={points.length > 1 ? points : undefined}
+      onPress={(point) => moveStop(stops.pickup ? 'dropoff' : 'pickup', point)}
+    />
+  );
+}
+
+export function RideScreen(): ReactNode {
+  const translate = useRideTexts();
+  const [draft, setDraft] = useRideDraft();
+  const selectedPlace = useAtomValue(selectedPlaceAtom);
+  const { dropoff, vehicleClass } = draft;
+  const pickup = draft.pickup ?? selectedPlace;
+  const serviceProblem = useServiceProblem(pickup, 'ride');
+  const stops = pickup && dropoff && !serviceProblem ? { pickup, dropoff } : null;
+  const placement = useOrderPlacement({
+    type: 'ride',
+    request: stops && { ...stops, vehicleClass },
+    onPlaced: () => setDraft(undefined),
+  });
+  const setStop = (stopName: StopName, place: Place): void => setDraft({ ...draft, [stopName]: place });
+  const incompleteReason = stops
+    ? undefined
+    : translate(pickup && !serviceProblem ? 'dropoffRequired' : 'pickupRequired');
+
+  return (
+    <MapScreen
+      title={translate('title')}
+      map={<RideMap stops={{ pickup, dropoff }} onChange={setStop} />}
+      mapControls={<BackButton variant="floating" />}
+      footer={
+        <PlaceOrderButton placement={placement} label={translate('request')} incompleteReason={incompleteReason} />
+      }
+    >
+      {!stops && <Heading variant="title">{translate('title')}</Heading>}
+      <Stack gap={6}>
+        <PlaceInput
+          label={translate('pickup')}
+          placeholder={translate('pickup')}
+          icon={CircleDot}
+          value={pickup}
+          onChange={(place) => setStop('pickup', place)}
+        />
+        <PlaceInput
+          label={translate('dropoff')}
+          placeholder={translate('dropoff')}
+          value={dropoff}
+          onChange={(place) => setStop('dropoff', place)}
+        />
+      </Stack>
+      {serviceProblem ? <Notice tone="highlight" message={serviceProblem} /> : null}
+      {stops && (
+        <Stack gap={6}>
+          <Row role="radiogroup" aria-label={translate('carClass')} gap={10} align="stretch">
+            {RIDE_CLASSES.map((rideClass) => (
+              <FareOption
+                key={rideClass}
+                stops={stops}
+                vehicleClass={rideClass}
+                isSelected={rideClass === vehicleClass}
+                onPress={() => setDraft({ ...draft, vehicleClass: rideClass })}
+              />
+            ))}
+          </Row>
+          {placement.quote && (
+            <Text variant="caption">
+              {translate('fixedFare', { distance: formatDistance(placement.quote.distanceKm) })}
+            </Text>
+          )}
+          <PaymentFields placement={placement} isCompact />
+        </Stack>
+      )}
+    </MapScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import { getCountry } from '@superapp/domain/countries.ts';
+import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
+import type { ReactNode } from 'react';
+import type { MapMarker } from '../../platform/map.ts';
+import { useServices } from '../../platform/services.ts';
+import { getCourierPosition } from './order-phase.ts';
+import { useTrackingTexts } from './texts.ts';
+import { useOrderCourierState } from './use-order-progress.ts';
+
+/** Frames the courier and the stops that remain. */
+export function TrackingMap({ order }: { order: Order }): ReactNode {
+  const translate = useTrackingTexts();
+  const { MapView } = useServices();
+  const position = getCourierPosition(useOrderCourierState(order));
+  const { dropoff, courier } = order;
+  const pickup = ORDER_TYPE_TRAITS[order.type].hasPickupLeg ? order.pickup : null;
+
+  const markers: MapMarker[] = [];
+  if (pickup) markers.push({ id: 'pickup', kind: 'pickup', point: pickup, label: translate('pickup') });
+  if (dropoff) markers.push({ id: 'dropoff', kind: 'dropoff', point: dropoff, label: translate('dropoff') });
+  if (position && courier) {
+    const kind = courier.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';
+    markers.push({ id: 'courier', kind, point: position, label: translate('courierMarker', { name: courier.name }) });
+  }
+  const hasLeftPickup = position !== undefined && order.status === 'picked_up';
+  const route = [position, hasLeftPickup ? null : pickup, dropoff].flatMap((point) => point ?? []);
+
+  return (
+    <MapView
+      accessibilityLabel={translate('map')}
+      framedPoints={route.length > 0 ? route : [getCountry(order.country).capital]}
+      markers={markers}
+      route={route.length > 1 ? route : undefined}
+    />
+  );
+}

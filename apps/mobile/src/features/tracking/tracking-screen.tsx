@@ -1,0 +1,111 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import { hasActiveCourier, isOrderActionAllowed, isOrderActive } from '@superapp/domain/order-transitions.ts';
+import Banknote from 'lucide-react-native/icons/banknote';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { joinDetails } from '../../i18n/formatters.ts';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
+import { Button, IconButton } from '../../ui/button.tsx';
+import { Divider } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { MapScreen } from '../../ui/map-screen.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Text } from '../../ui/text.tsx';
+import { countUnits } from '../cart/cart-line.ts';
+import { isRatingAllowed } from '../rating/rating-rules.ts';
+import { CancelButton } from './cancel-button.tsx';
+import { CancellationSummary } from './cancellation-summary.tsx';
+import { CourierRow } from './courier-row.tsx';
+import { DeliveryCode } from './delivery-code.tsx';
+import { useOrderTitle } from './order-identity.ts';
+import { OrderLoader } from './order-loader.tsx';
+import { OrderTimeline } from './order-timeline.tsx';
+import { useTrackingTexts } from './texts.ts';
+import { TrackingMap } from './tracking-map.tsx';
+import { LocationDelayWarning, ProgressSteps, TrackingHeadline } from './tracking-status.tsx';
+import { usePaymentLabel } from './use-payment-label.ts';
+
+/** Replaces Tracking with Rating if the order is delivered while it is being tracked. */
+function useRatingRedirect(order: Order): void {
+  const navigation = useAppNavigation();
+  const [wasActive] = useState(isOrderActive(order));
+  const shouldRedirect = useIsFocused() && wasActive && isRatingAllowed(order);
+  useEffect(() => {
+    if (shouldRedirect) navigation.replace('Rating', { orderId: order.id });
+  }, [navigation, shouldRedirect, order.id]);
+}
+
+function OrderSummaryRow({ order }: { order: Order }): ReactNode {
+  const translate = useTrackingTexts();
+  const navigation = useAppNavigation();
+  const count = countUnits(order.items);
+  return (
+    <ListRow
+      title={useOrderTitle(order)}
+      subtitle={joinDetails(count > 0 && translate('itemCount', { count }), usePaymentLabel(order))}
+      trailing={
+        <Text variant="label" isNumeric>
+          {formatMoney(order.total, order.currency)}
+        </Text>
+      }
+      onPress={() => navigation.navigate('OrderReceipt', { orderId: order.id })}
+    />
+  );
+}
+
+/** Only the map, the headline and the delay warning subscribe to the courier's position. */
+function OrderTracking({ order }: { order: Order }): ReactNode {
+  const translate = useTrackingTexts();
+  const translateCommon = useCommonTexts();
+  const navigation = useAppNavigation();
+  const cashDue = isOrderActive(order) ? (order.cashToCollect ?? 0) : 0;
+  useRatingRedirect(order);
+  return (
+    <MapScreen
+      title={translate('title')}
+      map={<TrackingMap order={order} />}
+      mapControls={
+        <>
+          <IconButton
+            icon={X}
+            variant="floating"
+            label={translateCommon('close')}
+            onPress={() => navigation.goBack()}
+          />
+          {isOrderActionAllowed(order, 'cancel', 'customer') && <CancelButton order={order} />}
+        </>
+      }
+      footer={
+        isRatingAllowed(order) && (
+          <Button label={translate('rate')} onPress={() => navigation.replace('Rating', { orderId: order.id })} />
+        )
+      }
+    >
+      <TrackingHeadline order={order} />
+      {hasActiveCourier(order) && <LocationDelayWarning order={order} />}
+      {order.status === 'payment_pending' && <Notice tone="highlight" message={translate('paymentPending')} />}
+      <CancellationSummary order={order} />
+      <ProgressSteps order={order} />
+      <CourierRow courier={order.courier} />
+      <DeliveryCode order={order} />
+      {cashDue > order.total && (
+        <Notice
+          tone="highlight"
+          icon={Banknote}
+          message={translate('cashDue', { amount: formatMoney(cashDue, order.currency) })}
+        />
+      )}
+      <OrderSummaryRow order={order} />
+      <Divider />
+      <OrderTimeline order={order} />
+    </MapScreen>
+  );
+}
+
+export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
+  const translate = useTrackingTexts();
+  return <OrderLoader orderId={route.params.orderId} title={translate('title')} component={OrderTracking} />;
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useCommonTexts } from '../i18n/common-texts.ts';
+import { ScrollRow } from './chips.tsx';
+import { Row, Stack } from './layout.tsx';
+import { Skeleton } from './states.tsx';
+import { CONTENT_WIDTHS, SCREEN_MARGIN } from './theme.ts';
+
+/** The number of columns of at least `minColumnWidth` that fit a wide screen beside `reservedWidth`. */
+export function useColumnCount(minColumnWidth: number, reservedWidth = 0): number {
+  const availableWidth = Math.min(useWindowDimensions().width, CONTENT_WIDTHS.wide) - reservedWidth;
+  return Math.max(1, Math.floor(availableWidth / minColumnWidth));
+}
+
+export function splitIntoRows<Cell>(cells: readonly Cell[], columnCount: number): Cell[][] {
+  return Array.from({ length: Math.ceil(cells.length / columnCount) }, (_, rowIndex) =>
+    cells.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+/** Gives each child one of `columnCount` equal columns. */
+export function GridRow({
+  columnCount,
+  gap = 16,
+  children,
+}: {
+  columnCount: number;
+  gap?: number;
+  children: ReactNode[];
+}): ReactNode {
+  return (
+    <Row gap={gap} align="stretch">
+      {Array.from({ length: columnCount }, (_, columnIndex) => (
+        <Stack key={columnIndex} flex={1} style={{ minWidth: 0, paddingBottom: gap }}>
+          {children[columnIndex]}
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+export function CardSkeletons({ columnCount, rowCount = 3 }: { columnCount: number; rowCount?: number }): ReactNode {
+  const translate = useCommonTexts();
+  const cards = Array.from({ length: columnCount }, (_, columnIndex) => (
+    <Stack key={columnIndex} gap={8}>
+      <Skeleton height={110} />
+      <Skeleton width="65%" height={16} />
+      <Skeleton width="40%" height={12} />
+    </Stack>
+  ));
+  return (
+    <Stack role="progressbar" aria-label={translate('loading')}>
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <GridRow key={rowIndex} columnCount={columnCount}>
+          {cards}
+        </GridRow>
+      ))}
+    </Stack>
+  );
+}
+
+/** A horizontally scrolling row that extends through its parent's screen margin. */
+export function Carousel({ gap = 12, children }: { gap?: number; children: ReactNode }): ReactNode {
+  return (
+    <Stack style={{ marginHorizontal: -SCREEN_MARGIN }}>
+      <ScrollRow gap={gap}>{children}</ScrollRow>
+    </Stack>
+  );
+}
