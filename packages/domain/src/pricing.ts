@@ -40,3 +40,7 @@ export function calculateTotal(charges: OrderCharges, discount: number): number 
 export function calculateCancellationFee(order: { status: OrderStatus; deliveryFee: number; total: number }): number {
   return order.status === 'courier_assigned' ? Math.min(order.deliveryFee, order.total) : 0;
 }
+
+export function calculateSubtotal(lines: readonly { qty: number; unitPrice: number }[]): number {
+  return lines.reduce((subtotal, { qty, unitPrice }) => subtotal + qty * unitPrice, 0);
+}

@@ -1,3 +1,4 @@
+import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder, type Selectable } from 'kysely';
 import pg from 'pg';
 import type { DB } from './generated/schema.ts';
@@ -46,4 +47,20 @@ export function encodeJson<Value>(value: Value): RawBuilder<Value> {
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.code === '23505' && error.constraint === constraintName;
+}
+
+/** The sum of a column, or 0 if there are no rows. */
+export function sumColumn(column: string): RawBuilder<number> {
+  return sql<number>`coalesce(sum(${sql.ref(column)}), 0)`;
+}
+
+/** The right side of `column = ANY(ids)`. Unlike `IN`, it accepts an empty list and keeps the statement's text constant. */
+export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
+  return sql<string>`ANY(${ids}::uuid[])`;
+}
+
+/** The `YYYY-MM-DD` date of a timestamp column in the country's time zone. */
+export function selectLocalDate(column: string, country: CountryCode): RawBuilder<string> {
+  const offsetMinutes = sql.lit(getCountry(country).utcOffsetMinutes);
+  return sql<string>`to_char(${sql.ref(column)} AT TIME ZONE make_interval(mins => ${offsetMinutes}), 'YYYY-MM-DD')`;
 }

@@ -92,7 +92,7 @@ CREATE TABLE items (
   FOREIGN KEY (section_id, merchant_id) REFERENCES sections (id, merchant_id) ON DELETE CASCADE
 );
 CREATE INDEX ON items (section_id, sort_index);
-CREATE INDEX ON items (merchant_id, sort_index);
+CREATE INDEX ON items (merchant_id, id);
 CREATE INDEX ON items USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE users (

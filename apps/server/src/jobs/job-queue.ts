@@ -1,0 +1,93 @@
+import { CompiledQuery } from 'kysely';
+import PgBoss from 'pg-boss';
+import type { Database } from '../db/database.ts';
+import type { NotificationKind } from '../modules/notifications/notification-texts.ts';
+
+/** Payloads hold identifiers only. Every handler is idempotent, because a job can run more than once. */
+interface JobPayloads {
+  reconcile_payment: { paymentId: string };
+  settle_payment: { paymentId: string };
+  void_orphaned_hold: { paymentId: string };
+  send_refund: { refundId: string };
+  send_notification: { kind: NotificationKind; orderId: string; courierId?: string };
+}
+
+export type JobName = keyof JobPayloads;
+export type Job = { [Name in JobName]: { name: Name; data: JobPayloads[Name]; delaySeconds?: number } }[JobName];
+export type JobHandlers = { [Name in JobName]: (data: JobPayloads[Name]) => Promise<void> };
+
+/** A job whose worker exits is retried after `expireInSeconds`. Twenty exponential retries span several days. */
+const MONEY_QUEUE_OPTIONS = {
+  retryLimit: 20,
+  retryDelay: 2,
+  retryBackoff: true,
+  expireInSeconds: 45,
+  retentionMinutes: 43_200,
+};
+const QUEUE_OPTIONS: Record<JobName, Omit<PgBoss.Queue, 'name'>> = {
+  reconcile_payment: MONEY_QUEUE_OPTIONS,
+  settle_payment: MONEY_QUEUE_OPTIONS,
+  void_orphaned_hold: MONEY_QUEUE_OPTIONS,
+  send_refund: MONEY_QUEUE_OPTIONS,
+  send_notification: { retryLimit: 3, retryDelay: 2, retryBackoff: true, expireInSeconds: 45, retentionMinutes: 60 },
+};
+export const JOB_NAMES = Object.keys(QUEUE_OPTIONS) as JobName[];
+const JOB_BATCH_SIZE = 25;
+
+export interface JobQueue {
+  /** `db` is the transaction that the jobs commit with. */
+  insertJobs(db: Database, jobs: Job[]): Promise<void>;
+  /** Runs one batch. Resolves to the number of jobs that succeeded. `ignoresDelay` also runs jobs that are not due. */
+  runBatch(name: JobName, handlers: JobHandlers, options?: { ignoresDelay: boolean }): Promise<number>;
+  close(): Promise<void>;
+}
+
+function adaptDatabase(db: Database): PgBoss.Db {
+  return { executeSql: (text, values) => db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values)) };
+}
+
+export async function createJobQueue(
+  db: Database,
+  onError: (error: unknown, jobName?: JobName) => void,
+): Promise<JobQueue> {
+  const boss = new PgBoss({
+    db: adaptDatabase(db),
+    schedule: false,
+    maintenanceIntervalSeconds: 15,
+    archiveCompletedAfterSeconds: 600,
+    deleteAfterDays: 1,
+  });
+  boss.on('error', onError);
+  await boss.start();
+  for (const name of JOB_NAMES) await boss.createQueue(name, { name, ...QUEUE_OPTIONS[name] });
+
+  return {
+    async insertJobs(transactionDb, jobs) {
+      for (const { name, data, delaySeconds } of jobs) {
+        await boss.send(name, data, { startAfter: delaySeconds, db: adaptDatabase(transactionDb) });
+      }
+    },
+    async runBatch(name, handlers, options) {
+      const jobs = await boss.fetch<never>(name, {
+        batchSize: JOB_BATCH_SIZE,
+        priority: false,
+        ignoreStartAfter: options?.ignoresDelay ?? false,
+      });
+      const succeededIds: string[] = [];
+      await Promise.all(
+        jobs.map(async ({ id, data }) => {
+          try {
+            await handlers[name](data);
+            succeededIds.push(id);
+          } catch (error) {
+            onError(error, name);
+            await boss.fail(name, id);
+          }
+        }),
+      );
+      if (succeededIds.length > 0) await boss.deleteJob(name, succeededIds);
+      return succeededIds.length;
+    },
+    close: () => boss.stop({ graceful: false }),
+  };
+}

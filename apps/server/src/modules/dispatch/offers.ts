@@ -1,0 +1,132 @@
+import type { Offer } from '@superapp/domain/contract/couriers.ts';
+import { DomainError } from '@superapp/domain/errors.ts';
+import { countMinutesUntil, estimateEta } from '@superapp/domain/eta.ts';
+import type { Point } from '@superapp/domain/geo.ts';
+import { isAwaitingCourier } from '@superapp/domain/order-transitions.ts';
+import { sql, type NotNull } from 'kysely';
+import { estimateRoadDistanceMeters } from '../../adapters/route-estimator.ts';
+import { runCommand, type Command } from '../../command.ts';
+import type { ServerContext } from '../../context.ts';
+import { isUniqueViolation } from '../../db/database.ts';
+import { requireColumn } from '../../require-field.ts';
+import { getAreaName } from '../addresses/places.ts';
+import { selectCourierCashBalance } from '../ledger/balances.ts';
+import { calculateCashToCollect, calculateCourierEarnings } from '../orders/order-amounts.ts';
+import { ORDER_TYPE_POLICIES } from '../orders/policies/index.ts';
+import { lockOrder, transitionOrder } from '../orders/transition-order.ts';
+
+/** About 550 m. An offer reveals a private address only to this precision. */
+const APPROXIMATION_STEPS_PER_DEGREE = 200;
+
+/** A literal, so that the planner can use the partial index on open offers. */
+export const OPEN_STATUS = sql.lit('open' as const);
+
+function approximatePoint({ lat, lng }: Point): Point {
+  const roundCoordinate = (degrees: number): number =>
+    Math.round(degrees * APPROXIMATION_STEPS_PER_DEGREE) / APPROXIMATION_STEPS_PER_DEGREE;
+  return { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
+}
+
+export async function listOffers({ db, clock }: ServerContext, courierId: string): Promise<Offer[]> {
+  const now = clock.getNow();
+  const rows = await db
+    .selectFrom('offers')
+    .innerJoin('orders', 'orders.id', 'offers.orderId')
+    .innerJoin('zones', 'zones.id', 'orders.zoneId')
+    .innerJoin('courierStates', 'courierStates.courierId', 'offers.courierId')
+    .leftJoin('merchants', 'merchants.id', 'orders.merchantId')
+    .selectAll('orders')
+    .select([
+      'offers.createdAt as offeredAt',
+      'expiresAt',
+      'courierStates.lat',
+      'courierStates.lng',
+      'merchants.name as merchantName',
+      'zones.name as zoneName',
+    ])
+    .where('offers.courierId', '=', courierId)
+    .where('offers.status', '=', OPEN_STATUS)
+    .where('expiresAt', '>', now)
+    .where('dispatchStartsAt', 'is not', null)
+    .orderBy('orders.sequence')
+    .$narrowType<{ lat: NotNull; lng: NotNull }>()
+    .execute();
+
+  return rows.map(({ offeredAt, expiresAt, lat, lng, merchantName, zoneName, ...order }) => {
+    const { type, roadFactor, country } = order;
+    const pickup = requireColumn(order, 'pickup');
+    const dropoff = requireColumn(order, 'dropoff');
+    const courierPosition = { lat, lng };
+    const readyAt = order.readyAt ?? order.estimatedReadyAt ?? order.createdAt;
+    const nowMs = now.getTime();
+    const eta = estimateEta({ nowMs, pickup, dropoff, roadFactor, readyAtMs: readyAt.getTime(), courierPosition });
+    return {
+      orderId: order.id,
+      type,
+      errandKind: order.errandKind,
+      currency: order.currency,
+      fee: calculateCourierEarnings(order),
+      cashToCollect: calculateCashToCollect(order),
+      cashRequired: ORDER_TYPE_POLICIES[type].getCourierCashOutlay(order),
+      pickup:
+        merchantName === null
+          ? { ...approximatePoint(pickup), text: getAreaName(pickup, { name: zoneName, country }) }
+          : { lat: pickup.lat, lng: pickup.lng, text: merchantName },
+      dropoff: { ...approximatePoint(dropoff), text: order.dropoffArea },
+      pickupDistanceKm: estimateRoadDistanceMeters(courierPosition, pickup, roadFactor) / 1000,
+      tripDistanceKm: order.distanceMeters / 1000,
+      durationMinutes: countMinutesUntil(eta.deliveryAtMs, nowMs),
+      readyAt: readyAt.toISOString(),
+      createdAt: offeredAt.toISOString(),
+      expiresAt: expiresAt.toISOString(),
+    };
+  });
+}
+
+function createOfferUnavailableError(orderId: string): DomainError {
+  return new DomainError('offer_unavailable', `The caller has no open offer for orderId=${orderId}`);
+}
+
+export async function acceptOffer(command: Command, orderId: string): Promise<void> {
+  const courierId = command.actor.userId;
+  try {
+    await runCommand(command, orderId, async (transaction) => {
+      const { db, now } = transaction;
+      const order = await lockOrder(transaction, orderId);
+      const { cashBalance } = await db
+        .selectFrom('offers')
+        .select(selectCourierCashBalance(courierId, order.currency).as('cashBalance'))
+        .where(({ and }) => and({ orderId, courierId, status: 'open' }))
+        .where('expiresAt', '>', now)
+        .executeTakeFirstOrThrow(() => createOfferUnavailableError(orderId));
+      if (
+        !isAwaitingCourier(order) ||
+        Math.max(0, cashBalance) < ORDER_TYPE_POLICIES[order.type].getCourierCashOutlay(order)
+      ) {
+        throw createOfferUnavailableError(orderId);
+      }
+      await transitionOrder(
+        transaction,
+        order,
+        'assign_courier',
+        { role: 'courier', userId: courierId },
+        { courierId },
+      );
+      await db.deleteFrom('offers').where('courierId', '=', courierId).where('status', '=', OPEN_STATUS).execute();
+    });
+  } catch (error) {
+    if (isUniqueViolation(error, 'orders_one_job_per_courier'))
+      throw new DomainError('courier_busy', `courierId=${courierId} already has an active job`);
+    throw error;
+  }
+}
+
+export async function skipOffer({ db, eventBus }: ServerContext, courierId: string, orderId: string): Promise<void> {
+  await db
+    .updateTable('offers')
+    .set({ status: 'skipped' })
+    .where(({ and }) => and({ orderId, courierId }))
+    .returning('orderId')
+    .executeTakeFirstOrThrow(() => createOfferUnavailableError(orderId));
+  eventBus.publish({ type: 'offers', userId: courierId });
+}

@@ -1,0 +1,64 @@
+import type { Currency } from '@superapp/domain/countries.ts';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Transaction } from '../../context.ts';
+import type { Database, Row } from '../../db/database.ts';
+import type { LedgerAccount } from '../../db/generated/schema.ts';
+import type { LedgerEntry } from './ledger-entry.ts';
+
+/** Stands in for a wallet that has no row yet. */
+export function createEmptyWallet(userId: string, currency: Currency): Row<'wallets'> {
+  return { userId, currency, balance: 0, held: 0, outstandingBalance: 0, cashbackEarned: 0 };
+}
+
+export async function getWallet(
+  db: Database,
+  userId: string,
+  currency: Currency,
+  { isLocked = false } = {},
+): Promise<Row<'wallets'>> {
+  const wallet = await db
+    .selectFrom('wallets')
+    .selectAll()
+    .where(({ and }) => and({ userId, currency }))
+    .$if(isLocked, (query) => query.forNoKeyUpdate())
+    .executeTakeFirst();
+  return wallet ?? createEmptyWallet(userId, currency);
+}
+
+export function lockWallet({ db }: Transaction, userId: string, currency: Currency): Promise<Row<'wallets'>> {
+  return getWallet(db, userId, currency, { isLocked: true });
+}
+
+/** A scalar subquery for the sum of one owner's entries. */
+export function selectAccountBalance(
+  account: LedgerAccount,
+  ownerId: string | Expression<string>,
+  currency: Currency,
+): RawBuilder<number> {
+  return sql<number>`(
+    SELECT coalesce(sum(entry.amount), 0) FROM ledger_entries AS entry
+    WHERE entry.owner_id = ${ownerId} AND entry.account = ${sql.lit(account)} AND entry.currency = ${currency})`;
+}
+
+/** The platform's cash that a courier holds. The account is a receivable, so its sum has the opposite sign. */
+export function selectCourierCashBalance(
+  courierId: string | Expression<string>,
+  currency: Currency,
+): RawBuilder<number> {
+  return sql<number>`-${selectAccountBalance('courier_cash', courierId, currency)}`;
+}
+
+/** Credits `amount` to the user's outstanding balance. If a concurrent payment already reduced it, the excess goes to the wallet. */
+export async function createRepaymentEntries(
+  transaction: Transaction,
+  userId: string,
+  currency: Currency,
+  amount: number,
+): Promise<LedgerEntry[]> {
+  const { outstandingBalance } = await lockWallet(transaction, userId, currency);
+  const repaidAmount = Math.min(amount, outstandingBalance);
+  return [
+    { account: 'outstanding', ownerId: userId, amount: repaidAmount },
+    { account: 'wallet', ownerId: userId, type: 'refund', amount: amount - repaidAmount },
+  ];
+}

@@ -1,0 +1,96 @@
+import { assertAmountInRange, getMerchantPaymentRange } from '@superapp/domain/amount-rules.ts';
+import { getCountry } from '@superapp/domain/countries.ts';
+import { DomainError } from '@superapp/domain/errors.ts';
+import { findNearestPlace } from '@superapp/domain/gazetteer.ts';
+import { encodePayCode, REQUEST_CODE_LENGTH, type PayCodeContent } from '@superapp/domain/pay-code.ts';
+import { addMilliseconds, PAYMENT_REQUEST_TTL_MS } from '@superapp/domain/timeouts.ts';
+import { sql } from 'kysely';
+import { runCommand } from '../../command.ts';
+import type { Actor } from '../../context.ts';
+import type { Database, Row } from '../../db/database.ts';
+import { fetchPageBySequence } from '../../db/pagination.ts';
+import type { RouteHandlers } from '../../http/route-handlers.ts';
+import { generateAlphanumericCode } from '../../random-codes.ts';
+import { getImageUrl } from '../media/media-urls.ts';
+import { getActorMerchantId, getCashbackBps, getOwnMerchant } from '../merchants/merchant-queries.ts';
+import { lockPayment } from '../payments/payment-records.ts';
+import { buildPaymentView, selectPaymentRecords, type PaymentRecord } from '../payments/payment-view.ts';
+import { refundPayment } from '../payments/refund-payment.ts';
+import { payMerchant, resolvePayCode } from './pay-merchant.ts';
+
+function buildPayCode(
+  merchant: Row<'merchants'>,
+  request?: PayCodeContent['request'],
+): { payCode: string; shortCode: string } {
+  const { currency, capital } = getCountry(merchant.country);
+  const [city = ''] = (findNearestPlace(merchant, merchant.country) ?? capital).text.split(',');
+  return {
+    payCode: encodePayCode({ ...merchant, merchantCode: merchant.payCode, city, currency, request }),
+    shortCode: request?.code ?? merchant.payCode,
+  };
+}
+
+function selectCounterPayments(db: Database, actor: Actor): ReturnType<typeof selectPaymentRecords> {
+  return selectPaymentRecords(db)
+    .where('merchantId', '=', getActorMerchantId(actor))
+    .where('purpose', '=', sql.lit('merchant_payment' as const))
+    .where('status', '=', 'captured');
+}
+
+function getCounterPayment(db: Database, actor: Actor, paymentId: string): Promise<PaymentRecord> {
+  return selectCounterPayments(db, actor)
+    .where('id', '=', paymentId)
+    .executeTakeFirstOrThrow(
+      () => new DomainError('not_found', `paymentId=${paymentId} is not a pay-code payment of the caller's merchant`),
+    );
+}
+
+export const MERCHANT_PAYMENT_HANDLERS = {
+  async 'POST /pay-codes/resolve'({ context: { db, clock }, actor, body }) {
+    const { merchant, request } = await resolvePayCode(db, actor, body.payCode, clock.getNow());
+    return {
+      merchantId: merchant.id,
+      merchantName: merchant.name,
+      imageUrl: getImageUrl(merchant.imageId),
+      currency: getCountry(merchant.country).currency,
+      amount: request?.amount ?? null,
+      expiresAt: request?.expiresAt.toISOString() ?? null,
+      cashbackRateBps: getCashbackBps(merchant, actor),
+    };
+  },
+  'POST /merchant-payments': (request) => payMerchant(request, request.body),
+  'GET /merchant/pay-code': async ({ context, actor }) => buildPayCode(await getOwnMerchant(context.db, actor)),
+  async 'POST /merchant/payment-requests'({ context: { db, clock }, actor, body: { amount } }) {
+    const merchant = await getOwnMerchant(db, actor);
+    const { currency } = getCountry(merchant.country);
+    assertAmountInRange('amount', amount, getMerchantPaymentRange(currency), currency);
+    const expiresAt = addMilliseconds(clock.getNow(), PAYMENT_REQUEST_TTL_MS);
+    const request = await db
+      .insertInto('paymentRequests')
+      .values({ code: generateAlphanumericCode(REQUEST_CODE_LENGTH), merchantId: merchant.id, amount, expiresAt })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return { id: request.id, ...buildPayCode(merchant, request), amount, expiresAt: expiresAt.toISOString() };
+  },
+  'GET /merchant/payments': ({ context, actor, query }) =>
+    fetchPageBySequence(selectCounterPayments(context.db, actor), 'sequence', query, (record) =>
+      buildPaymentView(record, 'merchant'),
+    ),
+  async 'POST /merchant/payments/{paymentId}/refunds'(request) {
+    const {
+      context,
+      actor,
+      params: { paymentId },
+      body,
+    } = request;
+    await runCommand(request, paymentId, async (transaction) => {
+      await getCounterPayment(transaction.db, actor, paymentId);
+      await refundPayment(transaction, await lockPayment(transaction, paymentId), {
+        ...body,
+        createdBy: actor.userId,
+        fundingAccount: { account: 'merchant', ownerId: getActorMerchantId(actor) },
+      });
+    });
+    return buildPaymentView(await getCounterPayment(context.db, actor, paymentId), 'merchant');
+  },
+} satisfies Partial<RouteHandlers>;

@@ -1,0 +1,89 @@
+import type { CountryCode } from '@superapp/domain/countries.ts';
+import type { MerchantCategory, ShopCategory } from '@superapp/domain/enums.ts';
+import { DomainError } from '@superapp/domain/errors.ts';
+import { KM_PER_DEGREE, type Point } from '@superapp/domain/geo.ts';
+import { sql, type SqlBool } from 'kysely';
+import type { Actor } from '../../context.ts';
+import type { Database, Row } from '../../db/database.ts';
+import { buildSearchCondition } from '../../db/text-search.ts';
+import { getActorCountry } from '../auth/sessions.ts';
+
+/** Matches the expression of the index `merchants_location`. */
+const LONGITUDE_SCALE = 0.96;
+const MERCHANT_LOCATION = sql`point(lng * ${sql.lit(LONGITUDE_SCALE)}, lat)`;
+
+export function createMerchantNotFoundError(merchantId: string): DomainError {
+  return new DomainError(
+    'merchant_not_found',
+    `merchantId=${merchantId} is not an active merchant in the caller's country`,
+    { field: 'merchantId' },
+  );
+}
+
+/** Returns an active merchant of the actor's country. */
+export function getVisibleMerchant(db: Database, actor: Actor, merchantId: string): Promise<Row<'merchants'>> {
+  return db
+    .selectFrom('merchants')
+    .selectAll()
+    .where(({ and }) => and({ id: merchantId, country: getActorCountry(actor).code, status: 'active' }))
+    .executeTakeFirstOrThrow(() => createMerchantNotFoundError(merchantId));
+}
+
+export function getActorMerchantId({ userId, merchantId }: Actor): string {
+  if (!merchantId) throw new DomainError('forbidden', `userId=${userId} is not staff of a merchant`);
+  return merchantId;
+}
+
+export function getOwnMerchant(db: Database, actor: Actor): Promise<Row<'merchants'>> {
+  return db.selectFrom('merchants').selectAll().where('id', '=', getActorMerchantId(actor)).executeTakeFirstOrThrow();
+}
+
+/** A merchant's own staff earn no cashback there. */
+export function getCashbackBps(merchant: Row<'merchants'>, actor: Actor): number {
+  return actor.merchantId === merchant.id ? 0 : merchant.cashbackBps;
+}
+
+export interface NearbyMerchantFilter {
+  country: CountryCode;
+  origin: Point;
+  maxDistanceKm: number;
+  category?: MerchantCategory;
+  shopCategory?: ShopCategory;
+  /** Matches the merchant or one of its items. */
+  search?: string;
+}
+
+export type NearbyMerchant = Row<'merchants'> & { planarDistance: number };
+
+/** Returns active merchants by planar distance and id, starting after the key `after`. */
+export function listNearbyMerchants(
+  db: Database,
+  { country, origin, maxDistanceKm, category, shopCategory, search }: NearbyMerchantFilter,
+  limit: number,
+  after?: readonly [planarDistance: number, id: string],
+): Promise<NearbyMerchant[]> {
+  const originPoint = sql`point(${origin.lng * LONGITUDE_SCALE}, ${origin.lat})`;
+  const planarDistance = sql<number>`${MERCHANT_LOCATION} <-> ${originPoint}`;
+  let query = db
+    .selectFrom('merchants')
+    .selectAll()
+    .select(planarDistance.as('planarDistance'))
+    .where('status', '=', sql.lit('active' as const))
+    .where(({ and }) => and({ country, category, shopCategory }))
+    .where(sql<SqlBool>`${MERCHANT_LOCATION} <@ circle(${originPoint}, ${maxDistanceKm / KM_PER_DEGREE})`);
+  if (after) query = query.where(sql<SqlBool>`(${planarDistance}, id) > (${after[0]}, ${after[1]})`);
+  if (search?.trim()) {
+    query = query.where(({ or, exists, selectFrom }) =>
+      or([
+        buildSearchCondition('merchants.searchText', search),
+        exists(
+          selectFrom('items')
+            .select('items.id')
+            .whereRef('merchantId', '=', 'merchants.id')
+            .where(buildSearchCondition('items.searchText', search)),
+        ),
+      ]),
+    );
+  }
+  return query.orderBy('planarDistance').orderBy('id').limit(limit).execute();
+}

@@ -1,0 +1,78 @@
+import type { OrderActorRole, OrderEventType, OrderType } from '@superapp/domain/enums.ts';
+import type { ServerContext } from '../../context.ts';
+import type { Row } from '../../db/database.ts';
+import { NOTIFICATION_TEMPLATES, type NotificationKind, type NotificationTemplate } from './notification-texts.ts';
+
+type KindsByEvent = Partial<Record<OrderEventType, NotificationKind[]>>;
+
+const DEFAULT_KINDS: KindsByEvent = {
+  placed: ['new_order'],
+  accepted: ['order_accepted'],
+  ready: ['job_ready'],
+  courier_assigned: ['courier_assigned'],
+  courier_released: ['job_ended'],
+  picked_up: ['order_picked_up'],
+  arrived_at_dropoff: ['courier_arrived'],
+  delivered: ['order_delivered'],
+  rejected: ['order_cancelled'],
+  cancelled: ['order_cancelled', 'merchant_order_cancelled', 'job_ended'],
+  line_removed: ['line_removed'],
+  code_reissued: ['code_reissued'],
+  refunded: ['order_refunded'],
+};
+
+const KIND_OVERRIDES: Partial<Record<OrderType, KindsByEvent>> = {
+  ride: {
+    courier_assigned: ['driver_assigned'],
+    arrived_at_pickup: ['driver_arrived'],
+    picked_up: [],
+    arrived_at_dropoff: [],
+    delivered: ['trip_ended'],
+    cancelled: ['trip_cancelled', 'job_ended'],
+  },
+};
+
+/** The notifications of an order event. Nobody is notified of their own action. */
+export function listNotificationKinds(
+  order: Row<'orders'>,
+  eventType: OrderEventType,
+  actorRole: OrderActorRole,
+): NotificationKind[] {
+  const isInvolved = {
+    customer: order.cancelReason !== 'payment_declined',
+    merchant: order.merchantId !== null && order.placedAt !== null && order.pickedUpAt === null,
+    courier: order.courierId !== null || eventType === 'courier_released',
+  };
+  return (KIND_OVERRIDES[order.type]?.[eventType] ?? DEFAULT_KINDS[eventType] ?? []).filter((kind) => {
+    const { audience } = NOTIFICATION_TEMPLATES[kind];
+    return isInvolved[audience] && audience !== actorRole;
+  });
+}
+
+/** Job: sends one notification to each recipient, in that recipient's language. */
+export async function sendOrderNotification(
+  { db, notifier }: ServerContext,
+  { kind, orderId, courierId }: { kind: NotificationKind; orderId: string; courierId?: string },
+): Promise<void> {
+  if (!notifier) return;
+  const template: NotificationTemplate = NOTIFICATION_TEMPLATES[kind];
+  const { audience, ttlSeconds } = template;
+  const recipients = await db
+    .selectFrom(['orders', 'users'])
+    .select(['users.id as userId', 'language', 'number'])
+    .where('orders.id', '=', orderId)
+    .where(({ eb: compare, ref }) => {
+      if (audience === 'merchant') return compare('users.merchantId', '=', ref('orders.merchantId'));
+      return compare('users.id', '=', audience === 'customer' ? ref('customerId') : (courierId ?? ref('courierId')));
+    })
+    .where(({ and }) => and({ deleted: false, suspended: false }))
+    .execute();
+  if (recipients.length === 0) return;
+
+  await notifier.sendNotifications(
+    recipients.map(({ userId, language, number }) => {
+      const [title = '', body = ''] = template[language].map((text) => text.replace('{number}', number));
+      return { userId, title, body, data: { audience, orderId }, ttlSeconds };
+    }),
+  );
+}

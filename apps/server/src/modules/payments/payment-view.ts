@@ -1,0 +1,84 @@
+import type { Payment } from '@superapp/domain/contract/payments.ts';
+import type { DeclineReason } from '@superapp/domain/enums.ts';
+import { DomainError } from '@superapp/domain/errors.ts';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { DB } from '../../db/generated/schema.ts';
+import { abbreviateName } from '../users/user-queries.ts';
+import type { PaymentRow } from './payment-records.ts';
+
+const RECEIPT_NUMBER_LENGTH = 6;
+
+export type PaymentRecord = PaymentRow & { customerName: string | null; merchantName: string | null };
+
+export function selectPaymentRecords(db: Database): SelectQueryBuilder<DB, 'payments', PaymentRecord> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .select(({ selectFrom }) => [
+      selectFrom('users').select('name').whereRef('users.id', '=', 'payments.userId').as('customerName'),
+      selectFrom('merchants').select('name').whereRef('merchants.id', '=', 'payments.merchantId').as('merchantName'),
+    ]);
+}
+
+export function calculateNetCashback({
+  status,
+  cashback,
+  cashbackReversed,
+}: Pick<PaymentRow, 'status' | 'cashback' | 'cashbackReversed'>): number {
+  return status === 'captured' ? cashback - cashbackReversed : 0;
+}
+
+export function buildPaymentView(record: PaymentRecord, audience: 'payer' | 'merchant'): Payment {
+  const {
+    id,
+    purpose,
+    status,
+    declineReason,
+    currency,
+    amount,
+    capturedAmount,
+    refundedAmount,
+    merchantId,
+    merchantName,
+    orderId,
+    paymentRequestId,
+  } = record;
+  return {
+    id,
+    number: id.slice(-RECEIPT_NUMBER_LENGTH).toUpperCase(),
+    purpose,
+    status,
+    paymentMethod: record.method,
+    card: audience === 'payer' ? record.card : null,
+    declineReason,
+    currency,
+    amount,
+    capturedAmount,
+    refundedAmount,
+    cashback: calculateNetCashback(record),
+    customerName: abbreviateName(record.customerName ?? ''),
+    merchantId,
+    merchantName,
+    orderId,
+    paymentRequestId,
+    createdAt: record.createdAt.toISOString(),
+  };
+}
+
+export async function getOwnPayment(db: Database, userId: string, paymentId: string): Promise<Payment> {
+  const record = await selectPaymentRecords(db)
+    .where(({ and }) => and({ id: paymentId, userId }))
+    .executeTakeFirstOrThrow(
+      () => new DomainError('not_found', `paymentId=${paymentId} is not one of the caller's payments`),
+    );
+  return buildPaymentView(record, 'payer');
+}
+
+export function createDeclineError(paymentId: string, declineReason: DeclineReason | null | undefined): DomainError {
+  const reason = declineReason ?? 'card_declined';
+  return new DomainError('payment_declined', `paymentId=${paymentId} was declined with reason=${reason}`, {
+    field: 'cardId',
+    reason,
+  });
+}

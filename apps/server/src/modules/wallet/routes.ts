@@ -1,0 +1,58 @@
+import { assertAmountInRange, getTopUpRange } from '@superapp/domain/amount-rules.ts';
+import { fetchPageBySequence } from '../../db/pagination.ts';
+import type { RouteHandlers } from '../../http/route-handlers.ts';
+import { getActorCountry } from '../auth/sessions.ts';
+import { createEmptyWallet, lockWallet } from '../ledger/balances.ts';
+import { chargeImmediately } from '../payments/charge-immediately.ts';
+
+export const WALLET_HANDLERS = {
+  async 'GET /wallet'({ context, actor }) {
+    const { currency } = getActorCountry(actor);
+    const wallets = await context.db
+      .selectFrom('wallets')
+      .selectAll()
+      .where('userId', '=', actor.userId)
+      .orderBy('currency')
+      .execute();
+    return {
+      ...(wallets.find((wallet) => wallet.currency === currency) ?? createEmptyWallet(actor.userId, currency)),
+      otherWallets: wallets.filter(
+        (wallet) => wallet.currency !== currency && wallet.balance + wallet.outstandingBalance > 0,
+      ),
+    };
+  },
+  'GET /wallet/transactions': ({ context, actor, query }) =>
+    fetchPageBySequence(
+      context.db
+        .selectFrom('walletTransactions')
+        .leftJoin('payments', 'payments.id', 'walletTransactions.paymentId')
+        .leftJoin('merchants', 'merchants.id', 'payments.merchantId')
+        .leftJoin('orders', 'orders.id', 'payments.orderId')
+        .selectAll('walletTransactions')
+        .select([
+          'purpose',
+          'payments.merchantId',
+          'merchants.name as merchantName',
+          'orderId',
+          'orders.type as orderType',
+        ])
+        .where('walletTransactions.userId', '=', actor.userId)
+        .where('walletTransactions.currency', '=', query.currency ?? getActorCountry(actor).currency),
+      'walletTransactions.sequence',
+      query,
+      (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
+    ),
+  'POST /wallet/topups': (request) =>
+    chargeImmediately(request, { ...request.body, paymentMethod: 'card' }, () => {
+      const { currency } = getActorCountry(request.actor);
+      assertAmountInRange('amount', request.body.amount, getTopUpRange(currency), currency);
+      return { purpose: 'topup', currency };
+    }),
+  'POST /wallet/outstanding-payments': (request) =>
+    chargeImmediately(request, request.body, async (transaction) => {
+      const { currency } = getActorCountry(request.actor);
+      const { outstandingBalance } = await lockWallet(transaction, request.actor.userId, currency);
+      assertAmountInRange('amount', request.body.amount, { minimum: 1, maximum: outstandingBalance }, currency);
+      return { purpose: 'outstanding_balance', currency };
+    }),
+} satisfies Partial<RouteHandlers>;

@@ -1,0 +1,12 @@
+import { randomInt } from 'node:crypto';
+
+/** Omits 0, 1, I, L and O, which are easily confused when read aloud or typed. */
+const UNAMBIGUOUS_CHARACTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+export function generateNumericCode(length: number): string {
+  return String(randomInt(10 ** length)).padStart(length, '0');
+}
+
+export function generateAlphanumericCode(length: number): string {
+  return Array.from({ length }, () => UNAMBIGUOUS_CHARACTERS[randomInt(UNAMBIGUOUS_CHARACTERS.length)]).join('');
+}

@@ -1,0 +1,28 @@
+import websocket from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context.ts';
+import { relayEvent } from './relay-event.ts';
+import { SocketConnection } from './socket-connection.ts';
+import { SubscriberIndex } from './subscriber-index.ts';
+
+const SERVICE_RESTART_CLOSE_CODE = 1012;
+
+/** Serves `/ws`. A socket authenticates with its first message and never by cookie, so any origin may open one. */
+export async function registerRealtime(app: FastifyInstance, context: ServerContext): Promise<void> {
+  const index = new SubscriberIndex();
+  await app.register(websocket, { options: { maxPayload: context.config.maxSocketMessageBytes } });
+  app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) =>
+    new SocketConnection(context, index, socket).start(),
+  );
+
+  context.eventBus.subscribe((event) => {
+    if (event.type === 'events_lost') {
+      // Clients respond by reconnecting and refetching.
+      app.websocketServer.clients.forEach((socket) => socket.close(SERVICE_RESTART_CLOSE_CODE));
+    } else {
+      relayEvent(context, index, event).catch((error: unknown) =>
+        context.logger.warn({ err: error }, `Relaying an event of type=${event.type} failed`),
+      );
+    }
+  });
+}
