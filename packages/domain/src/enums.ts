@@ -124,5 +124,8 @@ export const LEDGER_KINDS = [
   'refund',
   'refund_result',
   'account_closure',
+  'float_issue',
+  'cash_remittance',
+  'payout',
 ] as const;
 export type LedgerKind = (typeof LEDGER_KINDS)[number];

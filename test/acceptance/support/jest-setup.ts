@@ -1,0 +1,18 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+// The first use of a lazily loaded screen compiles it, which takes long on a busy machine.
+configure({ asyncUtilTimeout: 45_000 });
+
+// Cache expiry timers must not keep the Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+// Socket events and responses arrive at any time, as on a device, so React schedules its own updates.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,20 @@
+import { App } from '@superapp/mobile/app/app.tsx';
+import { getUserStorageKey, SESSION_STORAGE_KEY } from '@superapp/mobile/state/persistence.ts';
+import { render } from '@testing-library/react-native';
+import { server } from './remote-server.ts';
+import { createTestDevice } from './test-device.tsx';
+
+/**
+ * Starts the app on `device`. With `user`, a fixture that has a token, it starts signed in, optionally with a selected
+ * `address`. To restart the app, call `screen.unmount()` and then `renderApp({ device })`.
+ */
+export async function renderApp({ user, address, device = createTestDevice() } = {}) {
+  const { services } = device;
+  if (user) {
+    const session = { token: user.token, user: await server.call(user, 'GET /me'), isCustomerMode: false };
+    await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  }
+  if (address) await services.storage.setItem(getUserStorageKey(user.id, 'selectedAddress'), JSON.stringify(address));
+  render(<App services={services} />);
+  return device;
+}

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+import { CITY_CENTER } from '../../support/fixture-values.ts';
+
+const { apiUrl, fetch, WebSocket } = globalThis.testEnvironment;
+
+function createMemoryStorage() {
+  const valuesByKey = new Map();
+  return {
+    valuesByKey,
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    setItem: async (key, value) => void valuesByKey.set(key, value),
+    removeItem: async (key) => void valuesByKey.delete(key),
+  };
+}
+
+/** A phone for `App`: real network clients, scripted hardware, and storage that outlives a render. */
+export function createTestDevice(serviceOverrides = {}) {
+  const networkListeners = new Set();
+  const positionListeners = new Set();
+  const sockets = new Set();
+  let isOnline = true;
+  let areSocketsBlocked = false;
+  let point = CITY_CENTER;
+  const getPosition = () => ({ lat: point.lat, lng: point.lng, heading: 0, timestampMs: Date.now() });
+
+  const device = {
+    isLocationPermitted: true,
+    /** What the photo picker returns. */
+    nextPhoto: 'cancelled',
+    /** If it returns true, the request reaches the server but its response is lost. */
+    shouldLoseResponse: (_method, _path) => false,
+    alertSoundCount: 0,
+    openedUrls: [],
+    capturedErrors: [],
+
+    setOnline(value) {
+      isOnline = value;
+      device.setSocketsBlocked(!value);
+      networkListeners.forEach((listener) => listener(value));
+    },
+    setSocketsBlocked(value) {
+      areSocketsBlocked = value;
+      if (value) sockets.forEach((socket) => socket.terminate());
+    },
+    moveTo(nextPoint) {
+      point = nextPoint;
+      positionListeners.forEach((listener) => listener(getPosition()));
+    },
+
+    services: {
+      apiUrl,
+      basePath: '',
+      linkPrefixes: [],
+      deviceLanguage: 'en',
+      deviceCountry: null,
+      async fetch(url, init) {
+        if (!isOnline) throw new TypeError('The device is offline');
+        const response = await fetch(url, init);
+        if (device.shouldLoseResponse(init.method, url.slice(apiUrl.length)))
+          throw new TypeError('The response was lost');
+        // Parsing here creates the objects in Jest's realm, where libraries recognise them as plain objects.
+        return Object.assign(response, { json: async () => JSON.parse(await response.text()) });
+      },
+      createWebSocket(url) {
+        const socket = new WebSocket(url);
+        sockets.add(socket);
+        if (areSocketsBlocked) socket.terminate();
+        return socket;
+      },
+      createUuid: randomUUID,
+      loadFonts: async () => undefined,
+      openUrl: async (url) => void device.openedUrls.push(url),
+      openSettings: async () => void device.openedUrls.push('settings'),
+      playAlertSound: () => void (device.alertSoundCount += 1),
+      storage: createMemoryStorage(),
+      secureStorage: createMemoryStorage(),
+      network: {
+        subscribe(listener) {
+          networkListeners.add(listener);
+          listener(isOnline);
+          return () => networkListeners.delete(listener);
+        },
+      },
+      location: {
+        requestPermission: async () => device.isLocationPermitted,
+        getCurrentPosition: async () => getPosition(),
+        async watchPosition(listener) {
+          positionListeners.add(listener);
+          listener(getPosition());
+          return () => positionListeners.delete(listener);
+        },
+      },
+      photoPicker: { pickPhoto: async () => device.nextPhoto },
+      monitoring: { captureError: (error) => device.capturedErrors.push(error), addBreadcrumb: () => undefined },
+      // Tests read and call the props: `screen.getByTestId('map').props.markers`.
+      MapView: (props) => <View testID="map" {...props} />,
+      QrScanner: (props) => <View testID="scanner" {...props} />,
+      ...serviceOverrides,
+    },
+  };
+  return device;
+}
