@@ -46,7 +46,7 @@ export function applyUserChannelData(queryClient: QueryClient, store: Store, dat
     case 'order':
       return applyOrderUpdate(queryClient, data.order);
     case 'order_unassigned':
-      return invalidateRoutes(queryClient, 'GET /orders');
+      return invalidateRoutes(queryClient, 'GET /orders', 'GET /orders/{orderId}');
     case 'offers': {
       const offersKey = createQueryKey('GET /courier/offers', {});
       queryClient.setQueryData(offersKey, { items: data.offers, nextCursor: null });

@@ -1,17 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { FormFieldProps } from './form-fields.tsx';
 import { Row, Stack } from './layout.tsx';
 import { Field } from './text-field.tsx';
 import { Text } from './text.tsx';
 import { useColors, type ColorName } from './theme.ts';
 
-export interface CodeValues {
-  code: string;
-}
-
-interface FormCodeFieldProps extends Pick<TextInputProps, 'autoComplete' | 'autoFocus'> {
-  control: Control<CodeValues>;
+interface FormCodeFieldProps<Input extends FieldValues, Output>
+  extends FormFieldProps<Input, Output>, Pick<TextInputProps, 'autoComplete' | 'autoFocus'> {
   label: string;
   hint?: string;
   length: number;
@@ -21,20 +18,21 @@ interface FormCodeFieldProps extends Pick<TextInputProps, 'autoComplete' | 'auto
 }
 
 /** One box per digit. A single transparent input covers the boxes, so that paste and autofill work. */
-export function FormCodeField({
+export function FormCodeField<Input extends FieldValues, Output>({
   control,
+  name,
   label,
   hint,
   length,
   onComplete,
   ...inputProps
-}: FormCodeFieldProps): ReactNode {
+}: FormCodeFieldProps<Input, Output>): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController({ control, name: 'code' });
+  } = useController({ control, name });
 
   function handleChangeText(text: string): void {
     const digits = text.replace(/\D/g, '');

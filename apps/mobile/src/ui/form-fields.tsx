@@ -5,7 +5,7 @@ import { ChipGroup, type Choice } from './chips.tsx';
 import { Field, TextField, type TextFieldProps } from './text-field.tsx';
 import { Text } from './text.tsx';
 
-interface FormFieldProps<Input extends FieldValues, Output> {
+export interface FormFieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
   name: Path<Input>;
 }

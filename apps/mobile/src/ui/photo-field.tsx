@@ -2,10 +2,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useApiMutation } from '../api/mutations.ts';
 import { defineTexts } from '../i18n/i18n.ts';
 import { useServices } from '../platform/services.ts';
 import { Button, IconButton } from './button.tsx';
+import type { FormFieldProps } from './form-fields.tsx';
 import { OrderPhoto } from './images.tsx';
 import { Row, Stack } from './layout.tsx';
 import { ErrorNotice, Notice } from './notice.tsx';
@@ -97,5 +99,20 @@ export function PhotoField({ sources, value, onChange, ...fieldProps }: PhotoFie
         />
       )}
     </Field>
+  );
+}
+
+/** The form's value is the photo's id, or the empty string. */
+export function FormPhotoField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormFieldProps<Input, Output> & Pick<PhotoFieldProps, 'label' | 'hint' | 'sources'>): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <PhotoField {...fieldProps} value={value} error={error?.message} onChange={(photoId) => onChange(photoId ?? '')} />
   );
 }

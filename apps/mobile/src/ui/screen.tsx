@@ -5,24 +5,23 @@ import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../i18n/common-texts.ts';
-import { IconButton, type ButtonVariant } from './button.tsx';
+import { IconButton, type ButtonProps } from './button.tsx';
 import { Divider, Row, Stack } from './layout.tsx';
 import { Heading, Text } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
 
 export function BackButton({
   variant = 'secondary',
+  size,
   onPress,
-}: {
-  variant?: ButtonVariant;
-  onPress?: () => void;
-}): ReactNode {
+}: Partial<Pick<ButtonProps, 'variant' | 'size' | 'onPress'>>): ReactNode {
   const translate = useCommonTexts();
   const navigation = useNavigation();
   return (
     <IconButton
       icon={ArrowLeft}
       variant={variant}
+      size={size}
       label={translate('back')}
       onPress={onPress ?? (() => navigation.goBack())}
     />

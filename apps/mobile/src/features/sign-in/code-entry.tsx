@@ -3,10 +3,10 @@ import { useTransition, type ReactNode } from 'react';
 import { useServerTimeMs } from '../../api/connection.ts';
 import { formatCountdown } from '../../i18n/formatters.ts';
 import { Button } from '../../ui/button.tsx';
-import { FormCodeField, type CodeValues } from '../../ui/code-field.tsx';
+import { FormCodeField } from '../../ui/code-field.tsx';
 import { useShowErrorToast, useShowToast } from '../../ui/toast.tsx';
 import type { AppForm } from '../../ui/use-app-form.ts';
-import { useSendCode, type SentCode } from './sent-code.ts';
+import { useSendCode, type CodeValues, type SentCode } from './sent-code.ts';
 import { useSignInTexts } from './texts.ts';
 
 interface ResendButtonProps {
@@ -54,6 +54,7 @@ export function CodeEntry({
     <>
       <FormCodeField
         control={form.control}
+        name="code"
         label={translate('code')}
         length={LIMITS.signInCodeLength}
         autoComplete="one-time-code"

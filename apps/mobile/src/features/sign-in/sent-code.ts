@@ -7,7 +7,6 @@ import { useApiClient } from '../../api/connection.ts';
 import { useApiMutation } from '../../api/mutations.ts';
 import { useLanguage } from '../../i18n/i18n.ts';
 import { useDraft } from '../../state/drafts.ts';
-import type { CodeValues } from '../../ui/code-field.tsx';
 
 export type CodeRecipient = Omit<RouteBody<'POST /auth/code'>, 'language'>;
 
@@ -16,6 +15,10 @@ export interface SentCode {
   /** The normalised phone number or e-mail address. */
   destination: string;
   resendAtMs: number;
+}
+
+export interface CodeValues {
+  code: string;
 }
 
 export const SIGN_IN_CODE_SCHEMA = Joi.object<CodeValues>({ code: createDigitsRule(LIMITS.signInCodeLength) });

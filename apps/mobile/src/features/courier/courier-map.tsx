@@ -1,0 +1,37 @@
+import { Suspense, type ReactNode } from 'react';
+import { getCourierPoint, useOwnCourierState } from '../../api/courier-state.ts';
+import type { MapMarker } from '../../platform/map.ts';
+import { useServices } from '../../platform/services.ts';
+import { useCountry } from '../../state/session.ts';
+import type { JobStops } from './job-steps.ts';
+import { useCourierTexts } from './texts.ts';
+
+/** The courier's position and the route through the remaining stops. */
+export function CourierMap(stops: JobStops): ReactNode {
+  const translate = useCourierTexts();
+  const { MapView } = useServices();
+  const { capital } = useCountry();
+  const state = useOwnCourierState().data;
+  const position = getCourierPoint(state);
+
+  const markers: MapMarker[] = [];
+  if (position) {
+    const kind = state?.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';
+    markers.push({ id: 'courier', kind, point: position, label: translate('yourPosition') });
+  }
+  for (const kind of ['pickup', 'dropoff'] as const) {
+    const stop = stops[kind];
+    if (stop) markers.push({ id: kind, kind, point: { lat: stop.lat, lng: stop.lng }, label: stop.text });
+  }
+  const points = markers.map(({ point }) => point);
+  return (
+    <Suspense>
+      <MapView
+        accessibilityLabel={translate('map')}
+        framedPoints={points.length > 0 ? points : [capital]}
+        markers={markers}
+        route={points.length > 1 ? points : undefined}
+      />
+    </Suspense>
+  );
+}

@@ -1,0 +1,145 @@
+import type { Earnings } from '@superapp/domain/contract/couriers.ts';
+import { convertWallClockToDate, getWallClock } from '@superapp/domain/local-time.ts';
+import { formatMoney, sumAmounts } from '@superapp/domain/money.ts';
+import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
+import type { ReactNode } from 'react';
+import { useServerTimeMs } from '../../api/connection.ts';
+import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
+import { useLanguage } from '../../i18n/i18n.ts';
+import { showTab, useAppNavigation } from '../../navigation/routes.ts';
+import { useCountry } from '../../state/session.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Card, Divider, Row, Stack } from '../../ui/layout.tsx';
+import { ListRow, ValueRow } from '../../ui/list-row.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { EmptyState, QueryContent } from '../../ui/states.tsx';
+import { Heading, Text } from '../../ui/text.tsx';
+import { useEarnings } from './courier-queries.ts';
+import { useCourierTexts } from './texts.ts';
+
+const CHART_DAY_COUNT = 7;
+const CHART_HEIGHT = 72;
+const MIN_BAR_HEIGHT = 4;
+
+function useFormatJobSummary({ currency }: Earnings): (jobCount: number, tips: number) => string {
+  const translate = useCourierTexts();
+  return (count, tips) =>
+    joinDetails(
+      translate('jobCount', { count }),
+      tips > 0 && translate('tips', { amount: formatMoney(tips, currency) }),
+    );
+}
+
+function WeekSummary({ earnings }: { earnings: Earnings }): ReactNode {
+  const translate = useCourierTexts();
+  const formatJobSummary = useFormatJobSummary(earnings);
+  const today = getWallClock(useServerTimeMs(MINUTE_MS), useCountry().code).locale(useLanguage());
+  const days = Array.from({ length: CHART_DAY_COUNT }, (_, index) => {
+    const day = today.subtract(CHART_DAY_COUNT - 1 - index, 'day');
+    const totals = earnings.days.find(({ date }) => date === day.format('YYYY-MM-DD'));
+    return { weekday: day.format('ddd'), total: 0, jobCount: 0, tips: 0, ...totals };
+  });
+  const sumField = (field: 'total' | 'jobCount' | 'tips'): number => sumAmounts(days.map((day) => day[field]));
+  const maxTotal = Math.max(1, ...days.map(({ total }) => total));
+  return (
+    <Stack background="primary" radius="sheet" padding={20} gap={16}>
+      <Stack>
+        <Text color="onPrimary">{translate('lastSevenDays')}</Text>
+        <Text variant="display" color="onPrimary" isNumeric>
+          {formatMoney(sumField('total'), earnings.currency)}
+        </Text>
+        <Text variant="caption" color="onPrimary">
+          {formatJobSummary(sumField('jobCount'), sumField('tips'))}
+        </Text>
+      </Stack>
+      <Row aria-hidden gap={8} align="flex-end">
+        {days.map(({ weekday, total }, index) => (
+          <Stack key={weekday} flex={1} gap={6}>
+            <Stack
+              background="onPrimary"
+              radius="badge"
+              style={{
+                height: Math.max(MIN_BAR_HEIGHT, (total / maxTotal) * CHART_HEIGHT),
+                opacity: index === CHART_DAY_COUNT - 1 ? 1 : 0.45,
+              }}
+            />
+            <Text variant="caption" color="onPrimary" align="center" allowFontScaling={false} style={{ fontSize: 12 }}>
+              {weekday}
+            </Text>
+          </Stack>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+function DailyEarnings({ earnings }: { earnings: Earnings }): ReactNode {
+  const translate = useCourierTexts();
+  const navigation = useAppNavigation();
+  const { code: country } = useCountry();
+  const { formatDay } = useTimeFormatters(country);
+  const formatJobSummary = useFormatJobSummary(earnings);
+  if (earnings.days.length === 0)
+    return (
+      <EmptyState
+        illustration="chart"
+        title={translate('noEarnings')}
+        message={translate('noEarningsMessage')}
+        action={{ label: translate('findJobs'), onPress: () => showTab(navigation, 'CourierHome') }}
+      />
+    );
+  return (
+    <Stack>
+      <Heading>{translate('byDay')}</Heading>
+      {earnings.days.map(({ date, jobCount, tips, total }) => (
+        <ListRow
+          key={date}
+          title={formatDay(convertWallClockToDate(date, country))}
+          subtitle={formatJobSummary(jobCount, tips)}
+          trailing={
+            <Text variant="label" isNumeric>
+              {formatMoney(total, earnings.currency)}
+            </Text>
+          }
+        />
+      ))}
+    </Stack>
+  );
+}
+
+export function EarningsScreen(): ReactNode {
+  const translate = useCourierTexts();
+  const query = useEarnings();
+  const rating = query.data?.rating;
+  const ratingBadge = rating?.average ? (
+    <Badge tone="highlight" label={`★ ${rating.average.toFixed(1)} (${rating.count})`} />
+  ) : null;
+  return (
+    <Screen title={translate('earnings')} headerActions={ratingBadge}>
+      <QueryContent query={query}>
+        {(earnings) => (
+          <>
+            <WeekSummary earnings={earnings} />
+            <Card>
+              <ValueRow
+                label={translate('unpaidBalance')}
+                value={formatMoney(earnings.unpaidBalance, earnings.currency)}
+                color="text"
+              />
+              <Divider />
+              <Stack gap={4}>
+                <ValueRow
+                  label={translate('cashBalance')}
+                  value={formatMoney(earnings.cashBalance, earnings.currency)}
+                  color="text"
+                />
+                <Text variant="caption">{translate('cashBalanceHint')}</Text>
+              </Stack>
+            </Card>
+            <DailyEarnings earnings={earnings} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import { isOrderActionAllowed } from '@superapp/domain/order-transitions.ts';
+import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactNode } from 'react';
+import { useApiClient } from '../../api/connection.ts';
+import { useIdempotentMutation } from '../../api/mutations.ts';
+import { useOrderCommand } from '../../api/orders.ts';
+import { Button } from '../../ui/button.tsx';
+import { useRequestConfirmation } from '../../ui/dialog.tsx';
+import { ErrorNotice, Notice } from '../../ui/notice.tsx';
+import { useShowErrorToast } from '../../ui/toast.tsx';
+import { FailureSheet } from './failure-sheet.tsx';
+import { getJobKind, getNextJobStep } from './job-steps.ts';
+import { useJobTexts } from './job-texts.ts';
+import { ProofSheet } from './proof-sheet.tsx';
+import { ReceiptSheet } from './receipt-sheet.tsx';
+
+interface StepButtonProps<Step> {
+  order: Order;
+  step: Step;
+  label: string;
+}
+
+function DirectStepButton({ order, step, label }: StepButtonProps<'arrive' | 'pickup'>): ReactNode {
+  const recordStep = useOrderCommand(`POST /orders/{orderId}/${step}`);
+  const apiClient = useApiClient();
+  function sendStep(): void {
+    // `occurredAt` also distinguishes the two arrivals, which would otherwise share a stored idempotency key.
+    const body = recordStep.variables?.body ?? { occurredAt: new Date(apiClient.getServerTimeMs()).toISOString() };
+    recordStep.mutate({ params: { orderId: order.id }, body });
+  }
+  return (
+    <>
+      <ErrorNotice error={recordStep.error} />
+      <Button size="large" label={label} isLoading={recordStep.isPending} onPress={sendStep} />
+    </>
+  );
+}
+
+function ProofStepButton({ order, step, label }: StepButtonProps<'pickup' | 'deliver'>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button size="large" label={label} onPress={() => setIsOpen(true)} />
+      {isOpen && <ProofSheet order={order} step={step} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function ReceiptButton({ order }: { order: Order }): ReactNode {
+  const translate = useJobTexts();
+  const [isOpen, setIsOpen] = useState(false);
+  const recordedAmount = order.receiptAmount === null ? undefined : formatMoney(order.receiptAmount, order.currency);
+  return (
+    <>
+      <Button
+        size="large"
+        variant={recordedAmount ? 'secondary' : 'primary'}
+        label={translate(recordedAmount ? 'correctReceipt' : 'recordReceipt')}
+        detail={recordedAmount}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ReceiptSheet order={order} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+export function NextStepButton({ order }: { order: Order }): ReactNode {
+  const translate = useJobTexts();
+  const step = getNextJobStep(order);
+  if (order.isCodeLocked) return <Notice tone="danger" icon={Lock} message={translate('codeLocked')} />;
+  if (step === 'receipt') return <ReceiptButton order={order} />;
+  if (step === 'arrive')
+    return <DirectStepButton key={order.status} order={order} step={step} label={translate('arrived')} />;
+  const label = translate(`${step}Action.${getJobKind(order)}`);
+  if (step === 'pickup' && ORDER_TYPE_TRAITS[order.type].codeStep !== step)
+    return <DirectStepButton key={step} order={order} step={step} label={label} />;
+  return <ProofStepButton key={step} order={order} step={step} label={label} />;
+}
+
+function ReleaseButton({ orderId }: { orderId: string }): ReactNode {
+  const translate = useJobTexts();
+  const requestConfirmation = useRequestConfirmation();
+  const releaseJob = useIdempotentMutation('POST /orders/{orderId}/release', {
+    invalidates: ['GET /orders', 'GET /orders/{orderId}'],
+    onError: useShowErrorToast(),
+  });
+  async function confirmRelease(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate('releaseTitle'),
+      message: translate('releaseMessage'),
+      confirmLabel: translate('releaseConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) releaseJob.mutate({ params: { orderId } });
+  }
+  return (
+    <Button
+      variant="dangerLink"
+      size="large"
+      label={translate('release')}
+      isLoading={releaseJob.isPending}
+      onPress={() => void confirmRelease()}
+    />
+  );
+}
+
+/** The actions that leave the normal sequence of steps. */
+export function SecondaryJobActions({ order }: { order: Order }): ReactNode {
+  const translate = useJobTexts();
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <>
+      {order.receiptAmount !== null && <ReceiptButton order={order} />}
+      {isOrderActionAllowed(order, 'release_courier', 'courier') && <ReleaseButton orderId={order.id} />}
+      {isOrderActionAllowed(order, 'fail_delivery', 'courier') && (
+        <Button
+          variant="dangerLink"
+          size="large"
+          label={translate('reportProblem')}
+          onPress={() => setIsReporting(true)}
+        />
+      )}
+      {isReporting && <FailureSheet order={order} onClose={() => setIsReporting(false)} />}
+    </>
+  );
+}

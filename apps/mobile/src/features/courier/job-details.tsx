@@ -1,0 +1,81 @@
+import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Flag from 'lucide-react-native/icons/flag';
+import IdCard from 'lucide-react-native/icons/id-card';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactNode } from 'react';
+import { useTimeFormatters } from '../../i18n/formatters.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { OrderPhoto } from '../../ui/images.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Heading, Text } from '../../ui/text.tsx';
+import { OrderLines } from '../orders/order-lines.tsx';
+import { getJobKind, getNextJobStep, getRemainingStops, isBeforePickup } from './job-steps.ts';
+import { useJobTexts } from './job-texts.ts';
+import { JobTypeBadge } from './job-type-badge.tsx';
+import { NextStop } from './next-stop.tsx';
+
+/** What the courier must do about money at the drop-off. */
+export function CashNotice({ order }: { order: Order }): ReactNode {
+  const translate = useJobTexts();
+  const cashAmount = order.cashAmount ?? order.cashToCollect;
+  if (!cashAmount) return <Notice icon={CircleCheck} message={translate('prepaid')} />;
+  const amount = formatMoney(cashAmount, order.currency);
+  return (
+    <Notice
+      tone="highlight"
+      icon={Banknote}
+      message={translate(order.cashAmount ? 'carryCash' : 'collectCash', { amount })}
+    />
+  );
+}
+
+function ReadinessBadge({ order }: { order: Order }): ReactNode {
+  const translate = useJobTexts();
+  const { formatTime } = useTimeFormatters(order.country);
+  if (order.readyAt) return <Badge tone="primary" label={translate('orderReady')} />;
+  if (!order.estimatedReadyAt) return null;
+  return <Badge tone="highlight" label={translate('readyAt', { time: formatTime(order.estimatedReadyAt) })} />;
+}
+
+export function JobDetails({ order }: { order: Order }): ReactNode {
+  const translate = useJobTexts();
+  const { maxPurchase, receiptAmount, dropoff, currency } = order;
+  const legTitleKey = `${isBeforePickup(order) ? 'pickupTitle' : 'dropoffTitle'}.${getJobKind(order)}` as const;
+  return (
+    <>
+      <Stack gap={4}>
+        <Row gap={6} wrap>
+          <JobTypeBadge job={order} />
+          <Badge label={`#${order.number}`} />
+          {order.merchant && isBeforePickup(order) && <ReadinessBadge order={order} />}
+        </Row>
+        <Heading variant="title" aria-live="polite">
+          {translate(getNextJobStep(order) === 'receipt' ? 'receiptTitle' : legTitleKey)}
+        </Heading>
+        {getNextJobStep(order) !== 'receipt' && <NextStop order={order} />}
+      </Stack>
+      {order.description ? <Text variant="label">{order.description}</Text> : null}
+      {maxPurchase !== null && receiptAmount === null ? (
+        <Notice
+          tone="highlight"
+          icon={ReceiptText}
+          message={translate('spendLimit', { amount: formatMoney(maxPurchase, currency) })}
+        />
+      ) : (
+        <CashNotice order={order} />
+      )}
+      {order.requiresAgeCheck && <Notice tone="highlight" icon={IdCard} message={translate('ageCheckAhead')} />}
+      {order.photoUrl ? <OrderPhoto photoUrl={order.photoUrl} label={translate('errandPhoto')} /> : null}
+      <OrderLines order={order} />
+      {order.note ? <Text color="mutedText">{translate('customerNote', { note: order.note })}</Text> : null}
+      {getRemainingStops(order).pickup && dropoff && (
+        <ListRow icon={Flag} title={dropoff.text} subtitle={translate('dropoff')} />
+      )}
+    </>
+  );
+}

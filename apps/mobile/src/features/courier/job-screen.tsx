@@ -1,0 +1,80 @@
+import { formatMoney } from '@superapp/domain/money.ts';
+import { useEffect, type ReactNode } from 'react';
+import { hasErrorCode } from '../../api/api-error.ts';
+import { useLiveOrder } from '../../api/orders.ts';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { showTab, type ScreenProps } from '../../navigation/routes.ts';
+import { useServices } from '../../platform/services.ts';
+import { useUser } from '../../state/session.ts';
+import { Button } from '../../ui/button.tsx';
+import { Stack } from '../../ui/layout.tsx';
+import { MapScreen } from '../../ui/map-screen.tsx';
+import { BackButton, Screen } from '../../ui/screen.tsx';
+import { QueryPlaceholder } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
+import { LocationNotice, MAP_PILL_LAYOUT } from './availability.tsx';
+import { CourierMap } from './courier-map.tsx';
+import { useOpenJobId } from './courier-queries.ts';
+import { NextStepButton, SecondaryJobActions } from './job-actions.tsx';
+import { JobDetails } from './job-details.tsx';
+import { findJobOutcome, JobOutcomeView } from './job-outcome.tsx';
+import { getRemainingStops } from './job-steps.ts';
+import { useJobTexts } from './job-texts.ts';
+
+export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode {
+  const translate = useJobTexts();
+  const translateCommon = useCommonTexts();
+  const services = useServices();
+  const { id: courierId } = useUser();
+  const { orderId } = route.params;
+  const query = useLiveOrder(orderId);
+  const [, setOpenJobId] = useOpenJobId();
+  const order = query.data;
+  const isInaccessible = hasErrorCode(query.error, 'order_not_found', 'not_found', 'invalid_input');
+  const outcome = isInaccessible ? 'reassigned' : order && findJobOutcome(order, courierId);
+
+  useEffect(() => setOpenJobId(orderId), [setOpenJobId, orderId]);
+  useEffect(() => {
+    if (outcome === 'cancelled' || outcome === 'declined' || outcome === 'reassigned') services.playAlertSound();
+  }, [services, outcome]);
+
+  function closeJob(): void {
+    setOpenJobId(undefined);
+    showTab(navigation, 'CourierHome');
+  }
+
+  if (outcome || !order) {
+    const hasEnded = outcome !== undefined && outcome !== 'wait';
+    return (
+      <Screen
+        title={order ? `#${order.number}` : translate('job')}
+        onBack={hasEnded ? closeJob : undefined}
+        footer={hasEnded && <Button size="large" label={translateCommon('done')} onPress={closeJob} />}
+      >
+        {outcome ? <JobOutcomeView outcome={outcome} order={order} /> : <QueryPlaceholder query={query} />}
+      </Screen>
+    );
+  }
+
+  return (
+    <MapScreen
+      title={translate('job')}
+      map={<CourierMap {...getRemainingStops(order)} />}
+      mapControls={
+        <>
+          <BackButton variant="floating" size="large" />
+          <Stack {...MAP_PILL_LAYOUT}>
+            <Text variant="label" isNumeric>
+              {translate('expectedEarnings', { amount: formatMoney(order.courierEarnings ?? 0, order.currency) })}
+            </Text>
+          </Stack>
+        </>
+      }
+      footer={<NextStepButton order={order} />}
+    >
+      <LocationNotice />
+      <JobDetails order={order} />
+      <SecondaryJobActions order={order} />
+    </MapScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { ACTIVE_POSITION_INTERVAL_MS, IDLE_POSITION_INTERVAL_MS } from '@superapp/domain/timeouts.ts';
+import { useEffect, useEffectEvent } from 'react';
+import type { ApiClient } from '../../api/api-client.ts';
+import { useApiClient, useIsOnline } from '../../api/connection.ts';
+import { useUpdateCourierState, type CourierStateUpdate } from '../../api/courier-state.ts';
+import { useLiveCourierState } from '../../api/orders.ts';
+import { useServices, type DevicePosition, type LocationService } from '../../platform/services.ts';
+import { useDraft } from '../../state/drafts.ts';
+import { useUser } from '../../state/session.ts';
+import { useActiveJob } from './courier-queries.ts';
+
+type LocationProblem = 'denied' | 'unavailable';
+
+export function useLocationProblem(): [LocationProblem | null, (problem: LocationProblem | undefined) => void] {
+  return useDraft<LocationProblem | null>('locationProblem', null);
+}
+
+export async function readPosition(location: LocationService): Promise<DevicePosition | LocationProblem> {
+  try {
+    return (await location.requestPermission()) ? await location.getCurrentPosition() : 'denied';
+  } catch {
+    return 'unavailable';
+  }
+}
+
+/** Converts the device's timestamp to server time, since the server ignores positions from a wrong clock. */
+export function buildPositionUpdate(apiClient: ApiClient, position: DevicePosition): CourierStateUpdate {
+  const { lat, lng, heading, timestampMs } = position;
+  const ageMs = Math.max(0, Date.now() - timestampMs);
+  return { lat, lng, heading, recordedAt: new Date(apiClient.getServerTimeMs() - ageMs).toISOString() };
+}
+
+/**
+ * Calls `listener` at once and then every `intervalMs`, with the newest watched position. If the watcher has been
+ * silent, as it can be on a stationary device, a position is requested instead. Returns the function that stops it.
+ */
+function samplePositions(
+  location: LocationService,
+  intervalMs: number,
+  listener: (sample: DevicePosition | LocationProblem) => void,
+): () => void {
+  let isStopped = false;
+  let watchedPosition: DevicePosition | undefined;
+  let watcher: Promise<(() => void) | undefined> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function takeSample(): Promise<void> {
+    const sample = watchedPosition ?? (await readPosition(location));
+    watchedPosition = undefined;
+    if (isStopped) return;
+    if (sample !== 'denied') {
+      // Without a watcher, each sample requests a position.
+      watcher ??= location.watchPosition((position) => (watchedPosition = position)).catch(() => undefined);
+    }
+    timer = setTimeout(() => void takeSample(), intervalMs);
+    listener(sample);
+  }
+
+  void takeSample();
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    void watcher?.then((stopWatching) => stopWatching?.());
+  };
+}
+
+/** Mounted beside the courier's screens. Reports the position while the courier is online or on a job. */
+export function PositionReporter(): null {
+  const { location } = useServices();
+  const apiClient = useApiClient();
+  const updateState = useUpdateCourierState();
+  const [problem, setProblem] = useLocationProblem();
+  const state = useLiveCourierState(useUser().id);
+  const hasJob = useActiveJob() !== undefined;
+  const isReporting = useIsOnline() && state !== undefined && (state.online || hasJob);
+
+  const handleSample = useEffectEvent((sample: DevicePosition | LocationProblem) => {
+    if (typeof sample === 'string') {
+      setProblem(sample);
+      if (sample === 'denied' && state?.online) updateState.mutate({ online: false });
+      return;
+    }
+    if (problem) setProblem(undefined);
+    // A position that would queue behind a slow request is dropped, so that the next one sent is the newest.
+    if (!updateState.isPending) updateState.mutate(buildPositionUpdate(apiClient, sample));
+  });
+  useEffect(() => {
+    if (!isReporting) return undefined;
+    const intervalMs = hasJob ? ACTIVE_POSITION_INTERVAL_MS : IDLE_POSITION_INTERVAL_MS;
+    return samplePositions(location, intervalMs, (sample) => handleSample(sample));
+  }, [location, isReporting, hasJob]);
+  return null;
+}
