@@ -17,8 +17,8 @@ import { Button } from '../../ui/button.tsx';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
 import { FormTextField } from '../../ui/form-fields.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { BackButton } from '../../ui/screen.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useAppForm, type AppForm } from '../../ui/use-app-form.ts';
 import { KnownAddresses } from './known-addresses.tsx';
@@ -50,12 +50,7 @@ function AddressLayout<Output>({ mode, pin, form, shortcuts, children }: Address
           <LocateButton pin={pin} />
         </>
       }
-      footer={
-        <>
-          {form.submitError ? <Notice tone="danger" message={form.submitError} /> : null}
-          <Button label={translate(`${mode}.submit`)} isLoading={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
+      footer={<SubmitButton form={form} label={translate(`${mode}.submit`)} />}
     >
       <PlaceSearch pin={pin}>
         {!pin.hasMoved && shortcuts}

@@ -2,12 +2,11 @@ import { searchPlaces } from '@superapp/domain/gazetteer.ts';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { useServices } from '../../platform/services.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
+import { useOpenSettingsAction } from '../../ui/use-open-settings-action.ts';
 import { useAddressTexts } from './texts.ts';
 import type { MapPin } from './use-map-pin.ts';
 
@@ -15,12 +14,8 @@ const MAX_RESULT_COUNT = 6;
 
 function LocationNotice({ status }: { status: MapPin['locationStatus'] }): ReactNode {
   const translate = useAddressTexts();
-  const translateCommon = useCommonTexts();
-  const { openSettings } = useServices();
+  const action = useOpenSettingsAction();
   if (status !== 'denied' && status !== 'unavailable') return null;
-  const action = openSettings
-    ? { label: translateCommon('openSettings'), onPress: () => void openSettings() }
-    : undefined;
   return <Notice tone="highlight" message={translate(`location.${status}`)} action={action} />;
 }
 

@@ -7,6 +7,7 @@ import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
+import { OrderPhoto } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -15,7 +16,6 @@ import { EmptyState } from '../../ui/states.tsx';
 import { Heading } from '../../ui/text.tsx';
 import { CheckoutLayout } from '../checkout/checkout-layout.tsx';
 import { useOrderPlacement } from '../checkout/use-order-placement.ts';
-import { ErrandPhoto } from './photo-field.tsx';
 import { useErrandTexts } from './texts.ts';
 import { useErrandDraft, type Errand } from './use-errand-draft.ts';
 
@@ -47,7 +47,7 @@ function ErrandCheckout({ errand, onPlaced }: { errand: Errand; onPlaced: () => 
         />
         <ListRow icon={MapPin} title={dropoff.text} subtitle={joinDetails(translate('dropoff'), dropoff.note)} />
       </Stack>
-      {photoId ? <ErrandPhoto photoId={photoId} /> : null}
+      {photoId ? <OrderPhoto photoUrl={`/photos/${photoId}`} label={translate('photoPreview')} /> : null}
       {maxPurchase !== undefined && <Notice message={translate('maxPurchaseHint')} />}
     </CheckoutLayout>
   );

@@ -2,11 +2,11 @@ import type { Place } from '@superapp/domain/contract/primitives.ts';
 import { ERRAND_KINDS, type ErrandKind } from '@superapp/domain/enums.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import { isPurchaseErrand } from '@superapp/domain/order-types.ts';
+import { useIsMutating } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useApiMutation } from '../../api/mutations.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { isSamePoint, selectedPlaceAtom } from '../../state/selected-address.ts';
 import { useCountry } from '../../state/session.ts';
@@ -16,13 +16,13 @@ import { Illustration, type IllustrationName } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
+import { PhotoField } from '../../ui/photo-field.tsx';
 import { RadioCard } from '../../ui/radio-card.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { PlaceField } from '../addresses/place-field.tsx';
 import { useServiceProblem } from '../addresses/use-service-area.ts';
 import { useQuote } from '../checkout/use-quote.ts';
-import { PhotoField } from './photo-field.tsx';
 import { useErrandTexts } from './texts.ts';
 import { useErrandForm } from './use-errand-form.ts';
 
@@ -68,7 +68,7 @@ export function ErrandScreen(): ReactNode {
   const translateCommon = useCommonTexts();
   const { currency } = useCountry();
   const selectedPlace = useAtomValue(selectedPlaceAtom);
-  const upload = useApiMutation('POST /photos');
+  const isUploading = useIsMutating() > 0;
   const { control, setValue, submit, formState } = useErrandForm();
   const [errandKind, pickup, dropoff, photoId] = useWatch({
     control,
@@ -97,7 +97,7 @@ export function ErrandScreen(): ReactNode {
       <Button
         label={translateCommon('continue')}
         isDisabled={serviceProblem !== undefined}
-        isLoading={upload.isPending}
+        isLoading={isUploading}
         onPress={submit}
       />
     </>
@@ -135,7 +135,12 @@ export function ErrandScreen(): ReactNode {
           hint={translate('maxPurchaseHint')}
         />
       )}
-      <PhotoField photoId={photoId} upload={upload} onChange={(id) => setValue('photoId', id)} />
+      <PhotoField
+        label={translate('photo')}
+        sources={['camera', 'library']}
+        value={photoId}
+        onChange={(id) => setValue('photoId', id)}
+      />
     </Screen>
   );
 }

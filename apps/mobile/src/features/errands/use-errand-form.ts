@@ -21,7 +21,7 @@ interface ErrandInput {
   dropoff: Place | null;
   description: string;
   maxPurchase: string;
-  photoId: string;
+  photoId: string | null;
 }
 
 function createErrandSchema(currency: Currency, maxErrandPurchase: number): Joi.ObjectSchema<Errand> {
@@ -35,7 +35,7 @@ function createErrandSchema(currency: Currency, maxErrandPurchase: number): Joi.
       then: createMoneyRule(currency, { minimum: 1, maximum: maxErrandPurchase }),
       otherwise: Joi.any().strip(),
     }),
-    photoId: Joi.string().empty(''),
+    photoId: Joi.string().empty(null),
   });
 }
 
@@ -51,7 +51,7 @@ export function useErrandForm(): AppForm<ErrandInput, Errand> {
     description: '',
     ...errand,
     maxPurchase: errand?.maxPurchase ? formatDecimalAmount(errand.maxPurchase) : '',
-    photoId: errand?.photoId ?? '',
+    photoId: errand?.photoId ?? null,
   };
   const [{ pickup }] = useDraft(ERRAND_FORM_DRAFT_KEY, defaultValues);
   const maxErrandPurchase = useServiceArea(pickup).data?.maxErrandPurchase || LIMITS.amount;

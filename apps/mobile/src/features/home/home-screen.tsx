@@ -13,6 +13,7 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme.ts';
+import { RoleRequestNotice } from '../account/role-request-notice.tsx';
 import { AddressPrompt, AddressSelector } from '../addresses/address-selector.tsx';
 import { ServiceAreaNotice } from '../addresses/service-area-notice.tsx';
 import { CartButton } from '../cart/cart-button.tsx';
@@ -103,6 +104,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen title={translate('title')} header={header} width="wide" footer={cart && <CartButton cart={cart} />}>
       {!isWideLayout && <SearchButton />}
+      <RoleRequestNotice />
       <AddressPrompt />
       <ServiceAreaNotice />
       <OrderStrip />

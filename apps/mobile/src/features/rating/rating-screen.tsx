@@ -22,7 +22,7 @@ import { useRatingTexts } from './texts.ts';
 import { TipFields } from './tip-fields.tsx';
 import { useRatingForm, type RatingForm } from './use-rating-form.ts';
 
-function SubmitButton({
+function SendRatingButton({
   order,
   form,
   starCount,
@@ -75,7 +75,7 @@ function OrderRating({ order }: { order: Order }): ReactNode {
       headerActions={
         <Button variant="link" size="small" label={translate('skip')} onPress={() => navigation.goBack()} />
       }
-      footer={<SubmitButton order={order} {...ratingForm} />}
+      footer={<SendRatingButton order={order} {...ratingForm} />}
     >
       <Stack align="center" gap={8}>
         <Illustration name="celebration" size={64} />
