@@ -32,6 +32,14 @@ export function offsetPoint(origin: Point, eastKm: number, northKm: number): Poi
   };
 }
 
+/** The vertices of a regular polygon, without a repeated first point. */
+export function createCircle(center: Point, radiusKm: number, vertexCount: number): Point[] {
+  return Array.from({ length: vertexCount }, (_, index) => {
+    const angle = (2 * Math.PI * index) / vertexCount;
+    return offsetPoint(center, radiusKm * Math.cos(angle), radiusKm * Math.sin(angle));
+  });
+}
+
 /** Shoelace formula on a local planar projection. `vertices` does not repeat its first point. */
 export function calculatePolygonAreaKm2(vertices: readonly Point[]): number {
   let doubledArea = 0;

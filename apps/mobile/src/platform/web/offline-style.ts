@@ -1,10 +1,11 @@
 import { COUNTRY_CODES } from '@superapp/domain/countries.ts';
 import { getGazetteerEntries } from '@superapp/domain/gazetteer.ts';
 import outlines from '@superapp/domain/generated/outlines.json';
-import { estimateTownRadiusKm, offsetPoint, type Point } from '@superapp/domain/geo.ts';
+import { createCircle, estimateTownRadiusKm, type Point } from '@superapp/domain/geo.ts';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import { FONT_FAMILIES, type Colors } from '../../ui/theme.ts';
+import { convertToPolygon, convertToPosition } from './geojson.ts';
 
 export const GRATICULE_IMAGE_ID = 'graticule';
 export const GRATICULE_PIXEL_RATIO = 2;
@@ -30,17 +31,16 @@ const PLACE_FEATURES: FeatureCollection = {
   features: ENTRIES.map(({ name, population, place }) => ({
     type: 'Feature',
     properties: { name, population },
-    geometry: { type: 'Point', coordinates: [place.lng, place.lat] },
+    geometry: { type: 'Point', coordinates: convertToPosition(place) },
   })),
 };
 
 function createDisc(center: Point, radiusKm: number): Feature {
-  const ring = Array.from({ length: SHADING_VERTEX_COUNT + 1 }, (_, index) => {
-    const angle = (2 * Math.PI * index) / SHADING_VERTEX_COUNT;
-    const { lat, lng } = offsetPoint(center, radiusKm * Math.cos(angle), radiusKm * Math.sin(angle));
-    return [lng, lat];
-  });
-  return { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [ring] } };
+  return {
+    type: 'Feature',
+    properties: {},
+    geometry: convertToPolygon(createCircle(center, radiusKm, SHADING_VERTEX_COUNT)),
+  };
 }
 
 const TOWN_SHADING: FeatureCollection = {

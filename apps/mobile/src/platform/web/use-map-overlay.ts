@@ -1,27 +1,23 @@
-import type { Point } from '@superapp/domain/geo.ts';
-import type { Feature, FeatureCollection, Position } from 'geojson';
+import type { Feature, FeatureCollection } from 'geojson';
 import type { GeoJSONSource, LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent } from 'react';
 import { useColors, type Colors } from '../../ui/theme.ts';
 import type { MapViewProps } from '../map.ts';
+import { convertToPolygon, convertToPosition } from './geojson.ts';
 
 const SOURCE_ID = 'overlay';
-
-function convertToPositions(points: readonly Point[]): Position[] {
-  return points.map(({ lat, lng }) => [lng, lat]);
-}
 
 function createOverlayData({ route = [], polygons = [] }: MapViewProps, colors: Colors): FeatureCollection {
   const features = polygons.map(({ vertices, isHighlighted }): Feature => ({
     type: 'Feature',
     properties: { color: isHighlighted ? colors.primary : colors.outline, width: 2 },
-    geometry: { type: 'Polygon', coordinates: [convertToPositions([...vertices, ...vertices.slice(0, 1)])] },
+    geometry: convertToPolygon(vertices),
   }));
   if (route.length > 1) {
     features.push({
       type: 'Feature',
       properties: { color: colors.primary, width: 4.5 },
-      geometry: { type: 'LineString', coordinates: convertToPositions(route) },
+      geometry: { type: 'LineString', coordinates: route.map(convertToPosition) },
     });
   }
   return { type: 'FeatureCollection', features };
