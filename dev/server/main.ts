@@ -1,82 +1,25 @@
-/** The development entry point: the real server with fake providers, demo data and the simulator. */
-import { SYSTEM_CLOCK } from '@superapp/server/adapters/clock.ts';
-import { STRAIGHT_LINE_ROUTE_ESTIMATOR } from '@superapp/server/adapters/route-estimator.ts';
-import { DEFAULT_CONFIG, type ServerConfig } from '@superapp/server/config.ts';
-import { createServer } from '@superapp/server/create-server.ts';
-import { seedDemoData } from './demo/seed.ts';
-import { FakeMessaging } from './fakes/fake-messaging.ts';
-import { FakePaymentGateway } from './fakes/fake-payment-gateway.ts';
-import { restoreHolds } from './fakes/restore-holds.ts';
-import { DatabaseUnavailableError, ensureDatabase, getLocalDatabaseUrl } from './local-database.ts';
-import { registerSimulator } from './simulator/register-simulator.ts';
+/** The development entry point of the server. */
+import { DatabaseUnavailableError, getLocalDatabaseUrl } from './local-database.ts';
+import { PortUnavailableError, readAvailablePort } from './ports.ts';
+import { startDevServer } from './start-dev-server.ts';
 
-const CALLBACK_DELAY_MS = 5000;
-const GENEROUS_LIMIT = 1_000_000;
-
-const {
-  HOST = '127.0.0.1',
-  PORT = '3000',
-  LOG_LEVEL = 'warn',
-  RATE_LIMIT_PER_MINUTE = GENEROUS_LIMIT,
-  SIMULATOR_ENABLED,
-} = process.env;
-
-async function startDevServer(): Promise<void> {
-  const config: ServerConfig = {
-    ...DEFAULT_CONFIG,
-    databaseUrl: getLocalDatabaseUrl(),
-    tokenSecret: 'development-token-secret-that-protects-nothing',
-    hashSecret: 'development-hash-secret-that-protects-nothing',
-    logLevel: LOG_LEVEL,
-    rateLimitPerMinute: Number(RATE_LIMIT_PER_MINUTE),
-    signInLimits: {
-      resendIntervalSeconds: 0,
-      sendsPerDestinationPerHour: GENEROUS_LIMIT,
-      sendsPerIpPerHour: GENEROUS_LIMIT,
-      sendsPerHour: GENEROUS_LIMIT,
-    },
-  };
-  await ensureDatabase(config.databaseUrl);
-
-  const messaging = new FakeMessaging(console.log);
-  const paymentGateway = new FakePaymentGateway(SYSTEM_CLOCK);
-  const {
-    app,
-    context: { db },
-    startWorkers,
-  } = await createServer(config, {
-    clock: SYSTEM_CLOCK,
-    paymentGateway,
-    smsSender: messaging,
-    emailSender: messaging,
-    notifier: messaging,
-    routeEstimator: STRAIGHT_LINE_ROUTE_ESTIMATOR,
-  });
-  paymentGateway.onTimeout = (paymentId) => {
-    setTimeout(
-      () => void app.inject({ method: 'POST', url: '/payments/callback', ...paymentGateway.createCallback(paymentId) }),
-      CALLBACK_DELAY_MS,
-    ).unref();
-  };
-  await restoreHolds(paymentGateway, db);
-  await seedDemoData(db);
-
-  const { readMessages } = messaging;
-  app.get<{ Querystring: { to?: string } }>('/dev/messages', { schema: { hide: true } }, ({ query }) => ({
-    items: readMessages(query.to),
-  }));
-  registerSimulator(app, { db, isEnabled: SIMULATOR_ENABLED !== 'false', readMessages });
-
-  console.log(`API listening at ${await app.listen({ host: HOST, port: Number(PORT) })} (documentation at /docs)`);
-  startWorkers();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close().then(() => process.exit(0)));
-}
+const { HOST = '127.0.0.1', LOG_LEVEL, RATE_LIMIT_PER_MINUTE, SIMULATOR_ENABLED } = process.env;
 
 try {
-  await startDevServer();
+  const server = await startDevServer({
+    databaseUrl: getLocalDatabaseUrl(),
+    simulator: { isEnabled: SIMULATOR_ENABLED !== 'false' },
+    host: HOST,
+    port: await readAvailablePort('PORT', HOST),
+    logLevel: LOG_LEVEL,
+    rateLimitPerMinute: Number(RATE_LIMIT_PER_MINUTE) || undefined,
+    logLine: console.log,
+  });
+  console.log(`API listening at ${server.apiUrl} (documentation at /docs)`);
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void server.close().then(() => process.exit(0)));
 } catch (error) {
-  const isPortBusy = (error as NodeJS.ErrnoException).code === 'EADDRINUSE';
-  if (isPortBusy) console.error(`Port ${PORT} is in use. Stop the process that holds it, or set PORT.`);
-  else console.error(error instanceof DatabaseUnavailableError ? error.message : error);
+  const isSetupError = error instanceof DatabaseUnavailableError || error instanceof PortUnavailableError;
+  console.error(isSetupError ? error.message : error);
   process.exit(1);
 }

@@ -1,5 +1,5 @@
 import { DEMO_ROLES, getDemoEmail, type DemoRole } from '@superapp/dev-server/demo/demo-accounts.ts';
-import type { DevClient, SimulatorSwitches } from '@superapp/dev-server/dev-client.ts';
+import { SIMULATOR_SWITCH_NAMES, type DevClient, type SimulatorSwitches } from '@superapp/dev-server/dev-client.ts';
 import { COUNTRY_CODES, type CountryCode } from '@superapp/domain/countries.ts';
 import { sessionAtom } from '@superapp/mobile/state/session.ts';
 import { Button } from '@superapp/mobile/ui/button.tsx';
@@ -12,7 +12,6 @@ import { Platform } from 'react-native';
 import { GPS_MODES, gpsModeAtom, hasStreetMapAtom } from './dev-state.ts';
 import { useDevTexts } from './texts.ts';
 
-const SIMULATOR_SWITCH_NAMES = ['areMerchantsEnabled', 'areCouriersEnabled'] as const;
 const TEST_CARDS = [
   { number: '4242 4242 4242 4242', outcome: 'approved' },
   { number: '4000 0000 0000 0002', outcome: 'refused' },

@@ -5,7 +5,7 @@ import { readMerchantTemplates, selectLanguage, type MerchantTemplate } from './
 import { createDemoId, DEMO_CITIES, getScatteredPoint, MARKETS, type DemoCity } from './cities.ts';
 import { getDemoEmail } from './demo-accounts.ts';
 
-const SIMULATED_EMAIL_SUFFIX = '@simulator.example.com';
+export const SIMULATED_EMAIL_SUFFIX = '@simulator.example.com';
 
 export interface DemoMerchant extends MerchantTemplate {
   id: string;
@@ -15,6 +15,7 @@ export interface DemoMerchant extends MerchantTemplate {
 }
 
 export interface DemoCourier {
+  city: DemoCity;
   email: string;
   name: string;
   vehicle: Vehicle;
@@ -61,6 +62,7 @@ export function listDemoMerchants(city: DemoCity): DemoMerchant[] {
 /** The simulated couriers and, in a capital, the two demo accounts. */
 export function listDemoCouriers(city: DemoCity): DemoCourier[] {
   return COURIER_TEMPLATES.filter(({ role }) => city.isCapital || !role).map(({ name, role, ...vehicle }, index) => ({
+    city,
     email: role ? getDemoEmail(role, city.country) : createSimulatedEmail('courier', index, city),
     name: selectLanguage(name, MARKETS[city.country].language),
     vehicle: { ...vehicle, plate: `BAK ${2041 + 613 * index + 37 * DEMO_CITIES.indexOf(city)}` },

@@ -1,12 +1,17 @@
+import { getCountry } from '@superapp/domain/countries.ts';
 import type { UserRole } from '@superapp/domain/enums.ts';
-import { findNearestPlace } from '@superapp/domain/gazetteer.ts';
 import { encodeJson, type Database } from '@superapp/server/db/database.ts';
+import { postLedgerTransaction } from '@superapp/server/modules/ledger/post-ledger-transaction.ts';
+import type { Transaction } from '@superapp/server/context.ts';
 import { selectLanguage } from './catalogue-files.ts';
-import { MARKETS, type DemoCity } from './cities.ts';
+import { convertUsd, MARKETS, type DemoCity } from './cities.ts';
 import { getDemoEmail } from './demo-accounts.ts';
-import { getDemoUserId, listDemoCouriers, type DemoMerchant } from './roster.ts';
+import { getDemoAddressText } from './neighbourhoods.ts';
+import { getDemoUserId, isSimulatedEmail, listDemoCouriers, type DemoMerchant } from './roster.ts';
 
 const ADMIN_COUNTRY = 'HN';
+/** Simulated couriers never receive more cash, so their float lasts for hundreds of cash requests. */
+const CASH_FLOAT_USD = { person: 600, simulated: 100_000 };
 
 interface Account {
   email: string;
@@ -27,7 +32,8 @@ async function insertUsers(db: Database, { country }: DemoCity, accounts: Accoun
   await db.insertInto('users').values(userRows).execute();
 }
 
-async function seedCouriers(db: Database, city: DemoCity): Promise<void> {
+async function seedCouriers(transaction: Transaction, city: DemoCity): Promise<void> {
+  const { db } = transaction;
   const couriers = listDemoCouriers(city);
   await insertUsers(
     db,
@@ -38,8 +44,19 @@ async function seedCouriers(db: Database, city: DemoCity): Promise<void> {
     const courierId = getDemoUserId(email);
     await db
       .insertInto('courierStates')
-      .values({ courierId, country: city.country, vehicle: encodeJson(vehicle) })
+      .values({ courierId, country: city.country, vehicle: encodeJson(vehicle), ratingSum: 588, ratingCount: 120 })
       .execute();
+    const floatUsd = CASH_FLOAT_USD[isSimulatedEmail(email) ? 'simulated' : 'person'];
+    const amount = convertUsd(floatUsd, city.country, 10 * MARKETS[city.country].cashStep);
+    await postLedgerTransaction(transaction, {
+      kind: 'float_issue',
+      referenceId: courierId,
+      currency: getCountry(city.country).currency,
+      entries: [
+        { account: 'courier_cash', ownerId: courierId, amount: -amount },
+        { account: 'bank', amount },
+      ],
+    });
   }
 }
 
@@ -53,15 +70,16 @@ async function seedCustomer(db: Database, city: DemoCity): Promise<void> {
       ...city.center,
       userId: getDemoUserId(email),
       label: selectLanguage('Casa ~ Home', language),
-      text: findNearestPlace(city.center, city.country)?.text ?? city.name,
+      text: getDemoAddressText(city.name, 0),
       note: selectLanguage('Portón verde, frente al parque ~ Green gate, across from the park', language),
     })
     .execute();
 }
 
-export async function seedAccounts(db: Database, city: DemoCity, merchants: DemoMerchant[]): Promise<void> {
+export async function seedAccounts(transaction: Transaction, city: DemoCity, merchants: DemoMerchant[]): Promise<void> {
   const { country } = city;
-  await seedCouriers(db, city);
+  const { db } = transaction;
+  await seedCouriers(transaction, city);
   const accounts = merchants.map(({ id, name, simulatedEmail }): Account => ({
     email: simulatedEmail,
     name,

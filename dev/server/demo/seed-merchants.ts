@@ -1,9 +1,9 @@
 import type { CountryCode } from '@superapp/domain/countries.ts';
-import { findNearestPlace } from '@superapp/domain/gazetteer.ts';
 import { MERCHANT_CODE_LENGTH } from '@superapp/domain/pay-code.ts';
 import { encodeJson, type Database } from '@superapp/server/db/database.ts';
 import { createDemoId, type DemoCity } from './cities.ts';
 import { getImageId } from './images.ts';
+import { getDemoAddressText } from './neighbourhoods.ts';
 import { createItemOptions } from './option-groups.ts';
 import type { DemoMerchant } from './roster.ts';
 
@@ -49,7 +49,7 @@ export async function seedMerchants(db: Database, city: DemoCity, merchants: Dem
       ...merchant,
       ...point,
       country: city.country,
-      addressText: findNearestPlace(point, city.country)?.text ?? city.name,
+      addressText: getDemoAddressText(city.name, index + 1),
       imageId: getImageId('cover', emoji),
       hours: encodeJson(hours),
       status: 'active' as const,

@@ -1,5 +1,6 @@
 import { COUNTRY_CODES } from '@superapp/domain/countries.ts';
-import type { Database } from '@superapp/server/db/database.ts';
+import type { ServerContext } from '@superapp/server/context.ts';
+import { runTransaction } from '@superapp/server/transaction.ts';
 import { DEMO_CITIES } from './cities.ts';
 import { seedImages } from './images.ts';
 import { listDemoMerchants } from './roster.ts';
@@ -8,17 +9,18 @@ import { getZoneId, seedPromotions, seedZone } from './seed-markets.ts';
 import { seedMerchants } from './seed-merchants.ts';
 
 /** Inserts the demo data in one transaction. A database that already has it is left unchanged, edits included. */
-export async function seedDemoData(db: Database): Promise<void> {
-  await db.transaction().execute(async (transaction) => {
+export async function seedDemoData(context: ServerContext): Promise<void> {
+  await runTransaction(context, async (transaction) => {
+    const { db } = transaction;
     const zoneIds = DEMO_CITIES.map(getZoneId);
-    if (await transaction.selectFrom('zones').select('id').where('id', 'in', zoneIds).executeTakeFirst()) return;
+    if (await db.selectFrom('zones').select('id').where('id', 'in', zoneIds).executeTakeFirst()) return;
 
-    await seedImages(transaction, DEMO_CITIES.flatMap(listDemoMerchants));
-    for (const country of COUNTRY_CODES) await seedPromotions(transaction, country);
+    await seedImages(db, DEMO_CITIES.flatMap(listDemoMerchants));
+    for (const country of COUNTRY_CODES) await seedPromotions(db, country);
     for (const city of DEMO_CITIES) {
       const merchants = listDemoMerchants(city);
-      await seedZone(transaction, city);
-      await seedMerchants(transaction, city, merchants);
+      await seedZone(db, city);
+      await seedMerchants(db, city, merchants);
       await seedAccounts(transaction, city, merchants);
     }
   });

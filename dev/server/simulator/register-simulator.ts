@@ -1,0 +1,90 @@
+import { SECOND_MS } from '@superapp/domain/timeouts.ts';
+import type { ServerContext } from '@superapp/server/context.ts';
+import type { FastifyInstance } from 'fastify';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DEMO_CITIES } from '../demo/cities.ts';
+import { getDemoUserId, isSimulatedEmail, listDemoCouriers, listDemoMerchants } from '../demo/roster.ts';
+import { SIMULATOR_SWITCH_NAMES, type SimulatorSwitches } from '../dev-client.ts';
+import { PersonPresence } from './person-presence.ts';
+import { SimulatedCourier } from './simulated-courier.ts';
+import { SimulatedMerchant } from './simulated-merchant.ts';
+import type { SimulatedUser } from './simulated-user.ts';
+
+export interface SimulatorOptions {
+  /** The initial value of both switches. */
+  isEnabled: boolean;
+  /** The real duration of one simulated second. */
+  tickIntervalMs?: number;
+}
+
+/** Runs simulated merchants and couriers while `app` listens, and adds `PATCH /dev/simulator` for their switches. */
+export function registerSimulator(
+  app: FastifyInstance,
+  context: ServerContext,
+  { isEnabled, tickIntervalMs = SECOND_MS }: SimulatorOptions,
+): void {
+  const switches: SimulatorSwitches = { areMerchantsEnabled: isEnabled, areCouriersEnabled: isEnabled };
+  const merchants = DEMO_CITIES.flatMap(listDemoMerchants);
+  const couriers = DEMO_CITIES.flatMap(listDemoCouriers).filter(({ email }) => isSimulatedEmail(email));
+  const simulatedEmails = [
+    ...merchants.map(({ simulatedEmail }) => simulatedEmail),
+    ...couriers.map(({ email }) => email),
+  ];
+  const presence = new PersonPresence(app, context, new Set(simulatedEmails.map(getDemoUserId)));
+  const pendingTicks = new Set<Promise<void>>();
+  let isStopped = false;
+  let simulation: Promise<void> | undefined;
+
+  async function readDeliveryCode(orderId: string): Promise<string> {
+    const query = context.db.selectFrom('orders').select('deliveryCode').where('id', '=', orderId);
+    return (await query.executeTakeFirstOrThrow()).deliveryCode;
+  }
+
+  /** Does not await the tick, so that one slow request delays only its own user. */
+  function startTick(user: SimulatedUser): void {
+    const tick = user
+      .runTick()
+      .catch((error: unknown) => app.log.warn(`Simulated user email=${user.email} failed: ${String(error)}`))
+      .finally(() => pendingTicks.delete(tick));
+    pendingTicks.add(tick);
+  }
+
+  async function runSimulation(apiUrl: string): Promise<void> {
+    const simulatedMerchants = merchants.map(
+      ({ id, simulatedEmail }) => new SimulatedMerchant(apiUrl, simulatedEmail, () => !presence.hasMerchantStaff(id)),
+    );
+    const simulatedCouriers = couriers.map(
+      (courier) =>
+        new SimulatedCourier(apiUrl, courier, {
+          canAcceptJobs: () =>
+            switches.areCouriersEnabled && !presence.hasOnlineCourier(courier.city, courier.vehicle.class),
+          readDeliveryCode,
+        }),
+    );
+    while (!isStopped) {
+      await presence.runTick().catch((error: unknown) => app.log.warn(`Presence check failed: ${String(error)}`));
+      // Switched-off couriers still run, to go offline and to complete a job in progress.
+      simulatedCouriers.forEach(startTick);
+      if (switches.areMerchantsEnabled) simulatedMerchants.forEach(startTick);
+      await sleep(tickIntervalMs);
+    }
+    await Promise.all(pendingTicks);
+    [...simulatedMerchants, ...simulatedCouriers].forEach((user) => user.disconnect());
+  }
+
+  app.patch<{ Body: Partial<SimulatorSwitches> | undefined }>(
+    '/dev/simulator',
+    { schema: { hide: true } },
+    ({ body }) => {
+      for (const name of SIMULATOR_SWITCH_NAMES) if (typeof body?.[name] === 'boolean') switches[name] = body[name];
+      return switches;
+    },
+  );
+  app.addHook('onListen', async () => {
+    simulation = runSimulation(app.listeningOrigin.replace('0.0.0.0', '127.0.0.1'));
+  });
+  app.addHook('preClose', async () => {
+    isStopped = true;
+    await simulation;
+  });
+}
