@@ -50,7 +50,7 @@ function TabButton({
   const isWideLayout = useIsWideLayout();
   const idleColor = isWideLayout ? 'text' : 'mutedText';
   const color = isSelected ? 'primary' : idleColor;
-  const tabProps = { role: 'tab', 'aria-selected': isSelected, 'aria-label': label, onPress } as const;
+  const tabProps = { role: 'tab', 'aria-selected': isSelected, onPress } as const;
   const icon = (
     <Stack>
       <Icon icon={tab.icon} color={color} size={isWideLayout ? 20 : 22} />

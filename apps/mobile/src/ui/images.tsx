@@ -61,7 +61,7 @@ export function OrderPhoto({ photoUrl, label }: { photoUrl: string; label: strin
   return (
     <Image
       source={{ uri: apiUrl + photoUrl, headers: { authorization: `Bearer ${token}` } }}
-      alt={label}
+      accessibilityLabel={label}
       cachePolicy="memory"
       contentFit="contain"
       style={{ height: 200, borderRadius: RADII.card, backgroundColor: useColors().surface }}

@@ -3,12 +3,13 @@ import { createTextRule } from '@superapp/domain/field-rules.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import Joi from 'joi';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { useServices } from '../../platform/services.ts';
 import { useDraft } from '../../state/drafts.ts';
 import { useUser } from '../../state/session.ts';
 import { Button } from '../../ui/button.tsx';
-import { FormChoiceField, FormTextField } from '../../ui/form-fields.tsx';
+import { FormTextField } from '../../ui/form-fields.tsx';
 import { Illustration } from '../../ui/images.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
@@ -17,6 +18,7 @@ import { Field } from '../../ui/text-field.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { WelcomeFrame } from '../sign-in/welcome-frame.tsx';
+import { CountryGrid } from './country-grid.tsx';
 import { REQUESTABLE_ROLES, ROLE_ILLUSTRATIONS } from './roles.ts';
 import { RoleRequestForm, useSendRoleRequest } from './role-request-forms.tsx';
 import { useAccountTexts } from './texts.ts';
@@ -61,6 +63,7 @@ export function OnboardingScreen(): ReactNode {
     draftKey: 'onboardingProfile',
     onSubmit: (profile) => (role === 'customer' ? updateProfile.mutateAsync({ body: profile }) : setApplicant(profile)),
   });
+  const country = useController({ control: form.control, name: 'country' });
 
   if (applicant && role !== 'customer') {
     return (
@@ -101,12 +104,9 @@ export function OnboardingScreen(): ReactNode {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <FormChoiceField
-        control={form.control}
-        name="country"
-        label={translate('country')}
-        choices={COUNTRY_CODES.map((value) => ({ value, label: translateCommon(`country.${value}`) }))}
-      />
+      <Field label={translate('country')} error={country.fieldState.error?.message}>
+        <CountryGrid label={translate('country')} value={country.field.value} onChange={country.field.onChange} />
+      </Field>
       <Field label={translate('roleQuestion')}>
         <Stack role="radiogroup" aria-label={translate('roleQuestion')}>
           {ROLES.map((value) => (

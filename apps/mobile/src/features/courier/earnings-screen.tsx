@@ -4,7 +4,7 @@ import { formatMoney, sumAmounts } from '@superapp/domain/money.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import type { ReactNode } from 'react';
 import { useServerTimeMs } from '../../api/connection.ts';
-import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
+import { formatRating, joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { useLanguage } from '../../i18n/i18n.ts';
 import { showTab, useAppNavigation } from '../../navigation/routes.ts';
 import { useCountry } from '../../state/session.ts';
@@ -112,7 +112,7 @@ export function EarningsScreen(): ReactNode {
   const query = useEarnings();
   const rating = query.data?.rating;
   const ratingBadge = rating?.average ? (
-    <Badge tone="highlight" label={`★ ${rating.average.toFixed(1)} (${rating.count})`} />
+    <Badge tone="highlight" label={`${formatRating(rating)} (${rating.count})`} />
   ) : null;
   return (
     <Screen title={translate('earnings')} headerActions={ratingBadge}>

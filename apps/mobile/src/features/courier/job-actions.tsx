@@ -11,11 +11,15 @@ import { Button } from '../../ui/button.tsx';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
+import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { FailureSheet } from './failure-sheet.tsx';
 import { getJobKind, getNextJobStep } from './job-steps.ts';
 import { useJobTexts } from './job-texts.ts';
 import { ProofSheet } from './proof-sheet.tsx';
 import { ReceiptSheet } from './receipt-sheet.tsx';
+
+/** Each step's button replaces the previous one, so it ignores presses for this long. Steps cannot be undone. */
+const DOUBLE_PRESS_WINDOW_MS = 500;
 
 interface StepButtonProps<Step> {
   order: Order;
@@ -23,7 +27,12 @@ interface StepButtonProps<Step> {
   label: string;
 }
 
-function DirectStepButton({ order, step, label }: StepButtonProps<'arrive' | 'pickup'>): ReactNode {
+function DirectStepButton({
+  order,
+  step,
+  label,
+  isBlocked,
+}: StepButtonProps<'arrive' | 'pickup'> & { isBlocked: boolean }): ReactNode {
   const recordStep = useOrderCommand(`POST /orders/{orderId}/${step}`);
   const apiClient = useApiClient();
   function sendStep(): void {
@@ -34,7 +43,7 @@ function DirectStepButton({ order, step, label }: StepButtonProps<'arrive' | 'pi
   return (
     <>
       <ErrorNotice error={recordStep.error} />
-      <Button size="large" label={label} isLoading={recordStep.isPending} onPress={sendStep} />
+      <Button size="large" label={label} isLoading={isBlocked || recordStep.isPending} onPress={sendStep} />
     </>
   );
 }
@@ -70,14 +79,14 @@ function ReceiptButton({ order }: { order: Order }): ReactNode {
 export function NextStepButton({ order }: { order: Order }): ReactNode {
   const translate = useJobTexts();
   const step = getNextJobStep(order);
+  const isBlocked = useDebouncedValue(step, DOUBLE_PRESS_WINDOW_MS) !== step;
   if (order.isCodeLocked) return <Notice tone="danger" icon={Lock} message={translate('codeLocked')} />;
   if (step === 'receipt') return <ReceiptButton order={order} />;
-  if (step === 'arrive')
-    return <DirectStepButton key={order.status} order={order} step={step} label={translate('arrived')} />;
-  const label = translate(`${step}Action.${getJobKind(order)}`);
-  if (step === 'pickup' && ORDER_TYPE_TRAITS[order.type].codeStep !== step)
-    return <DirectStepButton key={step} order={order} step={step} label={label} />;
-  return <ProofStepButton key={step} order={order} step={step} label={label} />;
+  const label = translate(step === 'arrive' ? 'arrived' : `${step}Action.${getJobKind(order)}`);
+  const key = `${order.status}.${step}`;
+  if (step === 'deliver' || (step === 'pickup' && ORDER_TYPE_TRAITS[order.type].codeStep === step))
+    return <ProofStepButton key={key} order={order} step={step} label={label} />;
+  return <DirectStepButton key={key} order={order} step={step} label={label} isBlocked={isBlocked} />;
 }
 
 function ReleaseButton({ orderId }: { orderId: string }): ReactNode {

@@ -71,7 +71,7 @@ export function JobDetails({ order }: { order: Order }): ReactNode {
       )}
       {order.requiresAgeCheck && <Notice tone="highlight" icon={IdCard} message={translate('ageCheckAhead')} />}
       {order.photoUrl ? <OrderPhoto photoUrl={order.photoUrl} label={translate('errandPhoto')} /> : null}
-      <OrderLines order={order} />
+      <OrderLines order={order} hasPrices={false} />
       {order.note ? <Text color="mutedText">{translate('customerNote', { note: order.note })}</Text> : null}
       {getRemainingStops(order).pickup && dropoff && (
         <ListRow icon={Flag} title={dropoff.text} subtitle={translate('dropoff')} />

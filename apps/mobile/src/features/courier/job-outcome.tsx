@@ -61,7 +61,7 @@ export function JobOutcomeView({ outcome, order }: { outcome: JobOutcome; order:
     if (!order) return [];
     const amount = formatMoney(order.cashAmount ?? 0, order.currency);
     const title = translate(`doneTitle.${getJobKind(order)}`, { amount });
-    return order.cashAmount ? [title, translate('handOverMessage', { name: order.customerName })] : [title];
+    return order.cashAmount ? [title, translate('handOverMessage')] : [title];
   }
   const [title, message] = getTexts();
 

@@ -49,9 +49,9 @@ export function AvailabilityControls({ merchant }: { merchant: OwnMerchant }): R
 /** Explains why no orders can arrive. Renders nothing while the merchant is open. */
 export function AvailabilityNotice({ merchant }: { merchant: OwnMerchant }): ReactNode {
   const translate = useMerchantOrderTexts();
-  const { formatDayAndTime } = useTimeFormatters(merchant.country);
+  const { formatUpcomingTime } = useTimeFormatters(merchant.country);
   if (merchant.status !== 'active') return <Notice tone="danger" message={translate('inactiveNotice')} />;
   if (merchant.paused) return <Notice tone="highlight" icon={Pause} message={translate('pausedNotice')} />;
   if (merchant.isOpen || !merchant.opensAt) return null;
-  return <Notice message={translate('closedNotice', { time: formatDayAndTime(merchant.opensAt) })} />;
+  return <Notice message={translate('closedNotice', { time: formatUpcomingTime(merchant.opensAt) })} />;
 }

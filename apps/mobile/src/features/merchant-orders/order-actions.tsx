@@ -1,19 +1,56 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useOrderCommand } from '../../api/orders.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { Button } from '../../ui/button.tsx';
-import { ChipGroup } from '../../ui/chips.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { Button, IconButton } from '../../ui/button.tsx';
+import { Chip } from '../../ui/chips.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { RejectSheet } from './reject-sheet.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
 
-/** Added to the merchant's usual preparation time to form the choices. */
-const PREPARATION_OFFSETS_MINUTES = [-5, 0, 10, 25];
+const SHORTER_STEP_MINUTES = 5;
+const LONGER_STEP_MINUTES = 10;
+
+interface PreparationTimePickerProps {
+  usualMinutes: number;
+  value: number;
+  onChange: (minutes: number) => void;
+}
+
+/** Offers a shorter, the usual and a longer time. The button extends the longer one. */
+function PreparationTimePicker({ usualMinutes, value, onChange }: PreparationTimePickerProps): ReactNode {
+  const label = useMerchantOrderTexts()('preparationTime');
+  const translateCommon = useCommonTexts();
+  const longerMinutes = Math.max(value, usualMinutes + LONGER_STEP_MINUTES);
+  const extendedMinutes = longerMinutes + LONGER_STEP_MINUTES;
+  const choices = [usualMinutes - SHORTER_STEP_MINUTES, usualMinutes, longerMinutes].filter(
+    (minutes) => minutes >= 0 && minutes <= LIMITS.preparationMinutes,
+  );
+  return (
+    <Row role="radiogroup" aria-label={label} wrap style={{ columnGap: 4 }}>
+      {choices.map((minutes) => (
+        <Chip
+          key={minutes}
+          label={translateCommon('minutes', { minutes })}
+          isSelected={minutes === value}
+          onPress={() => onChange(minutes)}
+        />
+      ))}
+      <IconButton
+        icon={Plus}
+        variant="plain"
+        label={translateCommon('increase', { label })}
+        isDisabled={extendedMinutes > LIMITS.preparationMinutes}
+        onPress={() => onChange(extendedMinutes)}
+      />
+    </Row>
+  );
+}
 
 export function ResponseActions({ order }: { order: Order }): ReactNode {
   const translate = useMerchantOrderTexts();
@@ -21,9 +58,6 @@ export function ResponseActions({ order }: { order: Order }): ReactNode {
   const [preparationMinutes, setPreparationMinutes] = useState(order.preparationMinutes);
   const [isRejecting, setIsRejecting] = useState(false);
   const acceptOrder = useOrderCommand('POST /orders/{orderId}/accept', { onError: useShowErrorToast() });
-  const choices = PREPARATION_OFFSETS_MINUTES.map((offset) => order.preparationMinutes + offset)
-    .filter((minutes) => minutes >= 0 && minutes <= LIMITS.preparationMinutes)
-    .map((minutes) => ({ value: minutes, label: translateCommon('minutes', { minutes }) }));
   return (
     <>
       <Row justify="space-between" gap={8}>
@@ -32,21 +66,23 @@ export function ResponseActions({ order }: { order: Order }): ReactNode {
           {formatMoney(order.subtotal, order.currency)}
         </Text>
       </Row>
-      <ChipGroup
-        label={translate('preparationTime')}
-        choices={choices}
+      <PreparationTimePicker
+        usualMinutes={order.preparationMinutes}
         value={preparationMinutes}
         onChange={setPreparationMinutes}
       />
-      <Row gap={8}>
-        <Button variant="secondary" size="small" label={translate('reject')} onPress={() => setIsRejecting(true)} />
-        <Button
-          flex={1}
-          size="small"
-          label={translate('accept')}
-          isLoading={acceptOrder.isPending}
-          onPress={() => acceptOrder.mutate({ params: { orderId: order.id }, body: { preparationMinutes } })}
-        />
+      <Row gap={8} wrap>
+        <Stack style={{ flexGrow: 1 }}>
+          <Button variant="secondary" size="small" label={translate('reject')} onPress={() => setIsRejecting(true)} />
+        </Stack>
+        <Stack style={{ flexGrow: 6 }}>
+          <Button
+            size="small"
+            label={translate('accept')}
+            isLoading={acceptOrder.isPending}
+            onPress={() => acceptOrder.mutate({ params: { orderId: order.id }, body: { preparationMinutes } })}
+          />
+        </Stack>
       </Row>
       {isRejecting && <RejectSheet order={order} onClose={() => setIsRejecting(false)} />}
     </>

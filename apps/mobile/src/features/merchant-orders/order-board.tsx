@@ -20,7 +20,13 @@ function EmptyColumn({ column }: { column: BoardColumn }): ReactNode {
   const translate = useMerchantOrderTexts();
   const isWideLayout = useIsWideLayout();
   return (
-    <Stack direction={isWideLayout ? 'column' : 'row'} align="center" gap={12} padding={isWideLayout ? 48 : 4}>
+    <Stack
+      direction={isWideLayout ? 'column' : 'row'}
+      align="center"
+      gap={12}
+      paddingX={4}
+      paddingY={isWideLayout ? 48 : 4}
+    >
       <Illustration name={EMPTY_ILLUSTRATIONS[column]} size={isWideLayout ? 56 : 32} />
       <Text variant="caption" align={isWideLayout ? 'center' : undefined} style={{ flexShrink: 1 }}>
         {translate(`empty.${column}`)}

@@ -87,7 +87,7 @@ export function OrderCard({ order, column }: OrderCardProps): ReactNode {
         </Row>
         <Text variant="caption">{order.customerName}</Text>
       </Stack>
-      <OrderLines order={order} />
+      <OrderLines order={order} hasPrices={false} />
       {order.note ? (
         <Stack background="surface" radius="badge" paddingX={10} paddingY={8}>
           <Text variant="caption" color="text">

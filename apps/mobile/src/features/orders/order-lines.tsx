@@ -6,8 +6,13 @@ import { Badge } from '../../ui/badge.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 
+interface OrderLinesProps {
+  order: Pick<Order, 'items' | 'currency'>;
+  hasPrices?: boolean;
+}
+
 /** Renders nothing for an order without items. */
-export function OrderLines({ order }: { order: Pick<Order, 'items' | 'currency'> }): ReactNode {
+export function OrderLines({ order, hasPrices = true }: OrderLinesProps): ReactNode {
   if (order.items.length === 0) return null;
   return (
     <Stack gap={10}>
@@ -21,7 +26,7 @@ export function OrderLines({ order }: { order: Pick<Order, 'items' | 'currency'>
             )}
           </Stack>
           {line.ageRestricted && <Badge tone="highlight" label={`${MINIMUM_PURCHASE_AGE}+`} />}
-          <Text isNumeric>{formatMoney(line.unitPrice * line.qty, order.currency)}</Text>
+          {hasPrices && <Text isNumeric>{formatMoney(line.unitPrice * line.qty, order.currency)}</Text>}
         </Row>
       ))}
     </Stack>

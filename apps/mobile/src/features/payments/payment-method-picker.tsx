@@ -24,8 +24,9 @@ function MethodListSheet({ selection, onClose }: { selection: PaymentSelection; 
   const translateCommon = useCommonTexts();
   const cards = useCards().data?.items ?? [];
   const wallet = useWallet().data;
-  const [isAddingCard, setIsAddingCard] = useState(false);
   const isCardAvailable = selection.availableMethods.includes('card');
+  const isListEmpty = isCardAvailable && selection.availableMethods.length === 1 && cards.length === 0;
+  const [isAddingCard, setIsAddingCard] = useState(isListEmpty);
   const subtitles = {
     wallet: wallet && translate('walletBalance', { amount: formatMoney(wallet.balance, wallet.currency) }),
     cash: translate('cashHint'),
@@ -36,6 +37,7 @@ function MethodListSheet({ selection, onClose }: { selection: PaymentSelection; 
     onClose();
   }
 
+  if (isAddingCard) return <AddCardSheet onAdded={(card) => selectMethod('card', card.id)} onClose={onClose} />;
   return (
     <Sheet title={translate('paymentMethods')} onClose={onClose}>
       <Stack role="radiogroup" aria-label={translate('paymentMethods')}>
@@ -67,9 +69,6 @@ function MethodListSheet({ selection, onClose }: { selection: PaymentSelection; 
       </Stack>
       {isCardAvailable && (
         <Button variant="tinted" icon={Plus} label={translate('addCard')} onPress={() => setIsAddingCard(true)} />
-      )}
-      {isAddingCard && (
-        <AddCardSheet onAdded={(card) => selectMethod('card', card.id)} onClose={() => setIsAddingCard(false)} />
       )}
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { defineTexts } from '../../i18n/i18n.ts';
 
 export const useSignInTexts = defineTexts('signIn', {
   en: {
-    tagline: 'Your whole city, at your door',
+    tagline: 'Your whole city, at\u00a0your\u00a0door',
     services: 'Food, shopping, rides, errands, cash and payments in one app.',
     title: 'Sign in or sign up',
     subtitle: "We'll send you a code. No password needed.",
@@ -25,7 +25,7 @@ export const useSignInTexts = defineTexts('signIn', {
     resent: 'We sent a new code',
   },
   es: {
-    tagline: 'Toda tu ciudad, en tu puerta',
+    tagline: 'Toda tu ciudad, en\u00a0tu\u00a0puerta',
     services: 'Comida, compras, viajes, mandados, efectivo y pagos en una sola app.',
     title: 'Entra o crea tu cuenta',
     subtitle: 'Te enviaremos un código. Sin contraseñas.',

@@ -9,7 +9,7 @@ import { useSignInTexts } from './texts.ts';
 
 const SERVICE_ILLUSTRATIONS: IllustrationName[][] = [
   ['restaurant', 'shop', 'car'],
-  ['package', 'cash', 'wallet'],
+  ['package', 'cash', 'phone'],
 ];
 
 function ServiceTiles({ names, size }: { names: IllustrationName[]; size: number }): ReactNode {

@@ -6,7 +6,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Coins from 'lucide-react-native/icons/coins';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
@@ -34,8 +34,8 @@ function TransactionRow({ transaction }: { transaction: WalletTransaction }): Re
   const translate = useWalletTexts();
   const translateCommon = useCommonTexts();
   const navigation = useAppNavigation();
-  const { formatDayAndTime } = useTimeFormatters(useCountry().code);
-  const { type, amount, currency, purpose, paymentId, orderType, merchantName, createdAt } = transaction;
+  const { formatTime } = useTimeFormatters(useCountry().code);
+  const { type, amount, currency, purpose, paymentId, orderId, orderType, merchantName, createdAt } = transaction;
   const { icon, tone } = TYPE_STYLES[type];
 
   const purposeLabels: Partial<Record<PaymentPurpose, string>> = {
@@ -46,6 +46,7 @@ function TransactionRow({ transaction }: { transaction: WalletTransaction }): Re
     (purpose && purposeLabels[purpose]) ?? merchantName ?? (orderType && translateCommon(`orderType.${orderType}`));
 
   function getPressHandler(): (() => void) | undefined {
+    if (orderId) return () => navigation.navigate('OrderReceipt', { orderId });
     if (purpose === 'merchant_payment' && paymentId) return () => navigation.navigate('PaymentReceipt', { paymentId });
     return undefined;
   }
@@ -59,7 +60,7 @@ function TransactionRow({ transaction }: { transaction: WalletTransaction }): Re
         </Stack>
       }
       title={translate(type === 'cashback' && amount < 0 ? 'cashbackReversed' : `type.${type}`)}
-      subtitle={joinDetails(subject, formatDayAndTime(createdAt))}
+      subtitle={joinDetails(subject, formatTime(createdAt))}
       trailing={
         <Text
           variant="label"
@@ -78,12 +79,29 @@ function TransactionRow({ transaction }: { transaction: WalletTransaction }): Re
 export function TransactionList({ currency, header }: { currency: Currency; header?: ReactNode }): ReactNode {
   const translate = useWalletTexts();
   const query = usePagedQuery('GET /wallet/transactions', { query: { currency } });
+  const { formatDay } = useTimeFormatters(useCountry().code);
+
+  function renderTransaction(transaction: WalletTransaction, index: number): ReactElement {
+    const day = formatDay(transaction.createdAt);
+    const previousTransaction = query.data?.[index - 1];
+    return (
+      <>
+        {(!previousTransaction || formatDay(previousTransaction.createdAt) !== day) && (
+          <Text variant="captionStrong" color="mutedText" style={{ paddingTop: 8 }}>
+            {day}
+          </Text>
+        )}
+        <TransactionRow transaction={transaction} />
+      </>
+    );
+  }
+
   return (
     <PagedList
       query={query}
       data={query.data}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <TransactionRow transaction={item} />}
+      renderItem={({ item, index }) => renderTransaction(item, index)}
       ListHeaderComponent={
         <Stack gap={20} paddingY={4}>
           {header}
