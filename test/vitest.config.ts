@@ -9,6 +9,7 @@ export default defineConfig({
     // Files share a worker's loaded modules. Each one still has its own database and server.
     isolate: false,
     maxWorkers: 3,
+    slowTestThreshold: 20_000,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,0 +1,146 @@
+import { DAY_MS } from '@superapp/domain/timeouts.ts';
+import { expect, test } from 'vitest';
+import { createPlace } from '../support/fixture-values.ts';
+import { searchAllTables } from '../support/search-database.ts';
+import { setUpServer } from '../support/set-up-server.ts';
+import { openSocket } from '../support/test-socket.ts';
+
+const server = await setUpServer();
+const { call, send, gateway } = server;
+
+test('leaves no personal data in any table, and keeps the amounts', async () => {
+  const identity = { name: 'Xiomara Quesadilla', phone: '+50497770123', email: 'xiomara.q@example.com' };
+  const customer = await server.createCustomer(identity);
+  const dropoff = createPlace(2.3456, { text: 'Casa Jacaranda 77', note: 'Portón morado' });
+  const pickup = createPlace(0.789, { text: 'Oficina Zafiro' });
+  await call(customer, 'POST /auth/code', { body: { phone: identity.phone } });
+  await call(customer, 'POST /addresses', { body: { label: 'Donde la abuela', ...dropoff }, idempotencyKey: 'key' });
+  await call(customer, 'POST /me/role-request', {
+    body: { role: 'courier', vehicle: { class: 'motorcycle', model: 'Honda', plate: 'XQZ 9876' } },
+  });
+  const deliveredFixture = await server.createOrder({
+    status: 'delivered',
+    customer,
+    dropoff,
+    note: 'Tocar tres veces',
+  });
+  await call(customer, 'POST /orders/{orderId}/rating', {
+    ...deliveredFixture,
+    body: { stars: 5, comment: 'Saludos de mi gato' },
+  });
+  const rejectedFixture = await server.createOrder({ customer, dropoff });
+  await call(rejectedFixture.merchant.staff, 'POST /orders/{orderId}/reject', {
+    ...rejectedFixture,
+    body: { reason: 'Perdón, Xiomara' },
+  });
+  const photoId = await server.uploadPhoto(customer);
+  const activeFixture = await server.createOrder({
+    type: 'errand',
+    customer,
+    pickup,
+    dropoff,
+    description: 'Sobre confidencial',
+    photoId,
+  });
+  const personalTexts = [
+    'Xiomara',
+    '97770123',
+    'Jacaranda',
+    'morado',
+    'Zafiro',
+    'abuela',
+    'XQZ 9876',
+    'tres veces',
+    'mi gato',
+    'confidencial',
+    String(dropoff.lat),
+    String(pickup.lat),
+    photoId,
+    customer.cardId,
+  ];
+  expect(new Set((await searchAllTables(server.db, personalTexts)).map((match) => match.split(': ')[1]))).toEqual(
+    new Set(personalTexts),
+  );
+
+  await call(customer, 'DELETE /me');
+
+  expect(await searchAllTables(server.db, personalTexts)).toEqual([]);
+  await server.runPendingJobs();
+  expect(gateway.holdsByPaymentId.get(activeFixture.order.paymentId).state).toBe('voided');
+  expect(await call(deliveredFixture.merchant.staff, 'GET /orders/{orderId}', deliveredFixture)).toMatchObject({
+    total: 12_000,
+    customerName: '',
+    paymentStatus: 'captured',
+  });
+});
+
+test('returns unspent top-ups to their card and forfeits cashback', async () => {
+  const customer = await server.createCustomer({ walletBalance: 30_000 });
+  const [{ paymentId }] = (await call(customer, 'GET /wallet/transactions')).items;
+  const { payCode } = await server.createMerchant({ cashbackBps: 500 });
+  await call(customer, 'POST /merchant-payments', { body: { payCode, amount: 2000, paymentMethod: 'wallet' } });
+  await server.createOrder({ customer, paymentMethod: 'wallet' });
+  expect(await call(customer, 'GET /me/deletion-preview')).toEqual({
+    blockedBy: null,
+    cancelledOrderCount: 1,
+    wallets: [{ currency: 'HNL', outstandingDeducted: 0, refundedToCards: 28_000, forfeited: 100 }],
+  });
+  await call(customer, 'DELETE /me');
+  await server.runPendingJobs();
+  expect(gateway.listCalls(paymentId)).toContain('refund 28000');
+});
+
+test.each([
+  [5000, 2000, 3000],
+  [500, 500, 0],
+])(
+  'takes an outstanding balance of 2000 from a wallet of %i and writes off the rest',
+  async (walletBalance, outstandingDeducted, refundedToCards) => {
+    const customer = await server.createCustomer({ walletBalance });
+    const { params } = await server.createOrder({ status: 'courier_assigned', paymentMethod: 'cash', customer });
+    await call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 2000 } });
+    expect((await call(customer, 'GET /me/deletion-preview')).wallets).toMatchObject([
+      { outstandingDeducted, refundedToCards },
+    ]);
+    await call(customer, 'DELETE /me');
+    expect(await server.db.selectFrom('wallets').selectAll().where('userId', '=', customer.id).execute()).toMatchObject(
+      [{ balance: 0, outstandingBalance: 0 }],
+    );
+  },
+);
+
+test('is refused while a courier is on an order, holds cash, or a top-up is unresolved', async () => {
+  const getDeletionCode = async (user) => (await send(user, 'DELETE /me')).code;
+  const { order, params, customer, courier } = await server.createOrder({ status: 'picked_up', paymentMethod: 'cash' });
+  expect([await getDeletionCode(customer), await getDeletionCode(courier)]).toEqual([
+    'active_order_exists',
+    'active_order_exists',
+  ]);
+  await call(courier, 'POST /orders/{orderId}/deliver', { params, body: { deliveryCode: order.deliveryCode } });
+  gateway.scriptOutcomes('authorise', 'lose_response');
+  await call(customer, 'POST /wallet/topups', { body: { amount: 1000, cardId: customer.cardId } });
+  expect([await getDeletionCode(customer), await getDeletionCode(courier)]).toEqual([
+    'payment_in_progress',
+    'courier_holds_cash',
+  ]);
+});
+
+test('ends the session, blocks the number for 30 days, then registers it as a new user', async () => {
+  const phone = '+50496660000';
+  const customer = await server.createCustomer({ phone });
+  await server.createOrder({ status: 'delivered', customer });
+  const socket = await openSocket(server, customer, `users/${customer.id}`);
+  const signInAfter = async (durationMs) => {
+    server.clock.advanceTime(durationMs);
+    await call(null, 'POST /auth/code', { body: { phone } });
+    return send(null, 'POST /auth/verify', { body: { phone, code: server.messaging.getLatestCode(phone) } });
+  };
+
+  await call(customer, 'DELETE /me');
+
+  expect([(await send(customer, 'GET /me')).statusCode, await socket.closeCode]).toEqual([401, 4401]);
+  expect((await signInAfter(29 * DAY_MS)).code).toBe('account_deleted');
+  const { body: session } = await signInAfter(DAY_MS);
+  expect(session.user.id).not.toBe(customer.id);
+  for (const routeKey of ['GET /orders', 'GET /cards']) expect((await call(session, routeKey)).items).toEqual([]);
+});

@@ -1,0 +1,189 @@
+import { TEST_CARD_NUMBERS } from '@superapp/dev-server/fakes/fake-payment-gateway.ts';
+import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { countCodes, runConcurrently, setUpServer } from '../support/set-up-server.ts';
+
+const server = await setUpServer();
+const { call, send, gateway } = server;
+let customer;
+let merchant;
+
+beforeEach(async () => {
+  customer = await server.createCustomer({ walletBalance: 10_000 });
+  merchant = await server.createMerchant({ cashbackBps: 500 });
+});
+
+const getWallet = () => call(customer, 'GET /wallet');
+const topUpWallet = (amount) => send(customer, 'POST /wallet/topups', { body: { amount, cardId: customer.cardId } });
+const payMerchant = (fields) =>
+  send(customer, 'POST /merchant-payments', {
+    body: { payCode: merchant.payCode, amount: 2000, paymentMethod: 'wallet', ...fields },
+  });
+const refundPayment = (paymentId, amount, idempotencyKey) =>
+  send(merchant.staff, 'POST /merchant/payments/{paymentId}/refunds', {
+    params: { paymentId },
+    body: { amount, reason: 'Devolución' },
+    idempotencyKey,
+  });
+const createPaymentRequest = () => call(merchant.staff, 'POST /merchant/payment-requests', { body: { amount: 2000 } });
+
+test('credits 100 of cashback for a QR payment of 2000 and pages the history', async () => {
+  const { payCode } = await call(merchant.staff, 'GET /merchant/pay-code');
+  expect((await payMerchant({ payCode })).body).toMatchObject({
+    status: 'captured',
+    cashback: 100,
+    merchantName: merchant.name,
+  });
+  expect(await getWallet()).toMatchObject({ balance: 8100, cashbackEarned: 100 });
+  const { items, nextCursor: cursor } = await call(customer, 'GET /wallet/transactions', { query: { limit: 2 } });
+  expect(items).toMatchObject([
+    { type: 'cashback', amount: 100, merchantId: merchant.id },
+    { type: 'payment', amount: -2000 },
+  ]);
+  expect(await call(customer, 'GET /wallet/transactions', { query: { cursor } })).toMatchObject({
+    items: [{ type: 'topup', amount: 10_000 }],
+    nextCursor: null,
+  });
+});
+
+test('credits a timed-out top-up only when it resolves, and a refused one never', async () => {
+  gateway.scriptOutcomes('authorise', 'lose_response');
+  const { body: payment } = await topUpWallet(5000);
+  expect([payment.status, (await getWallet()).balance]).toEqual(['pending', 10_000]);
+  await runConcurrently(2, () => server.sendCallback(payment.id));
+  await server.runPendingJobs();
+  expect((await getWallet()).balance).toBe(15_000);
+  expect((await topUpWallet(0)).code).toBe('amount_out_of_range');
+
+  customer = await server.createCustomer({ cardNumber: TEST_CARD_NUMBERS.declines });
+  expect([(await topUpWallet(5000)).statusCode, (await getWallet()).balance]).toEqual([402, 0]);
+});
+
+test('lets one of 20 concurrent payments and an order spend the same funds', async () => {
+  merchant = await server.createMerchant({ items: [{ price: 6000 }] });
+  const body = await server.buildOrderRequest(customer, { merchant, paymentMethod: 'wallet' });
+  const responses = await runConcurrently(20, (index) =>
+    index === 0 ? send(customer, 'POST /orders', { body }) : payMerchant({ amount: 8000 }),
+  );
+  expect(countCodes(responses)).toEqual({ ok: 1, insufficient_balance: 19 });
+  expect(responses.findLast(({ code }) => code !== 'ok').body.details.amount).toBe(6000);
+  expect((await getWallet()).balance).toBe(2000);
+});
+
+test('keeps one wallet per currency after a country change', async () => {
+  await call(customer, 'PATCH /me', { body: { country: 'GT' } });
+  expect(await getWallet()).toMatchObject({
+    currency: 'GTQ',
+    balance: 0,
+    otherWallets: [{ currency: 'HNL', balance: 10_000 }],
+  });
+  expect((await payMerchant()).code).toBe('pay_code_other_country');
+});
+
+describe('per-amount codes', () => {
+  test('take the amount from the server and are paid once', async () => {
+    const { payCode, shortCode, id } = await createPaymentRequest();
+    expect(await call(customer, 'POST /pay-codes/resolve', { body: { payCode: shortCode } })).toMatchObject({
+      merchantName: merchant.name,
+      amount: 2000,
+    });
+    expect((await payMerchant({ payCode, amount: 1 })).code).toBe('total_changed');
+    gateway.scriptOutcomes('authorise', 'decline');
+    expect((await payMerchant({ payCode, paymentMethod: 'card' })).code).toBe('payment_declined');
+    expect(countCodes(await runConcurrently(4, () => payMerchant({ payCode, paymentMethod: 'card' })))).toEqual({
+      ok: 1,
+      pay_code_used: 3,
+    });
+    expect((await call(merchant.staff, 'GET /merchant/payments')).items).toMatchObject([
+      { paymentRequestId: id, card: null },
+    ]);
+  });
+
+  test('charge nothing when expired, damaged, foreign or unknown', async () => {
+    const { payCode } = await createPaymentRequest();
+    server.clock.advanceTime(5 * MINUTE_MS);
+    const responses = await Promise.all(
+      [payCode, payCode.slice(0, -1), 'https://example.com', 'ZZZZ00'].map((text) => payMerchant({ payCode: text })),
+    );
+    expect(responses.map(({ code }) => code)).toEqual([
+      'pay_code_expired',
+      'pay_code_damaged',
+      'pay_code_foreign',
+      'pay_code_not_found',
+    ]);
+    expect((await getWallet()).balance).toBe(10_000);
+  });
+});
+
+describe('refunds', () => {
+  test.each([
+    ['wallet', 8575, []],
+    ['card', 10_075, ['authorise 2000', 'capture 2000', 'refund 500']],
+  ])('return 500 to the %s once and reverse 25 of cashback', async (paymentMethod, balance, gatewayCalls) => {
+    const { id } = (await payMerchant({ paymentMethod })).body;
+    expect(countCodes(await runConcurrently(2, () => refundPayment(id, 500, 'key')))).toEqual({ ok: 2 });
+    expect((await refundPayment(id, 1600)).body).toMatchObject({
+      code: 'refund_exceeds_payment',
+      details: { amount: 1500 },
+    });
+    await server.runPendingJobs();
+    expect(await getWallet()).toMatchObject({ balance, cashbackEarned: 75 });
+    expect(gateway.listCalls(id)).toEqual(gatewayCalls);
+  });
+
+  test('turn spent cashback into an outstanding balance that totals it exactly', async () => {
+    const { id } = (await payMerchant({ paymentMethod: 'card' })).body;
+    await payMerchant({ payCode: (await server.createMerchant()).payCode, amount: 10_070 });
+    await Promise.all([333, 7, 1659, 1].map((amount) => refundPayment(id, amount)));
+    expect(await getWallet()).toMatchObject({ balance: 0, outstandingBalance: 70, cashbackEarned: 0 });
+  });
+
+  test('go to the wallet when the gateway refuses them', async () => {
+    await server.runPendingJobs();
+    await refundPayment((await payMerchant({ paymentMethod: 'card' })).body.id, 2000);
+    gateway.scriptOutcomes('refund', 'decline');
+    await server.runPendingJobs();
+    expect((await getWallet()).balance).toBe(12_000);
+  });
+});
+
+describe('outstanding balance', () => {
+  beforeEach(async () => {
+    const { params } = await server.createOrder({ status: 'courier_assigned', paymentMethod: 'cash', customer });
+    await call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 2000 } });
+  });
+  const payOutstandingBalance = (paymentMethod) =>
+    send(customer, 'POST /wallet/outstanding-payments', { body: { amount: 2000, paymentMethod } });
+  const createCashOrder = (status) => server.createOrder({ status, paymentMethod: 'cash', customer });
+  const deliverOrder = ({ courier, params, order }) =>
+    call(courier, 'POST /orders/{orderId}/deliver', { params, body: { deliveryCode: order.deliveryCode } });
+
+  test.each(['card', 'wallet'])('blocks the next %s order until it is paid', async (paymentMethod) => {
+    const body = await server.buildOrderRequest(customer, { type: 'ride', paymentMethod });
+    expect((await send(customer, 'POST /orders', { body })).body).toMatchObject({
+      code: 'outstanding_balance',
+      details: { amount: 2000 },
+    });
+    expect([
+      (await payOutstandingBalance(paymentMethod)).code,
+      (await payOutstandingBalance(paymentMethod)).code,
+    ]).toEqual(['ok', 'amount_out_of_range']);
+    expect((await send(customer, 'POST /orders', { body })).code).toBe('ok');
+  });
+
+  test('is collected with one cash order, outside its total', async () => {
+    const fixture = await createCashOrder('picked_up');
+    expect(fixture.order).toMatchObject({ total: 12_000, cashToCollect: 14_000 });
+    expect((await createCashOrder('placed')).order.cashToCollect).toBe(12_000);
+    await deliverOrder(fixture);
+    expect((await getWallet()).outstandingBalance).toBe(0);
+    expect((await call(fixture.courier, 'GET /courier/earnings')).cashBalance).toBe(14_000);
+  });
+
+  test('returns to the wallet if it is both paid and collected', async () => {
+    const fixture = await createCashOrder('picked_up');
+    await payOutstandingBalance('card');
+    await deliverOrder(fixture);
+    expect(await getWallet()).toMatchObject({ outstandingBalance: 0, balance: 12_000 });
+  });
+});
