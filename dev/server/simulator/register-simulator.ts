@@ -30,7 +30,8 @@ export function registerSimulator(
     ...merchants.map(({ simulatedEmail }) => simulatedEmail),
     ...couriers.map(({ email }) => email),
   ];
-  const presence = new PersonPresence(app, context, new Set(simulatedEmails.map(getDemoUserId)));
+  const simulatedUserIds = new Set(simulatedEmails.map(getDemoUserId));
+  const presence = new PersonPresence(app, context, simulatedUserIds);
   const pendingTicks = new Set<Promise<void>>();
   let isStopped = false;
   let simulation: Promise<void> | undefined;
@@ -38,6 +39,12 @@ export function registerSimulator(
   async function readDeliveryCode(orderId: string): Promise<string> {
     const query = context.db.selectFrom('orders').select('deliveryCode').where('id', '=', orderId);
     return (await query.executeTakeFirstOrThrow()).deliveryCode;
+  }
+
+  /** True after a previous run with the simulator enabled. */
+  async function hasOnlineSimulatedCourier(): Promise<boolean> {
+    const rows = await context.db.selectFrom('courierStates').select('courierId').where('online', '=', true).execute();
+    return rows.some(({ courierId }) => simulatedUserIds.has(courierId));
   }
 
   /** Does not await the tick, so that one slow request delays only its own user. */
@@ -61,10 +68,12 @@ export function registerSimulator(
           readDeliveryCode,
         }),
     );
+    let hasStartedCouriers = await hasOnlineSimulatedCourier();
     while (!isStopped) {
       await presence.runTick().catch((error: unknown) => app.log.warn(`Presence check failed: ${String(error)}`));
-      // Switched-off couriers still run, to go offline and to complete a job in progress.
-      simulatedCouriers.forEach(startTick);
+      // Switched-off couriers keep running, to go offline and to complete a job in progress.
+      hasStartedCouriers ||= switches.areCouriersEnabled;
+      if (hasStartedCouriers) simulatedCouriers.forEach(startTick);
       if (switches.areMerchantsEnabled) simulatedMerchants.forEach(startTick);
       await sleep(tickIntervalMs);
     }

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { LAUNCH_OPTIONS } from './support/chromium.ts';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  globalSetup: './support/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    launchOptions: LAUNCH_OPTIONS,
+    locale: 'en-US',
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

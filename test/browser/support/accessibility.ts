@@ -1,0 +1,12 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Checks the current screen against WCAG 2.2 A and AA. A violation fails the test at its end. */
+export async function expectAccessible(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate((tags) => window.axe.run({ runOnly: tags }), WCAG_TAGS);
+  const descriptions = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(descriptions, `Accessibility of ${page.url()}`).toEqual([]);
+}

@@ -1,0 +1,68 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { SESSION_STORAGE_KEY } from '@superapp/mobile/state/persistence.ts';
+import { startDemoServer } from '../../support/demo-server.ts';
+
+function isExternalUrl(url) {
+  return /^(http|ws)s?:$/.test(url.protocol) && url.hostname !== '127.0.0.1';
+}
+
+/** Appends the context's console errors, uncaught errors and external requests to `problems`, and blocks the requests. */
+async function monitorContext(context, problems) {
+  context.on('console', (message) => {
+    if (message.type() === 'error') problems.push(`${message.text()} (${message.location().url})`);
+  });
+  context.on('weberror', (webError) => problems.push(`Uncaught: ${webError.error().stack}`));
+  await context.route(isExternalUrl, (route) => {
+    problems.push(`External request: ${route.request().url()}`);
+    return route.abort();
+  });
+  await context.routeWebSocket(isExternalUrl, (socket) => problems.push(`External socket: ${socket.url()}`));
+}
+
+export const test = baseTest.extend({
+  isSimulatorEnabled: [false, { option: true }],
+  /** Matches the console errors that a test provokes. Chromium logs one for each 4xx response. */
+  expectedConsoleError: [null, { option: true }],
+
+  /** A dev server with its own copy of the demo data. */
+  async server({ isSimulatorEnabled }, use) {
+    const server = await startDemoServer({ isSimulatorEnabled });
+    await use(server);
+    await server.close();
+  },
+
+  /** `openPage(email?, { path, language, ...contextOptions })` opens the app in a new context, signed in as `email`. */
+  async openPage({ browser, server, expectedConsoleError }, use) {
+    const contexts = [];
+    const problems = [];
+
+    async function createSession(email, language) {
+      const { token, client } = await server.signIn(email);
+      return { token, user: await client.request('PATCH /me', { body: { language } }), isCustomerMode: false };
+    }
+
+    await use(async (email, { path = '/', language = 'en', ...contextOptions } = {}) => {
+      const context = await browser.newContext({ baseURL: process.env.TEST_APP_URL, ...contextOptions });
+      contexts.push(context);
+      await monitorContext(context, problems);
+      const storageItems = { 'dev.apiUrl': server.apiUrl };
+      if (email) storageItems[SESSION_STORAGE_KEY] = JSON.stringify(await createSession(email, language));
+      await context.addInitScript((items) => {
+        // A reload keeps what the app has stored since.
+        if (location.protocol === 'http:' && sessionStorage.length === 0) Object.assign(sessionStorage, items);
+      }, storageItems);
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+
+    const unexpectedProblems = problems.filter((problem) => !expectedConsoleError?.test(problem));
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(unexpectedProblems).toEqual([]);
+  },
+});
+
+/** Presses the button with exactly this name, or whose name matches this pattern. */
+export function pressButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}

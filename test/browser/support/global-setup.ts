@@ -1,0 +1,42 @@
+import fastifyStatic from '@fastify/static';
+import { dropDatabase } from '@superapp/dev-server/local-database.ts';
+import { startDevServer } from '@superapp/dev-server/start-dev-server.ts';
+import Fastify from 'fastify';
+import { execFile } from 'node:child_process';
+import { resolve } from 'node:path';
+import { promisify } from 'node:util';
+import { createTemporaryDatabase } from '../../support/template-database.ts';
+
+const APP_DIRECTORY = resolve(import.meta.dirname, '../../../dev/mobile');
+
+async function exportWebApp() {
+  if (process.env.REUSE_WEB_EXPORT === 'true') return;
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: APP_DIRECTORY,
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_MAP_STYLE_URL: '',
+    },
+  });
+}
+
+/** Exports and serves the dev app, and seeds the database of which each test gets a copy. */
+export default async function setUpBrowserTests() {
+  await exportWebApp();
+  const templateUrl = await createTemporaryDatabase();
+  await (
+    await startDevServer({ databaseUrl: templateUrl, simulator: { isEnabled: false, tickIntervalMs: 1 } })
+  ).close();
+
+  const webServer = Fastify({ forceCloseConnections: true });
+  await webServer.register(fastifyStatic, { root: `${APP_DIRECTORY}/dist` });
+  webServer.setNotFoundHandler((request, reply) =>
+    request.headers.accept?.includes('text/html') ? reply.sendFile('index.html') : reply.code(404).send(),
+  );
+  process.env.TEST_APP_URL = await webServer.listen({ host: '127.0.0.1', port: 0 });
+  process.env.TEST_TEMPLATE_DATABASE_URL = templateUrl;
+  return () => Promise.all([webServer.close(), dropDatabase(templateUrl)]);
+}

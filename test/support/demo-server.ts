@@ -1,0 +1,42 @@
+import { DevClient } from '@superapp/dev-server/dev-client.ts';
+import { dropDatabase } from '@superapp/dev-server/local-database.ts';
+import { startDevServer } from '@superapp/dev-server/start-dev-server.ts';
+import { findInvariantViolations } from '@superapp/server/modules/ledger/invariants.ts';
+import { deepStrictEqual } from 'node:assert';
+import { createTemporaryDatabase } from './template-database.ts';
+
+/** A simulated order takes about three seconds. */
+const TICK_INTERVAL_MS = 25;
+
+/** The dev server, with its demo data and a sped-up simulator, on a temporary database. */
+export async function startDemoServer({ isSimulatorEnabled }) {
+  const databaseUrl = await createTemporaryDatabase();
+  const options = { databaseUrl, simulator: { isEnabled: isSimulatorEnabled, tickIntervalMs: TICK_INTERVAL_MS } };
+  let server = await startDevServer(options);
+  const { apiUrl } = server;
+
+  return {
+    apiUrl,
+    /** Signed out. */
+    client: new DevClient(apiUrl),
+
+    /** Creates the account if it is new. `client` is signed in as `user`. */
+    async signIn(email) {
+      const { token, user } = await new DevClient(apiUrl).signIn(email);
+      return { token, user, client: new DevClient(apiUrl, token) };
+    },
+
+    async restart() {
+      await server.close();
+      server = await startDevServer({ ...options, port: Number(new URL(apiUrl).port) });
+    },
+
+    /** Stops the server and drops its database. Throws if the data violates an invariant. */
+    async close() {
+      const violations = await findInvariantViolations(server.context.db);
+      await server.close();
+      await dropDatabase(databaseUrl);
+      deepStrictEqual(violations, []);
+    },
+  };
+}
