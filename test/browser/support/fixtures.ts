@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { SESSION_STORAGE_KEY } from '@superapp/mobile/state/persistence.ts';
 import { startDemoServer } from '../../support/demo-server.ts';
+
+const SESSION_STORAGE_KEY = 'superapp.1.session';
 
 function isExternalUrl(url) {
   return /^(http|ws)s?:$/.test(url.protocol) && url.hostname !== '127.0.0.1';

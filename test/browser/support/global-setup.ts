@@ -11,7 +11,7 @@ const APP_DIRECTORY = resolve(import.meta.dirname, '../../../dev/mobile');
 
 async function exportWebApp() {
   if (process.env.REUSE_WEB_EXPORT === 'true') return;
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
     cwd: APP_DIRECTORY,
     env: {
       ...process.env,
