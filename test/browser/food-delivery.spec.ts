@@ -1,15 +1,8 @@
 import { expect } from '@playwright/test';
 import { TEST_CARD_NUMBERS } from '@superapp/dev-server/fakes/fake-payment-gateway.ts';
 import { expectAccessible } from './support/accessibility.ts';
-import { pressButton, test } from './support/fixtures.ts';
-
-function fillField(page, name, text) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-function expectText(page, text) {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
+import { expectText, fillField, pressButton } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 test('a new user orders lunch, which a merchant prepares and a courier delivers', async ({ openPage, server }) => {
   const customer = await openPage();

@@ -62,8 +62,3 @@ export const test = baseTest.extend({
     expect(unexpectedProblems).toEqual([]);
   },
 });
-
-/** Presses the button with exactly this name, or whose name matches this pattern. */
-export function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}

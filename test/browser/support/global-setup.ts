@@ -18,7 +18,8 @@ async function exportWebApp() {
       NODE_ENV: 'production',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_PUBLIC_MAP_STYLE_URL: '',
+      // Requested only when a test switches on the street map, and answered by that test.
+      EXPO_PUBLIC_MAP_STYLE_URL: '/map-style.json',
     },
   });
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Illustration } from '../../ui/images.tsx';
 import { Stack, Touchable } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import type { MapMarker } from '../map.ts';
 
@@ -8,6 +10,13 @@ import type { MapMarker } from '../map.ts';
 export const MARKER_SIZE = TOUCH_TARGET_SIZE + 12;
 const STOP_SIZE = 24;
 const STOP_DOT_SIZE = 16;
+const CAPTION_STYLE: ViewStyle = {
+  position: 'absolute',
+  alignSelf: 'center',
+  bottom: MARKER_SIZE - 8,
+  width: 112,
+  pointerEvents: 'none',
+};
 const CENTERED = { align: 'center', justify: 'center' } as const;
 
 export function isVehicleMarker(kind: MapMarker['kind']): boolean {
@@ -35,9 +44,26 @@ export function MarkerIcon({ kind }: Pick<MapMarker, 'kind'>): ReactNode {
   );
 }
 
+function StopCaption({ label }: Pick<MapMarker, 'label'>): ReactNode {
+  return (
+    <Stack align="center" style={CAPTION_STYLE}>
+      <Stack background="raised" radius="badge" paddingX={8} paddingY={3} hasShadow style={{ maxWidth: '100%' }}>
+        <Text variant="captionStrong" numberOfLines={1}>
+          {label}
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}
+
 /** For maps whose markers are ordinary views, without a role, name or press handler of their own. */
 export function LabelledMarkerIcon({ marker: { kind, label, onPress } }: { marker: MapMarker }): ReactNode {
-  const icon = <MarkerIcon kind={kind} />;
+  const icon = (
+    <Stack aria-hidden>
+      {(kind === 'pickup' || kind === 'dropoff') && <StopCaption label={label} />}
+      <MarkerIcon kind={kind} />
+    </Stack>
+  );
   return onPress ? (
     <Touchable aria-label={label} onPress={() => onPress()}>
       {icon}

@@ -5,11 +5,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { Map as MapLibreMap, PaddingOptions } from 'maplibre-gl';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useColorScheme, View, type LayoutChangeEvent, type TextStyle } from 'react-native';
 import { IconButton } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { FONT_FAMILIES, SCREEN_MARGIN, useColors, useIsWideLayout } from '../../ui/theme.ts';
+import { FONT_FAMILIES, RADII, SCREEN_MARGIN, useColors, useIsWideLayout } from '../../ui/theme.ts';
 import {
   calculateBounds,
   CAMERA_ANIMATION_MS,
@@ -26,6 +26,15 @@ import { WebMarker } from './web-marker.tsx';
 
 const OPEN_FREE_MAP_STYLES_URL = 'https://tiles.openfreemap.org/styles';
 const OFFLINE_DATA_CREDIT = '© GeoNames, CSC';
+const CREDIT_STYLE: TextStyle = {
+  position: 'absolute',
+  right: SCREEN_MARGIN,
+  bottom: 8,
+  paddingHorizontal: 6,
+  borderRadius: RADII.badge,
+  fontSize: 10,
+  pointerEvents: 'none',
+};
 const STREET_ZOOM = 15;
 /** Wide enough to include the names of nearby places. */
 const OFFLINE_STREET_ZOOM = 13;
@@ -126,10 +135,7 @@ function MapLibreView(props: WebMapProps): ReactNode {
         </Stack>
       )}
       {hasOfflineStyle && (
-        <Text
-          variant="caption"
-          style={{ position: 'absolute', right: SCREEN_MARGIN, bottom: 6, fontSize: 10, pointerEvents: 'none' }}
-        >
+        <Text variant="caption" style={[CREDIT_STYLE, { backgroundColor: colors.raised }]}>
           {translate('basicMap')} · {OFFLINE_DATA_CREDIT}
         </Text>
       )}
