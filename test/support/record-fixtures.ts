@@ -142,6 +142,15 @@ export function createRecordFixtures({ context, call }) {
     await db.updateTable(table).set(Object.fromEntries(entries)).where('id', '=', id).execute();
   }
 
+  async function countRows(table, columns) {
+    const rows = await db
+      .selectFrom(table)
+      .selectAll()
+      .where(({ and }) => and(columns))
+      .execute();
+    return rows.length;
+  }
+
   /** 20% off, once per user. A percent `value` is in basis points. */
   function createPromotion(columns = {}) {
     return insertRow('promotions', {
@@ -158,5 +167,14 @@ export function createRecordFixtures({ context, call }) {
     });
   }
 
-  return { createZone, createUser, createCustomer, createMerchant, createCourier, createPromotion, updateRow };
+  return {
+    createZone,
+    createUser,
+    createCustomer,
+    createMerchant,
+    createCourier,
+    createPromotion,
+    updateRow,
+    countRows,
+  };
 }

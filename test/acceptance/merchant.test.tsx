@@ -1,0 +1,79 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { pressControl, typeText } from './support/customer-steps.ts';
+import { server } from './support/remote-server.ts';
+import { renderApp } from './support/render-app.tsx';
+
+async function findOrderInColumn(columnName, order) {
+  return within(await screen.findByLabelText(columnName)).findByText(`#${order.number}`);
+}
+
+test('shows a dropped socket, and alerts for the order placed and reports the one cancelled meanwhile', async () => {
+  const { merchant, customer, params, order: cancelledOrder } = await server.createOrder({ status: 'accepted' });
+  const device = await renderApp({ user: merchant.staff });
+  await findOrderInColumn('Preparing', cancelledOrder);
+
+  // Polling is cut too, so that the changes can arrive only after the connection returns.
+  device.shouldLoseResponse = () => true;
+  device.setSocketsBlocked(true);
+  const { order: placedOrder } = await server.createOrder({ merchant });
+  await server.call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 0 } });
+  await screen.findByText(/^Reconnecting/);
+  expect(device.alertSoundCount).toBe(0);
+  device.shouldLoseResponse = () => false;
+  device.setSocketsBlocked(false);
+
+  await findOrderInColumn('New', placedOrder);
+  await screen.findByText(`Order #${cancelledOrder.number} was cancelled. Don't prepare it.`);
+  await waitFor(() => expect(screen.queryAllByText(/^Reconnecting/).length).toBe(0));
+  expect(screen.queryByText(`#${cancelledOrder.number}`)).toBeNull();
+  expect(device.alertSoundCount).toBeGreaterThan(0);
+});
+
+test('accepts with a preparation time, marks ready, rejects with a reason and pauses', async () => {
+  const { merchant, order } = await server.createOrder();
+  const getOrder = ({ id }) => server.call(merchant.staff, 'GET /orders/{orderId}', { params: { orderId: id } });
+  await renderApp({ user: merchant.staff });
+
+  await pressControl('More: Preparation time');
+  await screen.findByRole('radio', { name: '35 min', checked: true });
+  await pressControl('Accept');
+  await pressControl('Mark ready');
+  await findOrderInColumn('Ready', order);
+  expect(await getOrder(order)).toMatchObject({ status: 'accepted', preparationMinutes: 35 });
+
+  const { order: rejectedOrder } = await server.createOrder({ merchant });
+  await pressControl('Reject');
+  await pressControl("We're too busy", 'radio');
+  await pressControl('Reject order');
+  await screen.findByText('New orders appear here with a sound.');
+  expect(await getOrder(rejectedOrder)).toMatchObject({ status: 'rejected', cancelNote: "We're too busy" });
+
+  await pressControl('Pause orders');
+  await screen.findByText(/^Orders are paused/);
+  await screen.findByText('Today: 1 order · L 100.00');
+  await pressControl('Past orders');
+  await screen.findByText('Rejected');
+});
+
+test('the counter shows a payment of its code, alerts for a new order and refunds in part', async () => {
+  const merchant = await server.createMerchant({ cashbackBps: 500 });
+  const customer = await server.createCustomer({ walletBalance: 2000 });
+  const device = await renderApp({ user: merchant.staff });
+  await pressControl('Counter QR', 'tab');
+  await pressControl('Charge an amount', 'radio');
+  await server.createOrder({ merchant });
+  await waitFor(() => expect(device.alertSoundCount).toBeGreaterThan(0));
+
+  await typeText('Amount', '20');
+  await pressControl('Show QR code');
+  const payCode = (await screen.findByLabelText(/^Code to type/)).props['aria-label'].split(': ')[1];
+  await server.call(customer, 'POST /merchant-payments', { body: { payCode, amount: 2000, paymentMethod: 'wallet' } });
+  await screen.findByText('L 20.00 received');
+
+  await pressControl(/^Refund payment/);
+  await typeText('Amount to refund', '5');
+  await typeText('Reason', 'Charged twice for a drink');
+  await pressControl('Refund, L 5.00');
+  await screen.findByText(/L 5\.00 refunded$/);
+  expect((await server.call(customer, 'GET /wallet')).balance).toBe(100 + 500 - 25);
+});

@@ -1,0 +1,69 @@
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { expectAccessible } from './support/accessibility.ts';
+import { LAUNCH_OPTIONS } from './support/chromium.ts';
+import { pressButton, test } from './support/fixtures.ts';
+
+/** Chromium reads this file when a page opens the camera, so it can be written after the launch. */
+const VIDEO_PATH = join(tmpdir(), `superapp-camera-${randomUUID()}.y4m`);
+const FRAME_WIDTH = 640;
+const FRAME_HEIGHT = 480;
+
+test.use({
+  launchOptions: {
+    ...LAUNCH_OPTIONS,
+    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${VIDEO_PATH}`],
+  },
+});
+test.afterEach(() => rm(VIDEO_PATH, { force: true }));
+
+/** Writes `image` as one greyscale YUV 4:2:0 frame, which the fake camera repeats. */
+async function writeCameraVideo(image) {
+  const lumaPlane = await sharp(image)
+    .resize(FRAME_WIDTH, FRAME_HEIGHT, { fit: 'contain', background: 'white' })
+    .greyscale()
+    .raw()
+    .toBuffer();
+  const header = `YUV4MPEG2 W${FRAME_WIDTH} H${FRAME_HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
+  await writeFile(VIDEO_PATH, Buffer.concat([Buffer.from(header), lumaPlane, Buffer.alloc(lumaPlane.length / 2, 128)]));
+}
+
+test("the customer scans the merchant's QR image, pays once, and the merchant sees the payment", async ({
+  openPage,
+  server,
+}) => {
+  const { client } = await server.signIn('merchant.hn@example.com');
+  const listPayments = async () => (await client.request('GET /merchant/payments')).items;
+  const earlierPayments = await listPayments();
+
+  const merchantPage = await openPage('merchant.hn@example.com', {
+    path: '/counter',
+    viewport: { width: 1280, height: 800 },
+  });
+  await merchantPage.getByRole('radio', { name: 'Charge an amount' }).click();
+  await merchantPage.getByRole('textbox', { name: 'Amount' }).fill('20');
+  await pressButton(merchantPage, 'Show QR code');
+  await writeCameraVideo(await merchantPage.getByRole('img', { name: 'QR pay code' }).screenshot());
+  await expectAccessible(merchantPage);
+
+  const customerPage = await openPage('customer.hn@example.com', { path: '/wallet', permissions: ['camera'] });
+  await pressButton(customerPage, 'Pay at shop');
+  await expect(customerPage.getByRole('heading', { name: 'Baleadas La Ceiba' })).toBeVisible();
+  await expectAccessible(customerPage);
+  await customerPage.getByRole('button', { name: /^Pay, L\s20\.00$/ }).dblclick();
+  await expect(merchantPage.getByText('L 20.00 received')).toBeVisible();
+  await expectAccessible(merchantPage);
+
+  await customerPage.goto('/wallet');
+  const cashbackEntry = customerPage.getByRole('button', { name: /^Cashback.*\+L\s1\.00$/ });
+  await expect(cashbackEntry).toHaveCount(1);
+  await expectAccessible(customerPage);
+  await cashbackEntry.click();
+  await expect(customerPage.getByText('You earned L 1.00 in cashback.')).toBeVisible();
+  await expectAccessible(customerPage);
+  expect(await listPayments()).toMatchObject([{ capturedAmount: 2000 }, ...earlierPayments]);
+});
