@@ -26,7 +26,7 @@ test('shows a dropped socket, and alerts for the order placed and reports the on
   await screen.findByText(`Order #${cancelledOrder.number} was cancelled. Don't prepare it.`);
   await waitFor(() => expect(screen.queryAllByText(/^Reconnecting/).length).toBe(0));
   expect(screen.queryByText(`#${cancelledOrder.number}`)).toBeNull();
-  expect(device.alertSoundCount).toBeGreaterThan(0);
+  await waitFor(() => expect(device.alertSoundCount).toBeGreaterThanOrEqual(2));
 });
 
 test('accepts with a preparation time, marks ready, rejects with a reason and pauses', async () => {

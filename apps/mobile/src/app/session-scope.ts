@@ -2,6 +2,7 @@ import { DAY_MS } from '@superapp/domain/timeouts.ts';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/query-persist-client-core';
+import { atom } from 'jotai';
 import { createApiClient } from '../api/api-client.ts';
 import { ApiError } from '../api/api-error.ts';
 import { applyUserChannelData } from '../api/cache-updates.ts';
@@ -49,6 +50,14 @@ async function persistQueries(queryClient: QueryClient, services: AppServices, k
   };
 }
 
+/** The wallet, merchants and promotions all depend on the user's country. Returns the unsubscribe function. */
+function resetQueriesOnCountryChange(queryClient: QueryClient, store: Store): () => void {
+  const countryAtom = atom((get) => get(sessionAtom)?.user.country);
+  return store.sub(countryAtom, () => {
+    if (store.get(countryAtom)) void queryClient.resetQueries();
+  });
+}
+
 export async function openSessionScope(
   services: AppServices,
   store: Store,
@@ -86,7 +95,11 @@ export async function openSessionScope(
   const skipBackoff = (isAvailable: boolean): void => {
     if (isAvailable && realtimeClient.getStatus() === 'disconnected') realtimeClient.connect();
   };
-  cleanupFunctions.push(onlineManager.subscribe(skipBackoff), focusManager.subscribe(skipBackoff));
+  cleanupFunctions.push(
+    onlineManager.subscribe(skipBackoff),
+    focusManager.subscribe(skipBackoff),
+    resetQueriesOnCountryChange(queryClient, store),
+  );
 
   return {
     token,

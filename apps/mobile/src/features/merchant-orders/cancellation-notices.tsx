@@ -2,6 +2,7 @@ import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { useEffect, type ReactNode } from 'react';
 import { hasErrorCode } from '../../api/api-error.ts';
 import { useApiQuery } from '../../api/queries.ts';
+import { useServices } from '../../platform/services.ts';
 import { useDraft } from '../../state/drafts.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { findBoardColumn } from './board-columns.ts';
@@ -18,12 +19,16 @@ function findNoticeTextKey(order: Order): 'timedOutNotice' | 'cancelledNotice' |
 
 function RemovedOrderNotice({ orderId, onDismiss }: { orderId: string; onDismiss: () => void }): ReactNode {
   const translate = useMerchantOrderTexts();
+  const services = useServices();
   const { data: order, error } = useApiQuery('GET /orders/{orderId}', { params: { orderId } }, { staleTime: 0 });
   const textKey = order && findNoticeTextKey(order);
   const needsNoNotice = order ? !textKey && !findBoardColumn(order) : hasErrorCode(error, 'order_not_found');
   useEffect(() => {
     if (needsNoNotice) onDismiss();
   }, [needsNoNotice, onDismiss]);
+  useEffect(() => {
+    if (textKey) services.playAlertSound();
+  }, [services, textKey]);
 
   if (!textKey) return null;
   return (

@@ -45,7 +45,7 @@ function PaymentForm({ payCode, details }: { payCode: string; details: PayCodeDe
       payMerchant.mutateAsync({ body: { payCode, amount: values.amount, ...selection.payment } }),
   });
   const { amount } = parseMoney(useWatch({ control: form.control, name: 'amount' }), currency);
-  const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, { amount });
+  const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, { amount, attemptError: payMerchant.error });
   const cashback = applyRate(amount ?? 0, cashbackRateBps);
 
   return (

@@ -16,8 +16,8 @@ function OutstandingBalanceSheet({ amount, onClose }: { amount: number; onClose:
   const describeError = useDescribeError();
   const showToast = useShowToast();
   const { currency } = useCountry();
-  const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, { amount });
   const payBalance = useIdempotentMutation('POST /wallet/outstanding-payments');
+  const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, { amount, attemptError: payBalance.error });
   const payment = useLivePayment(payBalance.data, () => {
     showToast(translate('outstandingPaid'));
     onClose();

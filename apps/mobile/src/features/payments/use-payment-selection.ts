@@ -1,6 +1,7 @@
 import type { Card } from '@superapp/domain/contract/payments.ts';
 import type { PaymentMethod } from '@superapp/domain/enums.ts';
 import { useState } from 'react';
+import { hasErrorCode } from '../../api/api-error.ts';
 import { useDescribeError } from '../../i18n/describe-error.ts';
 import { useDraft } from '../../state/drafts.ts';
 import { useCards, useHasCardPayments, useWallet } from './payment-queries.ts';
@@ -9,11 +10,13 @@ import { usePaymentTexts } from './texts.ts';
 /** The methods of a payment that is captured at once. */
 export const ELECTRONIC_PAYMENT_METHODS = ['wallet', 'card'] as const;
 
-interface PaymentAmounts {
+interface PaymentSelectionOptions {
   /** Omitted while unknown. */
   amount?: number;
   /** Blocks every method except cash. */
   outstandingBalance?: number;
+  /** The last attempt's error. After a lost response the wallet may have paid, so its balance must not block a retry. */
+  attemptError?: Error | null;
 }
 
 export interface PaymentSelection<Method extends PaymentMethod = PaymentMethod> {
@@ -32,7 +35,7 @@ export interface PaymentSelection<Method extends PaymentMethod = PaymentMethod> 
 /** Preselects the method that the user chose last, and the default card. */
 export function usePaymentSelection<Method extends PaymentMethod>(
   allowedMethods: readonly Method[],
-  { amount = 0, outstandingBalance = 0 }: PaymentAmounts = {},
+  { amount = 0, outstandingBalance = 0, attemptError }: PaymentSelectionOptions = {},
 ): PaymentSelection<Method | 'card'> {
   const translate = usePaymentTexts();
   const describeError = useDescribeError();
@@ -49,8 +52,8 @@ export function usePaymentSelection<Method extends PaymentMethod>(
       .map((preferredMethod) => availableMethods.find((method) => method === preferredMethod))
       .find(Boolean) ?? 'card';
   const card = paymentMethod === 'card' ? (cards.find(({ id }) => id === choice.cardId) ?? cards[0]) : undefined;
-  const walletShortfall =
-    paymentMethod === 'wallet' && walletQuery.data ? Math.max(0, amount - walletQuery.data.balance) : 0;
+  const checksBalance = paymentMethod === 'wallet' && !hasErrorCode(attemptError, 'network_error');
+  const walletShortfall = checksBalance && walletQuery.data ? Math.max(0, amount - walletQuery.data.balance) : 0;
 
   function findBlockedReason(): string | undefined {
     if (availableMethods.length === 0) return translate('cardsUnavailable');

@@ -60,7 +60,10 @@ export function useRatingForm(order: Order): RatingForm {
   });
   const [chosenStarCount, tipText] = useWatch({ control: form.control, name: ['stars', 'amount'] });
   const tipAmount = parseMoney(tipText, currency).amount ?? 0;
-  const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, { amount: tipAmount });
+  const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, {
+    amount: tipAmount,
+    attemptError: tipCommand.error,
+  });
 
   function closeWithMessage(message: string): void {
     showToast(message);
