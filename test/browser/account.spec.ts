@@ -1,9 +1,9 @@
-import { expect } from '@playwright/test';
 import { expectAccessible } from './support/accessibility.ts';
-import { pressButton, test } from './support/fixtures.ts';
+import { expectText, pressButton } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
 
 async function expectAccessibleScreen(page, expectedText) {
-  await expect(page.getByText(expectedText).last()).toBeVisible();
+  await expectText(page, expectedText);
   await expectAccessible(page);
 }
 

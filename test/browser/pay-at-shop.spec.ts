@@ -5,8 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expectAccessible } from './support/accessibility.ts';
+import { expectText, fillField, pressButton } from './support/actions.ts';
 import { LAUNCH_OPTIONS } from './support/chromium.ts';
-import { pressButton, test } from './support/fixtures.ts';
+import { test } from './support/fixtures.ts';
 
 /** Chromium reads this file when a page opens the camera, so it can be written after the launch. */
 const VIDEO_PATH = join(tmpdir(), `superapp-camera-${randomUUID()}.y4m`);
@@ -45,7 +46,7 @@ test("the customer scans the merchant's QR image, pays once, and the merchant se
     viewport: { width: 1280, height: 800 },
   });
   await merchantPage.getByRole('radio', { name: 'Charge an amount' }).click();
-  await merchantPage.getByRole('textbox', { name: 'Amount' }).fill('20');
+  await fillField(merchantPage, 'Amount', '20');
   await pressButton(merchantPage, 'Show QR code');
   await writeCameraVideo(await merchantPage.getByRole('img', { name: 'QR pay code' }).screenshot());
   await expectAccessible(merchantPage);
@@ -55,7 +56,7 @@ test("the customer scans the merchant's QR image, pays once, and the merchant se
   await expect(customerPage.getByRole('heading', { name: 'Baleadas La Ceiba' })).toBeVisible();
   await expectAccessible(customerPage);
   await customerPage.getByRole('button', { name: /^Pay, L\s20\.00$/ }).dblclick();
-  await expect(merchantPage.getByText('L 20.00 received')).toBeVisible();
+  await expectText(merchantPage, 'L 20.00 received');
   await expectAccessible(merchantPage);
 
   await customerPage.goto('/wallet');
@@ -63,7 +64,7 @@ test("the customer scans the merchant's QR image, pays once, and the merchant se
   await expect(cashbackEntry).toHaveCount(1);
   await expectAccessible(customerPage);
   await cashbackEntry.click();
-  await expect(customerPage.getByText('You earned L 1.00 in cashback.')).toBeVisible();
+  await expectText(customerPage, 'You earned L 1.00 in cashback.');
   await expectAccessible(customerPage);
   expect(await listPayments()).toMatchObject([{ capturedAmount: 2000 }, ...earlierPayments]);
 });
