@@ -11,6 +11,7 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Heading } from '../../ui/text.tsx';
 import { useAddressTexts } from './texts.ts';
+import { formatCoordinates } from './use-map-pin.ts';
 import { useSavedAddresses } from './use-saved-addresses.ts';
 
 interface KnownAddressesProps {
@@ -59,7 +60,7 @@ export function KnownAddresses({ onSelect, onEdit }: KnownAddressesProps): React
               key={`${address.lat}:${address.lng}`}
               icon={Clock}
               title={address.text}
-              subtitle={address.note}
+              subtitle={address.note ?? formatCoordinates(address)}
               onPress={() => onSelect(address)}
             />
           ))}

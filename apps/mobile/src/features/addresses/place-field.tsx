@@ -3,6 +3,7 @@ import { COUNTRY_CODES, type CountryCode } from '@superapp/domain/countries.ts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Suspense, useState, type ReactNode } from 'react';
+import { joinDetails } from '../../i18n/formatters.ts';
 import { createLazyComponent } from '../../platform/lazy-component.tsx';
 import { useUser } from '../../state/session.ts';
 import { Icon, type IconComponent } from '../../ui/icon.tsx';
@@ -18,6 +19,7 @@ interface PlaceFieldProps {
   value: Place | null;
   onChange: (place: Place) => void;
   error?: string;
+  /** Becomes the caption once there is a value. */
   placeholder?: string;
   icon?: IconComponent;
   /** The country to search. Defaults to the user's. */
@@ -38,6 +40,7 @@ export function PlaceInput({
   const user = useUser();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const valueText = value?.text ?? translate('choosePlace');
+  const caption = value && joinDetails(placeholder, value.note);
   return (
     <>
       <Touchable
@@ -57,9 +60,9 @@ export function PlaceInput({
           <Text variant={value ? 'label' : 'body'} color={value ? 'text' : 'mutedText'} numberOfLines={2}>
             {value?.text ?? placeholder ?? valueText}
           </Text>
-          {value?.note ? (
+          {caption ? (
             <Text variant="caption" numberOfLines={1}>
-              {value.note}
+              {caption}
             </Text>
           ) : null}
         </Stack>

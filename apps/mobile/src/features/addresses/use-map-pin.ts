@@ -28,7 +28,7 @@ export interface MapPin {
   moveToDevicePosition: () => Promise<void>;
 }
 
-function formatCoordinates({ lat, lng }: Point): string {
+export function formatCoordinates({ lat, lng }: Point): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 

@@ -132,15 +132,17 @@ export function ItemSheet({ item, initialLine, unavailableReason, onSubmit, onCl
 
   return (
     <Sheet title={item.name} onClose={onClose} footer={footer}>
-      {item.imageUrl ? (
-        <CatalogueImage imageUrl={item.imageUrl} fallback="package" style={{ aspectRatio: 2.2 }} />
-      ) : null}
-      <Stack gap={4}>
-        <Text variant="heading" isNumeric>
-          {formatMoney(item.price, item.currency)}
-        </Text>
-        {item.description ? <Text color="mutedText">{item.description}</Text> : null}
-      </Stack>
+      <Row gap={16}>
+        {item.imageUrl ? (
+          <CatalogueImage imageUrl={item.imageUrl} fallback="package" style={{ width: '42%', aspectRatio: 1 }} />
+        ) : null}
+        <Stack flex={1} gap={4}>
+          <Text variant="heading" isNumeric>
+            {formatMoney(item.price, item.currency)}
+          </Text>
+          {item.description ? <Text color="mutedText">{item.description}</Text> : null}
+        </Stack>
+      </Row>
       {item.ageRestricted && (
         <Notice tone="highlight" message={translate('ageRestricted', { age: MINIMUM_PURCHASE_AGE })} />
       )}

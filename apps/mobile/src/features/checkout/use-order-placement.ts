@@ -2,7 +2,7 @@ import type { OrderRequest, QuoteRequest } from '@superapp/domain/contract/order
 import type { OrderType } from '@superapp/domain/enums.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ApiError } from '../../api/api-error.ts';
 import { useServerTimeMs } from '../../api/connection.ts';
@@ -107,7 +107,7 @@ export function useOrderPlacement({
           promoCode: quote.promoCode ?? undefined,
           expectedTotal: quote.total,
         });
-    if (!body) return;
+    if (!body || !onlineManager.isOnline()) return;
     if (!repeatedBody) setAttempt({ requestKey, body, sentAtMs: nowMs });
     setSubmission({ inputKey, isRetry: repeatedBody !== undefined });
     command.mutate({ body });

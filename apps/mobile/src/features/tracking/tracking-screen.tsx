@@ -47,9 +47,11 @@ function OrderSummaryRow({ order }: { order: Order }): ReactNode {
       title={useOrderTitle(order)}
       subtitle={joinDetails(count > 0 && translate('itemCount', { count }), usePaymentLabel(order))}
       trailing={
-        <Text variant="label" isNumeric>
-          {formatMoney(order.total, order.currency)}
-        </Text>
+        !order.cancelReason && (
+          <Text variant="label" isNumeric>
+            {formatMoney(order.total, order.currency)}
+          </Text>
+        )
       }
       onPress={() => navigation.navigate('OrderReceipt', { orderId: order.id })}
     />

@@ -1,0 +1,94 @@
+import { offsetPoint } from '@superapp/domain/geo.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { CITY_CENTER, createPlace } from '../support/fixture-values.ts';
+import { listOrders, pressControl, restartApp, typeText } from './support/customer-steps.ts';
+import { server } from './support/remote-server.ts';
+import { renderApp } from './support/render-app.tsx';
+
+async function openService(tileName, { customer, address = createPlace(2) } = {}) {
+  customer ??= await server.createCustomer({ walletBalance: 100_000 });
+  const device = await renderApp({ user: customer, address });
+  await pressControl(tileName);
+  return { customer, device };
+}
+
+test('check 7: a cash request offers neither cash nor the wallet', async () => {
+  await openService('Cash');
+
+  await pressControl(/^Payment method/);
+
+  expect(await screen.findByRole('radio', { name: 'Visa 4242' })).toBeChecked();
+  expect(screen.queryByRole('radio', { name: /Cash|Wallet/ })).toBeNull();
+});
+
+test("keeps the cash amount between the zone's minimum and the remaining daily allowance", async () => {
+  const { customer } = await server.createOrder({ type: 'cash', cashAmount: 200_000 });
+  await server.createOrder({ type: 'cash', cashAmount: 70_000, customer });
+  await openService('Cash', { customer });
+
+  await screen.findByLabelText('Cash amount: L 200.00');
+  expect(screen.getByRole('button', { name: 'Less: Amount' })).toBeDisabled();
+  await pressControl('More: Amount');
+  expect(screen.getByRole('button', { name: 'More: Amount' })).toBeDisabled();
+  await pressControl('Request cash, L 345.00');
+
+  await screen.findByRole('heading', { name: 'Finding a courier' });
+  expect((await listOrders(customer))[0]).toMatchObject({ cashAmount: 30_000, serviceFee: 1500 });
+});
+
+test('shows both ride fares with the nearest car of each class, and books the chosen one', async () => {
+  await server.createCourier({ vehicleClass: 'luxury' });
+  const { customer } = await openService('Rides');
+
+  fireEvent(await screen.findByLabelText(/^Trip map/), 'press', offsetPoint(CITY_CENTER, 0, 4));
+
+  expect(await screen.findByRole('radio', { name: 'L 70.00' })).toHaveTextContent(/Standard.*No cars nearby/);
+  expect(await screen.findByRole('radio', { name: 'L 140.00' })).toHaveTextContent(/Luxury.*8 min away/);
+  await pressControl('Luxury', 'radio');
+  await pressControl('Request ride, L 140.00');
+  await screen.findByRole('heading', { name: 'Finding your driver' });
+  const [order] = await listOrders(customer);
+  expect(order.vehicleClass).toBe('luxury');
+  expect(screen.getByLabelText(`Trip code: ${order.deliveryCode}`)).toBeOnTheScreen();
+});
+
+test('validates a purchase errand, keeps its text through a restart and holds the maximum plus the fees', async () => {
+  const { customer, device } = await openService('Errands');
+  await pressControl('Buy', 'radio');
+  await pressControl(/^Where to buy/);
+  fireEvent(await screen.findByTestId('map'), 'centerChange', CITY_CENTER);
+  await pressControl('Confirm location');
+  await screen.findByLabelText('Estimated fee: L 60.00');
+  await typeText('What do you need?', 'Dos baterías AA');
+  await typeText('Maximum to spend', '2,000.01');
+  await pressControl('Continue');
+  await screen.findByText('Enter an amount from L 0.01 to L 2,000.00.');
+  await typeText('Maximum to spend', '500');
+
+  await restartApp(device);
+  await pressControl('Errands');
+  await pressControl('Continue');
+  await pressControl('Place order, L 560.00');
+
+  await screen.findByRole('heading', { name: 'Finding a courier' });
+  expect(await listOrders(customer)).toMatchObject([
+    { errandKind: 'buy', description: 'Dos baterías AA', maxPurchase: 50_000, dropoff: { text: 'Calle Norte, km 2' } },
+  ]);
+});
+
+test('explains a switched-off service on its first screen', async () => {
+  const center = offsetPoint(CITY_CENTER, 150, 0);
+  await server.createZone({ center, services: ['delivery'] });
+  await renderApp({ user: await server.createCustomer(), address: createPlace(0, {}, center) });
+
+  for (const [tileName, actionName] of Object.entries({
+    Rides: 'Request ride',
+    Errands: 'Continue',
+    Cash: 'Request cash',
+  })) {
+    await pressControl(tileName);
+    await screen.findByText("This service isn't available in this area.");
+    expect(screen.getByRole('button', { name: actionName })).toBeDisabled();
+    await pressControl('Back');
+  }
+});
