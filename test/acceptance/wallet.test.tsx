@@ -132,3 +132,17 @@ test('manages cards, explains a refused top-up and follows a pending one to its 
   await waitFor(() => expect(screen.queryAllByText('Visa 0002').length).toBe(0));
   expect(await listCards()).toHaveLength(1);
 });
+
+test('shows an outstanding cancellation fee and pays it by card', async () => {
+  const { customer, params } = await server.createOrder({ paymentMethod: 'cash', status: 'courier_assigned' });
+  await server.call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 2000 } });
+  await renderApp({ user: customer });
+  await pressControl('Wallet', 'tab');
+
+  await screen.findByText('You have an outstanding balance of L 20.00.');
+  await pressControl('Pay now');
+  await pressControl('Pay, L 20.00');
+
+  await screen.findByText('Your outstanding balance is paid');
+  expect((await server.call(customer, 'GET /wallet')).outstandingBalance).toBe(0);
+});

@@ -54,7 +54,15 @@ test("the customer scans the merchant's QR image, pays once, and the merchant se
   const customerPage = await openPage('customer.hn@example.com', { path: '/wallet', permissions: ['camera'] });
   await pressButton(customerPage, 'Pay at shop');
   await expect(customerPage.getByRole('heading', { name: 'Baleadas La Ceiba' })).toBeVisible();
+  await expectText(customerPage, 'Your wallet is L 20.00 short.');
   await expectAccessible(customerPage);
+  await pressButton(customerPage, 'Top up');
+  await pressButton(customerPage, /^Add a card/);
+  await fillField(customerPage, 'Card number', '4242424242424242');
+  await fillField(customerPage, 'Expiry', '1239');
+  await fillField(customerPage, 'Security code', '123');
+  await pressButton(customerPage, 'Save card');
+  await pressButton(customerPage, /^Top up, L\s20\.00$/);
   await customerPage.getByRole('button', { name: /^Pay, L\s20\.00$/ }).dblclick();
   await expectText(merchantPage, 'L 20.00 received');
   await expectAccessible(merchantPage);
@@ -66,5 +74,5 @@ test("the customer scans the merchant's QR image, pays once, and the merchant se
   await cashbackEntry.click();
   await expectText(customerPage, 'You earned L 1.00 in cashback.');
   await expectAccessible(customerPage);
-  expect(await listPayments()).toMatchObject([{ capturedAmount: 2000 }, ...earlierPayments]);
+  expect(await listPayments()).toMatchObject([{ capturedAmount: 2000, paymentMethod: 'wallet' }, ...earlierPayments]);
 });

@@ -17,6 +17,13 @@ export function PaymentMethodField({ selection }: { selection: PaymentSelection 
   const hasCardPayments = useHasCardPayments();
   const [isToppingUp, setIsToppingUp] = useState(false);
   const { payment, walletShortfall, outstandingBalance } = selection;
+
+  function startTopUp(): void {
+    // A card added for the top-up would otherwise replace a wallet that was only preselected.
+    selection.selectMethod('wallet');
+    setIsToppingUp(true);
+  }
+
   return (
     <Stack gap={8}>
       <PaymentMethodPicker selection={selection} />
@@ -24,7 +31,7 @@ export function PaymentMethodField({ selection }: { selection: PaymentSelection 
         <Notice
           tone="highlight"
           message={translate('walletShort', { amount: formatMoney(walletShortfall, currency) })}
-          action={hasCardPayments ? { label: translate('topUp'), onPress: () => setIsToppingUp(true) } : undefined}
+          action={hasCardPayments ? { label: translate('topUp'), onPress: startTopUp } : undefined}
         />
       )}
       <OutstandingBalanceNotice amount={outstandingBalance} isCollectedInCash={payment.paymentMethod === 'cash'} />
