@@ -15,8 +15,10 @@ export const MERCHANT_RESPONSE_TIMEOUT_MS = 5 * MINUTE_MS;
 /** Dispatch starts this long before a later ready time. */
 export const DISPATCH_LEAD_TIME_MS = 15 * MINUTE_MS;
 export const DISPATCH_TIMEOUT_MS = 10 * MINUTE_MS;
+/** The longest that dispatch holds an order back for a better match. */
+export const MAX_DISPATCH_HOLD_MS = 5 * MINUTE_MS;
 export const OFFER_TTL_MS = 30 * SECOND_MS;
-/** Time after the start of dispatch at which an order is offered to every eligible courier nearby. */
+/** Time after its first offer at which an order is offered to every eligible courier nearby. */
 export const OFFER_BROADCAST_DELAY_MS = 2 * MINUTE_MS;
 
 export const ACTIVE_POSITION_INTERVAL_MS = 5 * SECOND_MS;

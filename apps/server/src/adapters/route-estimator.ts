@@ -2,11 +2,15 @@ import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
 
 export interface RouteEstimate {
   distanceMeters: number;
+  /** This trip's ratio of road distance to straight-line distance. */
+  roadFactor: number;
+  /** The road geometry, if it is known. */
+  path: Point[] | null;
 }
 
 export interface RouteEstimator {
-  /** Never rejects. `roadFactor` is the zone's ratio of road distance to straight-line distance. */
-  estimateRoute(from: Point, to: Point, roadFactor: number): Promise<RouteEstimate>;
+  /** Never rejects. */
+  estimateRoute(from: Point, to: Point, zoneRoadFactor: number): Promise<RouteEstimate>;
 }
 
 export function estimateRoadDistanceMeters(from: Point, to: Point, roadFactor: number): number {
@@ -14,6 +18,9 @@ export function estimateRoadDistanceMeters(from: Point, to: Point, roadFactor: n
 }
 
 export const STRAIGHT_LINE_ROUTE_ESTIMATOR: RouteEstimator = {
-  estimateRoute: (from, to, roadFactor) =>
-    Promise.resolve({ distanceMeters: estimateRoadDistanceMeters(from, to, roadFactor) }),
+  estimateRoute: async (from, to, roadFactor) => ({
+    distanceMeters: estimateRoadDistanceMeters(from, to, roadFactor),
+    roadFactor,
+    path: null,
+  }),
 };

@@ -3,12 +3,14 @@ import type { Database } from './database.ts';
 import { ACCOUNTS_AND_CATALOGUE_SQL } from './migrations/0001-accounts-and-catalogue.ts';
 import { ORDERS_SQL } from './migrations/0002-orders.ts';
 import { MONEY_SQL } from './migrations/0003-money.ts';
+import { ROUTING_SQL } from './migrations/0004-routing.ts';
 
 /** Append only: a released migration is never edited. */
 const MIGRATION_SQL_BY_NAME: Record<string, string> = {
   '0001-accounts-and-catalogue': ACCOUNTS_AND_CATALOGUE_SQL,
   '0002-orders': ORDERS_SQL,
   '0003-money': MONEY_SQL,
+  '0004-routing': ROUTING_SQL,
 };
 
 /** Applies pending migrations in one transaction. Kysely's advisory lock serialises concurrent callers. */

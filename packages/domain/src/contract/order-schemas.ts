@@ -31,6 +31,7 @@ import {
   NullableTimestamp,
   OptionalNote,
   Place,
+  POINT_FIELDS,
   RatingSummary,
   Timestamp,
 } from './primitives.ts';
@@ -123,6 +124,7 @@ export const Order = Type.Object({
   pickup: createNullable(Place, 'Null if erased, or hidden from the caller'),
   dropoff: createNullable(Place, 'Null if erased, for the merchant, and for the courier after the order ends'),
   dropoffArea: Type.String({ description: 'Neighbourhood or town' }),
+  route: createNullable(Type.Array(Type.Object(POINT_FIELDS)), 'Road geometry, if a routing provider supplied it'),
   roadFactor: Type.Number(),
   note: NullableString,
   vehicleClass: createNullable(createEnum(RIDE_CLASSES)),

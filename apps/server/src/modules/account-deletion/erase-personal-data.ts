@@ -35,6 +35,7 @@ export async function erasePersonalData({ context, db, now }: Transaction, user:
       pickup: sql`CASE WHEN merchant_id IS NOT NULL THEN pickup END`,
       dropoff: null,
       dropoffArea: '',
+      route: null,
       note: null,
       description: null,
       cancelNote: null,

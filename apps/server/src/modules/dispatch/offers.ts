@@ -8,12 +8,12 @@ import { estimateRoadDistanceMeters } from '../../adapters/route-estimator.ts';
 import { runCommand, type Command } from '../../command.ts';
 import type { ServerContext } from '../../context.ts';
 import { isUniqueViolation } from '../../db/database.ts';
-import { requireColumn } from '../../require-field.ts';
 import { getAreaName } from '../addresses/places.ts';
 import { selectCourierCashBalance } from '../ledger/balances.ts';
 import { calculateCashToCollect, calculateCourierEarnings } from '../orders/order-amounts.ts';
 import { ORDER_TYPE_POLICIES } from '../orders/policies/index.ts';
 import { lockOrder, transitionOrder } from '../orders/transition-order.ts';
+import { buildPlannedOrder } from './load-dispatch-problem.ts';
 
 /** About 550 m. An offer reveals a private address only to this precision. */
 const APPROXIMATION_STEPS_PER_DEGREE = 200;
@@ -54,12 +54,10 @@ export async function listOffers({ db, clock }: ServerContext, courierId: string
 
   return rows.map(({ offeredAt, expiresAt, lat, lng, merchantName, zoneName, ...order }) => {
     const { type, roadFactor, country } = order;
-    const pickup = requireColumn(order, 'pickup');
-    const dropoff = requireColumn(order, 'dropoff');
+    const { pickup, dropoff, readyAtMs } = buildPlannedOrder(order);
     const courierPosition = { lat, lng };
-    const readyAt = order.readyAt ?? order.estimatedReadyAt ?? order.createdAt;
     const nowMs = now.getTime();
-    const eta = estimateEta({ nowMs, pickup, dropoff, roadFactor, readyAtMs: readyAt.getTime(), courierPosition });
+    const eta = estimateEta({ nowMs, pickup, dropoff, roadFactor, readyAtMs, courierPosition });
     return {
       orderId: order.id,
       type,
@@ -76,7 +74,7 @@ export async function listOffers({ db, clock }: ServerContext, courierId: string
       pickupDistanceKm: estimateRoadDistanceMeters(courierPosition, pickup, roadFactor) / 1000,
       tripDistanceKm: order.distanceMeters / 1000,
       durationMinutes: countMinutesUntil(eta.deliveryAtMs, nowMs),
-      readyAt: readyAt.toISOString(),
+      readyAt: new Date(readyAtMs).toISOString(),
       createdAt: offeredAt.toISOString(),
       expiresAt: expiresAt.toISOString(),
     };
@@ -112,7 +110,12 @@ export async function acceptOffer(command: Command, orderId: string): Promise<vo
         { role: 'courier', userId: courierId },
         { courierId },
       );
-      await db.deleteFrom('offers').where('courierId', '=', courierId).where('status', '=', OPEN_STATUS).execute();
+      await db
+        .updateTable('offers')
+        .set({ status: 'expired' })
+        .where('courierId', '=', courierId)
+        .where('status', '=', OPEN_STATUS)
+        .execute();
     });
   } catch (error) {
     if (isUniqueViolation(error, 'orders_one_job_per_courier'))

@@ -77,6 +77,7 @@ export function buildOrderView(record: OrderRecord, actor: Actor): Order | null 
     pickup: seesAddresses || merchant ? record.pickup : null,
     dropoff: seesAddresses ? record.dropoff : null,
     dropoffArea: record.dropoffArea,
+    route: seesAddresses ? record.route : null,
     roadFactor: record.roadFactor,
     note: record.note,
     vehicleClass: record.vehicleClass,

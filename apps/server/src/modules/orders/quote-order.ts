@@ -97,7 +97,7 @@ export async function priceDraft(
     nowMs,
     pickup,
     dropoff: request.dropoff,
-    roadFactor: zone.roadFactor,
+    roadFactor: route.roadFactor,
     readyAtMs,
     courierPosition,
   });

@@ -119,8 +119,7 @@ export function updateOrder(
 function calculateTimers(order: OrderRow, now: Date): Pick<OrderRow, 'deadlineAt' | 'dispatchStartsAt' | 'endedAt'> {
   if (isAwaitingCourier(order)) {
     const readyAt = order.readyAt ?? order.estimatedReadyAt ?? now;
-    const earliestStartMs = Math.min(now.getTime(), order.dispatchStartsAt?.getTime() ?? Infinity);
-    const dispatchStartsAt = new Date(Math.max(earliestStartMs, readyAt.getTime() - DISPATCH_LEAD_TIME_MS));
+    const dispatchStartsAt = new Date(Math.max(now.getTime(), readyAt.getTime() - DISPATCH_LEAD_TIME_MS));
     return { dispatchStartsAt, deadlineAt: addMilliseconds(dispatchStartsAt, DISPATCH_TIMEOUT_MS), endedAt: null };
   }
   return {
@@ -154,10 +153,10 @@ export async function transitionOrder(
   assertActionAllowed(order, action, actor.role);
   const status = getNextOrderStatus(order, action);
   const isStatusChange = status !== order.status;
+  // Marking an order ready starts a dispatch that was scheduled for later.
+  const isDispatchScheduled = order.dispatchStartsAt !== null && order.dispatchStartsAt > transaction.now;
   const timers =
-    isStatusChange || isAwaitingCourier(order)
-      ? calculateTimers({ ...order, ...changes, status }, transaction.now)
-      : {};
+    isStatusChange || isDispatchScheduled ? calculateTimers({ ...order, ...changes, status }, transaction.now) : {};
   const type = EVENT_TYPE_BY_ACTION[action]?.(order) ?? status;
   const updatedOrder = await writeOrder(transaction, order, { ...changes, ...timers, status }, { type, actor });
   if (isStatusChange && (isAwaitingCourier(order) || !isOrderActive(updatedOrder)))
