@@ -24,7 +24,7 @@ const OUTCOME_STYLES = {
   failed: { icon: Flag, tone: 'neutral' },
   reassigned: { icon: Shuffle, tone: 'neutral' },
 } satisfies Record<string, { icon: IconComponent; tone: Tone }>;
-export type JobOutcome = keyof typeof OUTCOME_STYLES;
+type JobOutcome = keyof typeof OUTCOME_STYLES;
 
 /** Undefined while the courier has a step to take. */
 export function findJobOutcome(order: Order, courierId: string): JobOutcome | undefined {
