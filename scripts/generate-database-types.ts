@@ -5,7 +5,7 @@ import {
   getLocalDatabaseUrl,
   replaceDatabaseName,
 } from '@superapp/dev-server/local-database.ts';
-import { createDatabase } from '@superapp/server/db/database.ts';
+import { createDatabase, createPool } from '@superapp/server/db/database.ts';
 import { migrateDatabase } from '@superapp/server/db/migrate.ts';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import { readFile } from 'node:fs/promises';
@@ -45,7 +45,7 @@ const importedTypeNames = [...columnTypesSource.matchAll(/export type \{([^}]+)\
 
 const databaseUrl = replaceDatabaseName(getLocalDatabaseUrl(), `superapp_codegen_${process.pid}`);
 await ensureDatabase(databaseUrl);
-const db = createDatabase(databaseUrl);
+const db = createDatabase(createPool(databaseUrl));
 try {
   await migrateDatabase(db);
   await generate({

@@ -4,7 +4,7 @@ import {
   getLocalDatabaseUrl,
   replaceDatabaseName,
 } from '@superapp/dev-server/local-database.ts';
-import { createDatabase } from '@superapp/server/db/database.ts';
+import { createDatabase, createPool } from '@superapp/server/db/database.ts';
 import { migrateDatabase } from '@superapp/server/db/migrate.ts';
 import { createJobQueue } from '@superapp/server/jobs/job-queue.ts';
 import { randomBytes } from 'node:crypto';
@@ -19,7 +19,7 @@ export async function createTemporaryDatabase(templateUrl = process.env.TEST_TEM
 /** Vitest global setup: migrates once, so that each test file only copies a database. */
 export default async function createTemplateDatabase() {
   const templateUrl = await createTemporaryDatabase();
-  const db = createDatabase(templateUrl);
+  const db = createDatabase(createPool(templateUrl));
   await migrateDatabase(db);
   await (await createJobQueue(db, console.error)).close();
   await db.destroy();

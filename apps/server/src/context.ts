@@ -2,6 +2,7 @@ import type { CountryCode } from '@superapp/domain/countries.ts';
 import type { PaymentPurpose, UserRole } from '@superapp/domain/enums.ts';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from './adapters/clock.ts';
+import type { ErrorReporter } from './adapters/error-reporter.ts';
 import type { EventBus, ServerEvent } from './adapters/event-bus.ts';
 import type { EmailSender, Notifier, SmsSender } from './adapters/messaging.ts';
 import type { PaymentGateway } from './adapters/payment-gateway.ts';
@@ -20,6 +21,7 @@ export interface Adapters {
   emailSender: EmailSender;
   notifier: Notifier | null;
   routeEstimator: RouteEstimator;
+  errorReporter?: ErrorReporter;
 }
 
 /** Connects a payment to what it pays for, so that the payments module does not import its callers. */

@@ -76,6 +76,7 @@ const HTTP_STATUS_BY_CODE = {
   rate_limited: 429,
   sign_in_locked: 429,
   internal_error: 500,
+  server_unavailable: 503,
   message_not_sent: 503,
   gateway_unavailable: 503,
 } as const;

@@ -6,7 +6,7 @@ import type { DB } from './generated/schema.ts';
 export type Database = Kysely<DB>;
 export type Row<Table extends keyof DB> = Selectable<DB[Table]>;
 
-export interface DatabaseOptions {
+interface PoolOptions {
   poolSize?: number;
   /** Receives errors of idle connections. The pool replaces such a connection on its next use. */
   onConnectionError?: (error: Error) => void;
@@ -14,10 +14,7 @@ export interface DatabaseOptions {
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function createDatabase(
-  databaseUrl: string,
-  { poolSize = 10, onConnectionError }: DatabaseOptions = {},
-): Database {
+export function createPool(databaseUrl: string, { poolSize = 10, onConnectionError }: PoolOptions = {}): pg.Pool {
   // Amounts, counts and their sums stay far below Number.MAX_SAFE_INTEGER.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -33,7 +30,11 @@ export function createDatabase(
   pool.on('error', handleConnectionError);
   // Without a listener, an error on a checked-out connection between two queries would terminate the process.
   pool.on('connect', (client) => client.on('error', handleConnectionError));
+  return pool;
+}
 
+/** `destroy()` also ends the pool. */
+export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

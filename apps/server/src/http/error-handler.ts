@@ -14,7 +14,10 @@ function convertToDomainError(error: FastifyError | DomainError, request: Fastif
   if (statusCode === 413)
     return new DomainError('payload_too_large', `body exceeds the limit of ${request.routeOptions.bodyLimit} bytes`);
   if (statusCode < 500) return new DomainError(CODE_BY_FRAMEWORK_STATUS[statusCode] ?? 'invalid_input', error.message);
-  request.log.error({ err: error }, 'Unhandled error in request');
+  request.log.error(
+    { err: error },
+    `Unhandled error in ${request.method} ${request.routeOptions.url}, requestId=${request.id}`,
+  );
   return new DomainError('internal_error', `Unexpected error in requestId=${request.id}`);
 }
 

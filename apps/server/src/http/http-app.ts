@@ -1,25 +1,35 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { SERVER_TIME_HEADER } from '@superapp/domain/protocol.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
+import type { ErrorReporter } from '../adapters/error-reporter.ts';
 import type { ServerConfig } from '../config.ts';
 import type { ServerContext } from '../context.ts';
 import { handleError } from './error-handler.ts';
-import { getBearerToken } from './register-routes.ts';
+import { createLoggerOptions } from './logger-options.ts';
 import { compileValidator } from './validation.ts';
 
-export function createHttpApp(config: ServerConfig): FastifyInstance {
+/** The time allowed for receiving a whole request, which covers a photo on a weak network. */
+const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
+
+export function createHttpApp(config: ServerConfig, errorReporter: ErrorReporter | undefined): FastifyInstance {
   const app = Fastify({
-    logger: { level: config.logLevel },
+    logger: createLoggerOptions(config.logLevel, errorReporter),
+    logController: new LogController({ disableRequestLogging: true }),
+    requestTimeout: REQUEST_TIMEOUT_MS,
     genReqId: () => randomUUID(),
     trustProxy: (_address, hopIndex) => hopIndex < config.trustedProxyCount,
     bodyLimit: config.maxBodyBytes,
     frameworkErrors: handleError,
+  });
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request completed');
+    done();
   });
   app.setValidatorCompiler(compileValidator);
   app.setErrorHandler(handleError);
@@ -37,10 +47,15 @@ export function createHttpApp(config: ServerConfig): FastifyInstance {
   return app;
 }
 
-/** Registers CORS, the request rate limit and the OpenAPI document. Call it before registering routes. */
+/** Registers the common headers, CORS, compression and the OpenAPI document. Call it before registering routes. */
 export async function registerHttpPlugins(app: FastifyInstance, context: ServerContext): Promise<void> {
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header(SERVER_TIME_HEADER, context.clock.getNow().getTime()).header('cache-control', 'no-store');
+  app.addHook('onRequest', (request, reply, done) => {
+    void reply.headers({
+      [SERVER_TIME_HEADER]: context.clock.getNow().getTime(),
+      'x-request-id': request.id,
+      'x-content-type-options': 'nosniff',
+      'cache-control': 'no-store',
+    });
     done();
   });
   // Any origin may call the API: credentials are bearer tokens, which a browser never attaches by itself.
@@ -49,18 +64,7 @@ export async function registerHttpPlugins(app: FastifyInstance, context: ServerC
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
   });
-  await app.register(rateLimit, {
-    max: context.config.rateLimitPerMinute,
-    timeWindow: MINUTE_MS,
-    cache: 100_000,
-    // Many phones share one carrier address, and they request images and reachability checks without a token.
-    allowList: (request) => request.routeOptions.url === '/health' || request.routeOptions.url === '/images/:imageId',
-    keyGenerator: (request) => context.sessionTokenCodec.verifyToken(getBearerToken(request))?.userId ?? request.ip,
-    errorResponseBuilder: (_request, { max, ttl }) =>
-      new DomainError('rate_limited', `Request rate exceeds ${max} per minute`, {
-        retryAfterSeconds: Math.ceil(ttl / 1000),
-      }),
-  });
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 4 }, globalDecompression: false });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

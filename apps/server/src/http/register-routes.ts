@@ -78,7 +78,7 @@ function registerRoute(
     method,
     url: path.replace(/\{(\w+)\}/g, ':$1'),
     schema: buildSchema(path, route),
-    bodyLimit: route.binaryBody?.maxBytes,
+    bodyLimit: route.binaryBody && (context.config.maxUploadBytes ?? route.binaryBody.maxBytes),
     // Runs before the body is read, so that an unauthorised caller cannot make the server buffer an upload.
     async preParsing(request) {
       if (route.roles === 'public') return;

@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Database } from '../db/database.ts';
 import type { NotificationKind } from '../modules/notifications/notification-texts.ts';
@@ -58,8 +58,12 @@ export async function createJobQueue(
     deleteAfterDays: 1,
   });
   boss.on('error', onError);
-  await boss.start();
-  for (const name of JOB_NAMES) await boss.createQueue(name, { name, ...QUEUE_OPTIONS[name] });
+  // Creating a queue attaches a partition, which can deadlock with another process that starts at the same time.
+  await db.transaction().execute(async (lockHolder) => {
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended('job-queue-setup', 0))`.execute(lockHolder);
+    await boss.start();
+    for (const name of JOB_NAMES) await boss.createQueue(name, { name, ...QUEUE_OPTIONS[name] });
+  });
 
   return {
     async insertJobs(transactionDb, jobs) {

@@ -1,5 +1,5 @@
 /** The composition root of the modules: their routes, payment purposes, jobs and periodic tasks. */
-import { SECOND_MS } from '@superapp/domain/timeouts.ts';
+import { HOUR_MS, SECOND_MS } from '@superapp/domain/timeouts.ts';
 import type { ServerContext } from '../context.ts';
 import type { RouteHandlers } from '../http/route-handlers.ts';
 import type { JobHandlers } from '../jobs/job-queue.ts';
@@ -23,6 +23,7 @@ import { sendRefund } from './payments/refund-payment.ts';
 import { PAYMENT_HANDLERS } from './payments/routes.ts';
 import { sendSettlement } from './payments/settle-payment.ts';
 import { PROMOTION_HANDLERS } from './promotions/routes.ts';
+import { deleteExpiredRows } from './system/delete-expired-rows.ts';
 import { SYSTEM_HANDLERS } from './system/routes.ts';
 import { USER_HANDLERS } from './users/routes.ts';
 import { OUTSTANDING_BALANCE_POLICY, TOP_UP_POLICY } from './wallet/payment-purposes.ts';
@@ -70,5 +71,6 @@ export function createPeriodicTasks(context: ServerContext): PeriodicTask[] {
   return [
     { name: 'dispatch_orders', intervalMs: SECOND_MS / 2, run: () => dispatchOrders(context) },
     { name: 'process_deadlines', intervalMs: SECOND_MS, run: () => processDueDeadlines(context) },
+    { name: 'delete_expired_rows', intervalMs: HOUR_MS, run: () => deleteExpiredRows(context) },
   ];
 }

@@ -10,7 +10,13 @@ const SERVICE_RESTART_CLOSE_CODE = 1012;
 /** Serves `/ws`. A socket authenticates with its first message and never by cookie, so any origin may open one. */
 export async function registerRealtime(app: FastifyInstance, context: ServerContext): Promise<void> {
   const index = new SubscriberIndex();
-  await app.register(websocket, { options: { maxPayload: context.config.maxSocketMessageBytes } });
+  await app.register(websocket, {
+    options: { maxPayload: context.config.maxSocketMessageBytes },
+    // A protocol violation is the client's fault, and `ws` has already closed the socket with the matching code.
+    errorHandler: (error, _socket, request) => request.log.info({ err: error }, 'Socket failed'),
+    // Waiting for a phone on a dead link to answer a close frame would stall the shutdown.
+    preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
+  });
   app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) =>
     new SocketConnection(context, index, socket).start(),
   );

@@ -11,8 +11,6 @@ import { loadChannelSnapshot } from './channel-snapshots.ts';
 import type { Subscriber, SubscriberIndex } from './subscriber-index.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 15_000;
-/** A client that falls this far behind is dropped. It reconnects and refetches. */
-const MAX_BUFFERED_BYTES = 1_048_576;
 const CLOSE_CODES = { policyViolation: 1008, internalError: 1011 };
 
 const CLIENT_MESSAGE_VALIDATOR = Compile(
@@ -80,7 +78,7 @@ export class SocketConnection implements Subscriber {
   }
 
   sendMessage(message: ServerMessage): void {
-    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.socket.terminate();
+    if (this.socket.bufferedAmount > this.context.config.maxSocketBufferBytes) this.socket.terminate();
     else if (this.isOpen) this.socket.send(JSON.stringify(message));
   }
 

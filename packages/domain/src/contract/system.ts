@@ -3,12 +3,15 @@ import { LIMITS } from '../limits.ts';
 import { Id } from './primitives.ts';
 import { SIGNED_IN, type RouteDefinitions } from './route.ts';
 
+const Status = Type.Object({ status: Type.String() });
+
 export const SYSTEM_ROUTES = {
   'GET /health': {
     summary: 'Check that the server responds',
     roles: 'public',
-    response: Type.Object({ status: Type.String() }),
+    response: Status,
   },
+  'GET /ready': { summary: 'Check that the server can reach its database', roles: 'public', response: Status },
   'GET /capabilities': {
     summary: 'Get the optional providers that this deployment has',
     roles: 'public',

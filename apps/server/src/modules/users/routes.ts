@@ -2,6 +2,7 @@ import type { RouteHandlers } from '../../http/route-handlers.ts';
 import { parseDestination } from '../auth/destinations.ts';
 import { sendSignInCode } from '../auth/send-sign-in-code.ts';
 import { revokeSession } from '../auth/sessions.ts';
+import { updateCourierState } from '../couriers/courier-state.ts';
 import { requestRole } from './request-role.ts';
 import { signIn } from './sign-in.ts';
 import { changePhone, updateProfile } from './update-profile.ts';
@@ -15,6 +16,7 @@ export const USER_HANDLERS = {
   },
   'POST /auth/verify': ({ context, body }) => signIn(context, parseDestination(body), body.code, body.language),
   async 'POST /auth/sign-out'({ context, actor }) {
+    if (actor.role === 'courier') await updateCourierState(context, actor, { online: false });
     await revokeSession(context, actor);
     return {};
   },
