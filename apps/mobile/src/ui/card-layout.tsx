@@ -4,7 +4,7 @@ import { useCommonTexts } from '../i18n/common-texts.ts';
 import { ScrollRow } from './chips.tsx';
 import { Row, Stack } from './layout.tsx';
 import { Skeleton } from './states.tsx';
-import { CONTENT_WIDTHS, SCREEN_MARGIN } from './theme.ts';
+import { CONTENT_WIDTHS, SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
 
 /** The number of columns of at least `minColumnWidth` that fit a wide screen beside `reservedWidth`. */
 export function useColumnCount(minColumnWidth: number, reservedWidth = 0): number {
@@ -65,5 +65,37 @@ export function Carousel({ gap = 12, children }: { gap?: number; children: React
     <Stack style={{ marginHorizontal: -SCREEN_MARGIN }}>
       <ScrollRow gap={gap}>{children}</ScrollRow>
     </Stack>
+  );
+}
+
+/** A carousel of cards that are `cardWidth` wide on phones, and a grid in the wide layout. */
+export function CardCollection({
+  cardWidth,
+  columnCount,
+  children,
+}: {
+  cardWidth: number;
+  columnCount: number;
+  children: ReactNode[];
+}): ReactNode {
+  if (useIsWideLayout()) {
+    return (
+      <Stack style={{ marginBottom: -12 }}>
+        {splitIntoRows(children, columnCount).map((row, rowIndex) => (
+          <GridRow key={rowIndex} columnCount={columnCount}>
+            {row}
+          </GridRow>
+        ))}
+      </Stack>
+    );
+  }
+  return (
+    <Carousel>
+      {children.map((card, index) => (
+        <Stack key={index} style={{ width: cardWidth }}>
+          {card}
+        </Stack>
+      ))}
+    </Carousel>
   );
 }

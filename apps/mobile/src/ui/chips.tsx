@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Icon, type IconComponent } from './icon.tsx';
 import { Row, Touchable } from './layout.tsx';
 import { Text } from './text.tsx';
-import { SCREEN_MARGIN } from './theme.ts';
+import { SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
 
 interface ChipProps {
   label: string;
@@ -62,7 +62,8 @@ export function ScrollRow({ gap = 8, children }: { gap?: number; children: React
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse cannot swipe, so the wide layout needs the scroll bar.
+      showsHorizontalScrollIndicator={useIsWideLayout()}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={{ gap, paddingHorizontal: SCREEN_MARGIN }}

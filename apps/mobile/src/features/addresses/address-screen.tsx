@@ -6,12 +6,7 @@ import { useAtom, useSetAtom } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
-import {
-  addRecentAddressAtom,
-  isSamePoint,
-  selectedAddressAtom,
-  type SelectedAddress,
-} from '../../state/selected-address.ts';
+import { addRecentAddressAtom, selectedAddressAtom, type SelectedAddress } from '../../state/selected-address.ts';
 import { useCountry } from '../../state/session.ts';
 import { Button } from '../../ui/button.tsx';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
@@ -97,7 +92,7 @@ function AddressSelection(): ReactNode {
     onSubmit: async ({ label, note }) => {
       const place = { ...pin.place, note };
       if (label) return selectAddress(await createAddress({ ...place, label }));
-      selectAddress(selectedAddress && !note && isSamePoint(selectedAddress, place) ? selectedAddress : place);
+      selectAddress(selectedAddress && !note && !pin.hasMoved ? selectedAddress : place);
     },
   });
 

@@ -5,11 +5,10 @@ import { useApiQuery } from '../../api/queries.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { selectedPointAtom } from '../../state/selected-address.ts';
 import { Button } from '../../ui/button.tsx';
-import { CardSkeletons, Carousel, GridRow, splitIntoRows, useColumnCount } from '../../ui/card-layout.tsx';
+import { CardCollection, CardSkeletons, useColumnCount } from '../../ui/card-layout.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { QueryContent } from '../../ui/states.tsx';
 import { Heading } from '../../ui/text.tsx';
-import { useIsWideLayout } from '../../ui/theme.ts';
 import { MERCHANT_CARD_WIDTH, MerchantCard } from '../merchants/merchant-card.tsx';
 import { NoMerchants } from '../merchants/no-merchants.tsx';
 import { useHomeTexts } from './texts.ts';
@@ -20,7 +19,6 @@ const MIN_COLUMN_WIDTH = 300;
 export function NearbyMerchants(): ReactNode {
   const translate = useHomeTexts();
   const navigation = useAppNavigation();
-  const isWideLayout = useIsWideLayout();
   const columnCount = Math.max(2, useColumnCount(MIN_COLUMN_WIDTH));
   const query = useApiQuery(
     'GET /merchants',
@@ -30,14 +28,13 @@ export function NearbyMerchants(): ReactNode {
 
   function renderMerchants(merchants: Merchant[]): ReactNode {
     if (merchants.length === 0) return <NoMerchants />;
-    const cardWidth = isWideLayout ? undefined : MERCHANT_CARD_WIDTH;
-    const cards = merchants.map((merchant) => <MerchantCard key={merchant.id} merchant={merchant} width={cardWidth} />);
-    if (!isWideLayout) return <Carousel>{cards}</Carousel>;
-    return splitIntoRows(cards, columnCount).map((row, rowIndex) => (
-      <GridRow key={rowIndex} columnCount={columnCount}>
-        {row}
-      </GridRow>
-    ));
+    return (
+      <CardCollection cardWidth={MERCHANT_CARD_WIDTH} columnCount={columnCount}>
+        {merchants.map((merchant) => (
+          <MerchantCard key={merchant.id} merchant={merchant} />
+        ))}
+      </CardCollection>
+    );
   }
 
   return (

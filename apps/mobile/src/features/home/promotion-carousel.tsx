@@ -5,7 +5,7 @@ import { useApiQuery } from '../../api/queries.ts';
 import { useLanguage } from '../../i18n/i18n.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { Carousel } from '../../ui/card-layout.tsx';
+import { CardCollection, useColumnCount } from '../../ui/card-layout.tsx';
 import { Illustration } from '../../ui/images.tsx';
 import { Row, Stack, Touchable } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -15,6 +15,7 @@ import { SERVICES } from './service-tiles.tsx';
 import { useHomeTexts } from './texts.ts';
 
 const CARD_WIDTH = 308;
+const MIN_COLUMN_WIDTH = 390;
 const CARD_STYLES = {
   percent: { background: 'primary', color: 'onPrimary', codeTone: 'highlight', illustration: 'celebration' },
   fixed: { background: 'highlightTint', color: 'highlight', codeTone: 'neutral', illustration: 'gift' },
@@ -44,7 +45,7 @@ function PromotionCard({ promotion }: { promotion: Promotion }): ReactNode {
       padding={16}
       background={background}
       radius="card"
-      style={{ width: CARD_WIDTH }}
+      style={{ flexGrow: 1 }}
     >
       <Stack flex={1}>
         <Text variant="heading" color={color}>
@@ -65,13 +66,14 @@ function PromotionCard({ promotion }: { promotion: Promotion }): ReactNode {
 }
 
 export function PromotionCarousel(): ReactNode {
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
   const promotions = useApiQuery('GET /promotions', {}, { isPersisted: true }).data?.items ?? [];
   if (promotions.length === 0) return null;
   return (
-    <Carousel>
+    <CardCollection cardWidth={CARD_WIDTH} columnCount={columnCount}>
       {promotions.map((promotion) => (
         <PromotionCard key={promotion.id} promotion={promotion} />
       ))}
-    </Carousel>
+    </CardCollection>
   );
 }

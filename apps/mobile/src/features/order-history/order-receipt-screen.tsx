@@ -39,7 +39,8 @@ function OrderReceipt({ order }: { order: Order }): ReactNode {
     >
       <OrderOverview order={order} />
       <CancellationSummary order={order} />
-      <Card>
+      {/* The content has no control, so this focus stop lets a keyboard scroll it. */}
+      <Card role="group" aria-label={translate('receipt')} tabIndex={0}>
         <OrderLines order={order} />
         {order.items.length > 0 && <Divider />}
         <OrderAmounts order={order} />

@@ -17,7 +17,8 @@ export function TrackingMap({ order }: { order: Order }): ReactNode {
   const pickup = ORDER_TYPE_TRAITS[order.type].hasPickupLeg ? order.pickup : null;
 
   const markers: MapMarker[] = [];
-  if (pickup) markers.push({ id: 'pickup', kind: 'pickup', point: pickup, label: translate('pickup') });
+  if (pickup)
+    markers.push({ id: 'pickup', kind: 'pickup', point: pickup, label: order.merchant?.name ?? translate('pickup') });
   if (dropoff) markers.push({ id: 'dropoff', kind: 'dropoff', point: dropoff, label: translate('dropoff') });
   if (position && courier) {
     const kind = courier.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';

@@ -15,6 +15,7 @@ import { MapScreen } from '../../ui/map-screen.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { countUnits } from '../cart/cart-line.ts';
+import { OrderLines } from '../orders/order-lines.tsx';
 import { isRatingAllowed } from '../rating/rating-rules.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { CancellationSummary } from './cancellation-summary.tsx';
@@ -101,6 +102,7 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
         />
       )}
       <OrderSummaryRow order={order} />
+      <OrderLines order={order} />
       <Divider />
       <OrderTimeline order={order} />
     </MapScreen>
