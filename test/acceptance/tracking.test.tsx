@@ -1,6 +1,7 @@
+import { offsetPoint } from '@superapp/domain/geo.ts';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createPlace } from '../support/fixture-values.ts';
-import { pressControl, typeText } from './support/customer-steps.ts';
+import { CITY_CENTER, createPlace } from '../support/fixture-values.ts';
+import { pressControl, restartApp, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
 import { renderApp } from './support/render-app.tsx';
 
@@ -38,11 +39,14 @@ test("check 6: the map moves within 10 s of the courier's position, and the esti
   const { courier } = await openTracking({ status: 'picked_up' });
   await waitForMarker(createPlace(0));
   expect(screen.getByRole('heading', { name: 'Arrives in 8 min' })).toBeOnTheScreen();
+  const plateProps = screen.getByText('BAK 2041').props;
 
   await reportPosition(courier, createPlace(1.5));
 
   await waitForMarker(createPlace(1.5));
   await screen.findByRole('heading', { name: 'Arrives in 2 min' });
+  // A render of the panel would have created new props.
+  expect(screen.getByText('BAK 2041').props).toBe(plateProps);
 });
 
 test('check 9: Cancel is not shown once the courier has picked the order up', async () => {
@@ -116,4 +120,31 @@ test('leads from delivery to Rating, and keeps the rating when the first attempt
     rating: { stars: 4, comment: 'Llegó caliente' },
     tip: 2500,
   });
+});
+
+test('shows a past order and its receipt after a restart without a connection', async () => {
+  const { customer, order } = await server.createOrder({ status: 'delivered' });
+  const device = await renderApp({ user: customer });
+  await waitFor(() => expect([...device.services.storage.valuesByKey.values()].join()).toContain(order.id));
+  device.setOnline(false);
+  await restartApp(device);
+
+  await pressControl('Orders', 'tab');
+  await pressControl('1 × Baleada sencilla');
+
+  await screen.findByLabelText('Total: L 120.00');
+});
+
+test('draws only the part of the road geometry that is ahead of the courier', async () => {
+  const { customer, courier, order } = await server.createOrder({ status: 'picked_up' });
+  const route = [offsetPoint(CITY_CENTER, 1, 0), offsetPoint(CITY_CENTER, 1, 2)];
+  await server.updateRow('orders', order.id, { route });
+  const position = offsetPoint(CITY_CENTER, 1, 0.3);
+  await reportPosition(courier, position);
+  await renderApp({ user: customer });
+
+  await pressControl('Your order is on its way');
+
+  const map = await screen.findByLabelText('Tracking map');
+  await waitFor(() => expect(map.props.route).toMatchObject([position, route[1], order.dropoff]));
 });

@@ -31,6 +31,11 @@ export function getMerchantPaymentRange(currency: Currency): AmountRange {
   return { minimum: 1, maximum: 2000 * REFERENCE_AMOUNTS[currency] };
 }
 
+/** Returns the multiple of `step` within [minimum, maximum] that is nearest to `amount`. */
+export function clampAmount(amount: number, { minimum, maximum, step = 1 }: AmountRange): number {
+  return Math.min(Math.max(Math.round(amount / step), Math.ceil(minimum / step)), Math.floor(maximum / step)) * step;
+}
+
 const AMOUNT_SCHEMA = Joi.number()
   .integer()
   .min(Joi.ref('$minimum'))

@@ -25,6 +25,16 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
   return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
 }
 
+/** Returns the vertices of `path` from the end of the segment that a visit to `position` lengthens least. */
+export function listRemainingVertices(path: readonly Point[], position: Point): Point[] {
+  const detoursKm = path.map((end, index) => {
+    const start = path[index - 1];
+    if (!start) return Infinity;
+    return calculateDistanceKm(start, position) + calculateDistanceKm(position, end) - calculateDistanceKm(start, end);
+  });
+  return path.slice(detoursKm.indexOf(Math.min(...detoursKm)));
+}
+
 export function offsetPoint(origin: Point, eastKm: number, northKm: number): Point {
   return {
     lat: origin.lat + northKm / KM_PER_DEGREE,

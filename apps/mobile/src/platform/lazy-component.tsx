@@ -1,6 +1,7 @@
 import { lazy, type ComponentType, type ReactNode } from 'react';
 
 const failedChunkResets = new Set<() => void>();
+const loadersByComponent = new WeakMap<object, () => Promise<unknown>>();
 
 /** Like `React.lazy`, but a chunk that failed to download is requested again after `resetFailedChunks`. */
 export function createLazyComponent<Props extends object>(
@@ -19,9 +20,16 @@ export function createLazyComponent<Props extends object>(
     });
   }
 
-  return function LazyComponent(props: Props): ReactNode {
+  function LazyComponent(props: Props): ReactNode {
     return <Component {...props} />;
-  };
+  }
+  loadersByComponent.set(LazyComponent, loadComponent);
+  return LazyComponent;
+}
+
+/** Downloads the chunks of lazy components. A failure is ignored, because the first render requests the chunk again. */
+export function preloadComponents(components: readonly object[]): void {
+  void Promise.allSettled(components.map(async (component) => loadersByComponent.get(component)?.()));
 }
 
 export function resetFailedChunks(): void {

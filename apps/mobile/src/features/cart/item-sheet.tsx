@@ -134,7 +134,7 @@ export function ItemSheet({ item, initialLine, unavailableReason, onSubmit, onCl
     <Sheet title={item.name} onClose={onClose} footer={footer}>
       <Row gap={16}>
         {item.imageUrl ? (
-          <CatalogueImage imageUrl={item.imageUrl} fallback="package" style={{ width: '42%', aspectRatio: 1 }} />
+          <CatalogueImage imageUrl={item.imageUrl} fallback="package" style={{ width: 136, aspectRatio: 1 }} />
         ) : null}
         <Stack flex={1} gap={4}>
           <Text variant="heading" isNumeric>

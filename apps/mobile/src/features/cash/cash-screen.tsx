@@ -1,3 +1,4 @@
+import { clampAmount } from '@superapp/domain/amount-rules.ts';
 import type { ServiceArea } from '@superapp/domain/contract/catalogue.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import { useAtomValue } from 'jotai';
@@ -24,11 +25,6 @@ import { useCashAmount } from './use-cash-amount.ts';
 type CashLimits = NonNullable<ServiceArea['cashLimits']>;
 
 const SUGGESTED_STEP_COUNTS = [5, 10, 20];
-
-/** Returns the multiple of `step` within [minimum, maximum] that is nearest to `amount`. */
-function clampAmount(amount: number, { step, minimum, maximum }: CashLimits): number {
-  return Math.min(Math.max(Math.round(amount / step), Math.ceil(minimum / step)), Math.floor(maximum / step)) * step;
-}
 
 function AmountPicker({
   value,

@@ -19,7 +19,7 @@ import { ServiceAreaNotice } from '../addresses/service-area-notice.tsx';
 import { CartButton } from '../cart/cart-button.tsx';
 import { useMerchantTexts } from '../merchants/texts.ts';
 import { useOrderHistoryTexts } from '../order-history/texts.ts';
-import { usePastOrders } from '../order-history/use-past-orders.ts';
+import { usePastOrders } from '../orders/use-past-orders.ts';
 import { useWallet } from '../payments/payment-queries.ts';
 import { ActiveOrderCard } from '../tracking/active-order-card.tsx';
 import { WALLET_TAB } from '../wallet/routes.ts';

@@ -9,11 +9,11 @@ import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { usePastOrders } from '../orders/use-past-orders.ts';
 import { ActiveOrderCard } from '../tracking/active-order-card.tsx';
 import { OrderOverview } from './order-overview.tsx';
 import { PastOrderActions } from './past-order-actions.tsx';
 import { useOrderHistoryTexts } from './texts.ts';
-import { usePastOrders } from './use-past-orders.ts';
 
 function PastOrderCard({ order }: { order: Order }): ReactNode {
   const navigation = useAppNavigation();

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { useCountry } from '../../state/session.ts';
 import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { isRatingAllowed, isTipAllowed } from '../rating/rating-rules.ts';
+import { isRatingAllowed, isTipAllowed } from '../orders/rating-rules.ts';
 import { useOrderHistoryTexts } from './texts.ts';
 import { useReorder } from './use-reorder.ts';
 

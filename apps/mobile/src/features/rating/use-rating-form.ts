@@ -13,13 +13,13 @@ import { invalidateRoutes } from '../../api/queries.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { useAppForm, type AppForm } from '../../ui/use-app-form.ts';
+import { isRatingAllowed } from '../orders/rating-rules.ts';
 import { useLivePayment } from '../payments/use-live-payment.ts';
 import {
   ELECTRONIC_PAYMENT_METHODS,
   usePaymentSelection,
   type PaymentSelection,
 } from '../payments/use-payment-selection.ts';
-import { isRatingAllowed } from './rating-rules.ts';
 import { useRatingTexts } from './texts.ts';
 
 interface RatingValues {

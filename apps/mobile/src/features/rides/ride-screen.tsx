@@ -14,6 +14,7 @@ import { MapScreen } from '../../ui/map-screen.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { BackButton } from '../../ui/screen.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { PlaceInput } from '../addresses/place-field.tsx';
 import { resolvePlace } from '../addresses/use-map-pin.ts';
 import { useServiceProblem } from '../addresses/use-service-area.ts';
@@ -56,6 +57,7 @@ function RideMap({ stops, onChange }: RideMapProps): ReactNode {
 
 export function RideScreen(): ReactNode {
   const translate = useRideTexts();
+  const isWideLayout = useIsWideLayout();
   const [draft, setDraft] = useRideDraft();
   const selectedPlace = useAtomValue(selectedPlaceAtom);
   const { dropoff, vehicleClass } = draft;
@@ -81,7 +83,7 @@ export function RideScreen(): ReactNode {
         <PlaceOrderButton placement={placement} label={translate('request')} incompleteReason={incompleteReason} />
       }
     >
-      {!stops && <Heading variant="title">{translate('title')}</Heading>}
+      {(isWideLayout || !stops) && <Heading variant="title">{translate('title')}</Heading>}
       <Stack gap={6}>
         <PlaceInput
           label={translate('pickup')}
@@ -116,7 +118,7 @@ export function RideScreen(): ReactNode {
               {translate('fixedFare', { distance: formatDistance(placement.quote.distanceKm) })}
             </Text>
           )}
-          <PaymentFields placement={placement} isCompact />
+          <PaymentFields placement={placement} isCompact={!isWideLayout} />
         </Stack>
       )}
     </MapScreen>

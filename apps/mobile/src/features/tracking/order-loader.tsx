@@ -1,8 +1,9 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import type { ComponentType, ReactNode } from 'react';
-import { useLiveOrder } from '../../api/orders.ts';
+import { useActiveOrders, useLiveOrder } from '../../api/orders.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
+import { usePastOrders } from '../orders/use-past-orders.ts';
 
 interface OrderLoaderProps {
   orderId: string;
@@ -11,10 +12,12 @@ interface OrderLoaderProps {
   component: ComponentType<{ order: Order }>;
 }
 
-/** Renders a screen of one order and keeps that order current. */
+/** Renders a screen of one order and keeps it current. Until it loads, and offline, a list's copy is shown. */
 export function OrderLoader({ orderId, title, component: OrderScreen }: OrderLoaderProps): ReactNode {
   const query = useLiveOrder(orderId);
-  if (query.data) return <OrderScreen key={orderId} order={query.data} />;
+  const listedOrders = [...(useActiveOrders('customer').data?.items ?? []), ...(usePastOrders().data ?? [])];
+  const order = query.data ?? listedOrders.find(({ id }) => id === orderId);
+  if (order) return <OrderScreen key={orderId} order={order} />;
   return (
     <Screen title={title}>
       <QueryPlaceholder query={query} />

@@ -1,4 +1,3 @@
-import type { CourierState } from '@superapp/domain/contract/couriers.ts';
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { estimateEta } from '@superapp/domain/eta.ts';
 import type { Point } from '@superapp/domain/geo.ts';
@@ -37,10 +36,6 @@ export function getOrderPhase(order: Order): OrderPhase {
     default:
       return order.status;
   }
-}
-
-export function getCourierPosition(state: CourierState | undefined): Point | undefined {
-  return state && state.lat !== null && state.lng !== null ? { lat: state.lat, lng: state.lng } : undefined;
 }
 
 /** True if the customer meets the courier at the pickup and travels along. */

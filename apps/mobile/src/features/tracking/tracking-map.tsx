@@ -1,18 +1,19 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { getCountry } from '@superapp/domain/countries.ts';
+import { listRemainingVertices } from '@superapp/domain/geo.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import type { ReactNode } from 'react';
+import { getCourierPoint } from '../../api/courier-state.ts';
 import type { MapMarker } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
-import { getCourierPosition } from './order-phase.ts';
 import { useTrackingTexts } from './texts.ts';
 import { useOrderCourierState } from './use-order-progress.ts';
 
-/** Frames the courier and the stops that remain. */
+/** Frames the courier and the rest of the route. */
 export function TrackingMap({ order }: { order: Order }): ReactNode {
   const translate = useTrackingTexts();
   const { MapView } = useServices();
-  const position = getCourierPosition(useOrderCourierState(order));
+  const position = getCourierPoint(useOrderCourierState(order));
   const { dropoff, courier } = order;
   const pickup = ORDER_TYPE_TRAITS[order.type].hasPickupLeg ? order.pickup : null;
 
@@ -24,8 +25,9 @@ export function TrackingMap({ order }: { order: Order }): ReactNode {
     const kind = courier.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';
     markers.push({ id: 'courier', kind, point: position, label: translate('courierMarker', { name: courier.name }) });
   }
-  const hasLeftPickup = position !== undefined && order.status === 'picked_up';
-  const route = [position, hasLeftPickup ? null : pickup, dropoff].flatMap((point) => point ?? []);
+  const trip = [pickup, order.route, dropoff].flatMap((part) => part ?? []);
+  const remainingTrip = position && order.status === 'picked_up' ? listRemainingVertices(trip, position) : trip;
+  const route = position ? [position, ...remainingTrip] : remainingTrip;
 
   return (
     <MapView

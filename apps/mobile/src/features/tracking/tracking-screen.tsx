@@ -16,7 +16,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { countUnits } from '../cart/cart-line.ts';
 import { OrderLines } from '../orders/order-lines.tsx';
-import { isRatingAllowed } from '../rating/rating-rules.ts';
+import { isRatingAllowed } from '../orders/rating-rules.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { CancellationSummary } from './cancellation-summary.tsx';
 import { CourierRow } from './courier-row.tsx';

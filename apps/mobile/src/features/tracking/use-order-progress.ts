@@ -4,8 +4,9 @@ import { countMinutesUntil } from '@superapp/domain/eta.ts';
 import { hasActiveCourier } from '@superapp/domain/order-transitions.ts';
 import { SECOND_MS } from '@superapp/domain/timeouts.ts';
 import { useServerTimeMs } from '../../api/connection.ts';
+import { getCourierPoint } from '../../api/courier-state.ts';
 import { useLiveCourierState } from '../../api/orders.ts';
-import { estimateArrivalMs, getCourierPosition, getOrderPhase, isPassengerOrder } from './order-phase.ts';
+import { estimateArrivalMs, getOrderPhase, isPassengerOrder } from './order-phase.ts';
 import { useProgressTexts } from './progress-texts.ts';
 
 const ETA_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
@@ -26,7 +27,7 @@ export function useOrderProgress(order: Order): OrderProgress {
   const nowMs = useServerTimeMs(ETA_REFRESH_INTERVAL_MS);
   const phase = getOrderPhase(order);
   const phaseText = translate(phase, { context: order.type });
-  const arrivalMs = estimateArrivalMs(order, nowMs, getCourierPosition(useOrderCourierState(order)));
+  const arrivalMs = estimateArrivalMs(order, nowMs, getCourierPoint(useOrderCourierState(order)));
   if (arrivalMs === undefined) return { phaseText };
   const textKey = isPassengerOrder(order) && phase === 'inTransit' ? 'tripEndsIn' : 'arrivesIn';
   return { phaseText, eta: { text: translate(textKey, { minutes: countMinutesUntil(arrivalMs, nowMs) }), arrivalMs } };
