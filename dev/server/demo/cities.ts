@@ -18,18 +18,20 @@ interface Market {
   unitsPerUsd: number;
   /** Prices are multiples of this many minor units. */
   priceStep: number;
+  /** Fees are multiples of this many minor units. */
+  feeStep: number;
   /** The banknote of cash requests, in minor units. */
   cashStep: number;
   roadFactor: number;
 }
 
 export const MARKETS: Record<CountryCode, Market> = {
-  SV: { language: 'es', unitsPerUsd: 1, priceStep: 5, cashStep: 1000, roadFactor: 1.36 },
-  HN: { language: 'es', unitsPerUsd: 26, priceStep: 500, cashStep: 10_000, roadFactor: 1.4 },
-  GT: { language: 'es', unitsPerUsd: 7.7, priceStep: 100, cashStep: 5000, roadFactor: 1.59 },
-  NI: { language: 'es', unitsPerUsd: 36.6, priceStep: 500, cashStep: 10_000, roadFactor: 1.24 },
-  DO: { language: 'es', unitsPerUsd: 62, priceStep: 500, cashStep: 50_000, roadFactor: 1.32 },
-  JM: { language: 'en', unitsPerUsd: 158, priceStep: 1000, cashStep: 100_000, roadFactor: 1.51 },
+  SV: { language: 'es', unitsPerUsd: 1, priceStep: 5, feeStep: 5, cashStep: 1000, roadFactor: 1.36 },
+  HN: { language: 'es', unitsPerUsd: 26, priceStep: 500, feeStep: 100, cashStep: 10_000, roadFactor: 1.4 },
+  GT: { language: 'es', unitsPerUsd: 7.7, priceStep: 100, feeStep: 100, cashStep: 5000, roadFactor: 1.59 },
+  NI: { language: 'es', unitsPerUsd: 36.6, priceStep: 500, feeStep: 100, cashStep: 10_000, roadFactor: 1.24 },
+  DO: { language: 'es', unitsPerUsd: 62, priceStep: 500, feeStep: 500, cashStep: 50_000, roadFactor: 1.32 },
+  JM: { language: 'en', unitsPerUsd: 158, priceStep: 1000, feeStep: 1000, cashStep: 100_000, roadFactor: 1.51 },
 };
 
 export const DEMO_CITIES: readonly DemoCity[] = [

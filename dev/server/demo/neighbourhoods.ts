@@ -1,5 +1,5 @@
 /**
- * Real neighbourhood names for the fictional addresses of demo merchants and customers. The demo points do not lie in
+ * Neighbourhood names for the fictional addresses of demo merchants and customers. The demo points do not lie in
  * the neighbourhoods that they name. The first name of each city is its demo customer's.
  */
 const NEIGHBOURHOODS_BY_CITY: Record<string, string[]> = {

@@ -18,8 +18,7 @@ export function getZoneId(city: DemoCity): string {
 
 export async function seedZone(db: Database, city: DemoCity): Promise<void> {
   const { country } = city;
-  const { priceStep, cashStep, roadFactor } = MARKETS[country];
-  const roundingStep = Math.min(priceStep, 100);
+  const { feeStep: roundingStep, cashStep, roadFactor } = MARKETS[country];
   const convertFee = (usd: number): number =>
     convertUsd(usd * (TARIFF_MULTIPLIERS[country] ?? 1), country, roundingStep);
   const convertTariff = (usd: Tariff): Tariff => ({

@@ -5,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { ApiError } from '../../api/api-error.ts';
 import type { Photo } from '../services.ts';
 
 const MAX_SIDE_PX = 1280;
@@ -19,10 +20,14 @@ async function downscalePhoto({ uri, width, height }: ImagePickerAsset): Promise
   return { uri: result.uri, bytes: Uint8Array.from(atob(result.base64 ?? ''), (character) => character.charCodeAt(0)) };
 }
 
-/** Rejects if the chosen file cannot be decoded as an image. */
+/** Rejects with `invalid_image`, as the server would, if the chosen file cannot be decoded. */
 export async function pickPhoto(source: 'camera' | 'library'): Promise<Photo | 'cancelled' | 'denied'> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-  return asset ? downscalePhoto(asset) : 'cancelled';
+  try {
+    const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+    return asset ? await downscalePhoto(asset) : 'cancelled';
+  } catch (error) {
+    throw new ApiError('invalid_image', `Reading a photo from source=${source} failed: ${String(error)}`);
+  }
 }
