@@ -38,7 +38,14 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
-    ['expo-location', { locationWhenInUsePermission: 'Your location finds your address and tracks deliveries.' }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location finds your address and tracks deliveries.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
