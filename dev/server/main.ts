@@ -3,16 +3,16 @@ import { DatabaseUnavailableError, getLocalDatabaseUrl } from './local-database.
 import { PortUnavailableError, readAvailablePort } from './ports.ts';
 import { startDevServer } from './start-dev-server.ts';
 
-const { HOST = '127.0.0.1', LOG_LEVEL, RATE_LIMIT_PER_MINUTE, SIMULATOR_ENABLED } = process.env;
+const host = process.env.HOST || '127.0.0.1';
 
 try {
   const server = await startDevServer({
     databaseUrl: getLocalDatabaseUrl(),
-    simulator: { isEnabled: SIMULATOR_ENABLED !== 'false' },
-    host: HOST,
-    port: await readAvailablePort('PORT', HOST),
-    logLevel: LOG_LEVEL,
-    rateLimitPerMinute: Number(RATE_LIMIT_PER_MINUTE) || undefined,
+    simulator: { isEnabled: process.env.SIMULATOR_ENABLED !== 'false' },
+    host,
+    port: await readAvailablePort('PORT', host),
+    logLevel: process.env.LOG_LEVEL,
+    rateLimitPerMinute: Number(process.env.RATE_LIMIT_PER_MINUTE) || undefined,
     logLine: console.log,
   });
   console.log(`API listening at ${server.apiUrl} (documentation at /docs)`);
