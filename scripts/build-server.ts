@@ -46,8 +46,11 @@ export async function writeServerManifest(outputDirectory: string): Promise<void
     'create-admin': 'node main.js create-admin',
     'verify-ledger': 'node main.js verify-ledger',
   };
-  const installedPackages = Object.entries(packages).filter(
-    ([path, { link }]) => path.startsWith('node_modules/') && !link,
+  // A version installed inside the server's workspace replaces the hoisted one.
+  const installedPackages = ['', 'apps/server/'].flatMap((prefix) =>
+    Object.entries(packages)
+      .filter(([path, { link }]) => path.startsWith(`${prefix}node_modules/`) && !link)
+      .map(([path, entry]) => [path.slice(prefix.length), entry] as const),
   );
   const contentsByFileName = {
     'package.json': { name, private: true, type: 'module', engines, scripts, dependencies, overrides },

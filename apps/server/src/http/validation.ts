@@ -4,6 +4,13 @@ import type { TObject } from 'typebox';
 import { Compile } from 'typebox/compile';
 import type { TLocalizedValidationError } from 'typebox/error';
 
+const MAX_NESTING_DEPTH = 16;
+
+function exceedsDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
+}
+
 function createValidationError(errors: TLocalizedValidationError[], httpPart: string): DomainError {
   const [error] = errors;
   const path = error?.instancePath.split('/').slice(1) ?? [];
@@ -39,6 +46,13 @@ function convertQueryValues(schema: TObject, query: Record<string, unknown>): Re
 export const compileValidator: FastifySchemaCompiler<TObject> = ({ schema, httpPart = 'body' }) => {
   const validator = Compile(schema);
   return (input: Record<string, unknown> | null) => {
+    if (httpPart === 'body' && exceedsDepth(input, MAX_NESTING_DEPTH)) {
+      return {
+        error: new DomainError('invalid_input', `body is nested more than ${MAX_NESTING_DEPTH} levels deep`, {
+          field: httpPart,
+        }),
+      };
+    }
     const value = httpPart === 'querystring' ? convertQueryValues(schema, input ?? {}) : (input ?? {});
     return validator.Check(value) ? { value } : { error: createValidationError(validator.Errors(value), httpPart) };
   };

@@ -71,6 +71,8 @@ async function createAdapters(environment: Environment, onRoutingError: (error: 
 async function shutDown(app: FastifyInstance): Promise<void> {
   app.log.info('Shutting down');
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+  // A keep-alive connection whose request finishes during the shutdown would otherwise stay open.
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
   await app.close();
   process.exit(0);
 }
