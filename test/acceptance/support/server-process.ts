@@ -14,6 +14,8 @@ controlApp.post('/', async ({ body: { path, args } }) => {
 
 process.once('disconnect', async () => {
   await controlApp.close();
+  // A connection that is not idle when the server starts closing would stay open until its keep-alive timeout.
+  setInterval(() => server.app.server.closeAllConnections(), 100).unref();
   await server.close();
 });
 process.send({
