@@ -61,7 +61,8 @@ export function usePaymentSelection<Method extends PaymentMethod>(
     if (paymentMethod === 'card' && !card)
       return cardsQuery.error ? describeError(cardsQuery.error) : translate('cardRequired');
     if (outstandingBalance > 0 && paymentMethod !== 'cash') return translate('outstandingBlocked');
-    return walletShortfall > 0 ? translate('walletBlocked') : undefined;
+    if (walletShortfall > 0) return translate(hasCardPayments ? 'walletBlocked' : 'walletBlockedWithoutTopUp');
+    return undefined;
   }
 
   return {
