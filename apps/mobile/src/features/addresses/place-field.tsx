@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Suspense, useState, type ReactNode } from 'react';
 import { joinDetails } from '../../i18n/formatters.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
+import { createLazyGazetteerComponent } from '../../platform/lazy-gazetteer.ts';
 import { useUser } from '../../state/session.ts';
 import { Icon, type IconComponent } from '../../ui/icon.tsx';
 import { Stack, Touchable } from '../../ui/layout.tsx';
@@ -12,7 +12,9 @@ import { Field } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAddressTexts } from './texts.ts';
 
-const PlacePickerSheet = createLazyComponent(async () => (await import('./place-picker-sheet.tsx')).PlacePickerSheet);
+const PlacePickerSheet = createLazyGazetteerComponent(
+  async () => (await import('./place-picker-sheet.tsx')).PlacePickerSheet,
+);
 
 interface PlaceFieldProps {
   label: string;

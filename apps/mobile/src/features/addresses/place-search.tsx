@@ -1,7 +1,7 @@
-import { searchPlaces } from '@superapp/domain/gazetteer.ts';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -24,7 +24,7 @@ export function PlaceSearch({ pin, children }: { pin: MapPin; children: ReactNod
   const translate = useAddressTexts();
   const [searchText, setSearchText] = useState('');
   const results = searchText.trim()
-    ? searchPlaces(pin.country, searchText, pin.place).slice(0, MAX_RESULT_COUNT)
+    ? getGazetteer().searchPlaces(pin.country, searchText, pin.place).slice(0, MAX_RESULT_COUNT)
     : null;
   return (
     <>

@@ -1,5 +1,5 @@
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
+import { createLazyGazetteerComponent } from '../../platform/lazy-gazetteer.ts';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -11,5 +11,5 @@ declare module '../../navigation/routes.ts' {
 export const ADDRESS_SCREEN: ScreenDefinition = {
   name: 'Address',
   path: 'address/:addressId?',
-  component: createLazyComponent(async () => (await import('./address-screen.tsx')).AddressScreen),
+  component: createLazyGazetteerComponent(async () => (await import('./address-screen.tsx')).AddressScreen),
 };

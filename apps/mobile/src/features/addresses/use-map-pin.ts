@@ -1,11 +1,11 @@
 import type { Place } from '@superapp/domain/contract/primitives.ts';
 import type { CountryCode } from '@superapp/domain/countries.ts';
 import { createOptionalTextRule, createTextRule } from '@superapp/domain/field-rules.ts';
-import { findNearestPlace } from '@superapp/domain/gazetteer.ts';
 import type { Point } from '@superapp/domain/geo.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import type { StringSchema } from 'joi';
 import { useRef, useState } from 'react';
+import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
 import { useServices } from '../../platform/services.ts';
 
 type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
@@ -34,7 +34,7 @@ export function formatCoordinates({ lat, lng }: Point): string {
 
 /** Names a point that has no `text` after the nearest gazetteer entry, or else by its coordinates. */
 export function resolvePlace(target: Point | Place, country: CountryCode): Place {
-  const text = 'text' in target ? target.text : findNearestPlace(target, country)?.text;
+  const text = 'text' in target ? target.text : getGazetteer().findNearestPlace(target, country)?.text;
   return { lat: target.lat, lng: target.lng, text: text ?? formatCoordinates(target) };
 }
 

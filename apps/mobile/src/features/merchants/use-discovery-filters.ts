@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import type { DiscoveryParams } from './routes.ts';
 
-export interface DiscoveryFilters<Category> {
+interface DiscoveryFilters<Category> {
   category: Category | undefined;
   setCategory: (category: Category | undefined) => void;
   searchText: string;

@@ -1,5 +1,5 @@
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
+import { createLazyGazetteerComponent } from '../../platform/lazy-gazetteer.ts';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -10,5 +10,5 @@ declare module '../../navigation/routes.ts' {
 export const RIDE_SCREEN: ScreenDefinition = {
   name: 'Ride',
   path: 'ride',
-  component: createLazyComponent(async () => (await import('./ride-screen.tsx')).RideScreen),
+  component: createLazyGazetteerComponent(async () => (await import('./ride-screen.tsx')).RideScreen),
 };

@@ -4,7 +4,7 @@ import type { Point } from '@superapp/domain/geo.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 
 /** An order's status, refined by its "ready" and "arrived" timestamps. */
-export type OrderPhase =
+type OrderPhase =
   | 'paymentPending'
   | 'awaitingMerchant'
   | 'findingCourier'

@@ -2,10 +2,11 @@ import { Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SchematicMap } from '../expo/schematic-map.tsx';
 import { createLazyComponent, resetFailedChunks } from '../lazy-component.tsx';
+import { createLazyGazetteerComponent } from '../lazy-gazetteer.ts';
 import type { QrScannerProps } from '../services.ts';
 import type { WebMapProps } from './web-map.tsx';
 
-const WebMap = createLazyComponent(async () => (await import('./web-map.tsx')).WebMap);
+const WebMap = createLazyGazetteerComponent(async () => (await import('./web-map.tsx')).WebMap);
 const WebQrScanner = createLazyComponent(async () => (await import('./load-qr-scanner.ts')).loadQrScanner());
 
 /** The rest of the screen stays usable while MapLibre downloads, and if the download fails. */

@@ -1,10 +1,10 @@
 import { COUNTRY_CODES } from '@superapp/domain/countries.ts';
-import { getGazetteerEntries } from '@superapp/domain/gazetteer.ts';
 import outlines from '@superapp/domain/generated/outlines.json';
 import { createCircle, estimateTownRadiusKm, type Point } from '@superapp/domain/geo.ts';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import { FONT_FAMILIES, type Colors } from '../../ui/theme.ts';
+import { getGazetteer } from '../lazy-gazetteer.ts';
 import { convertToPolygon, convertToPosition } from './geojson.ts';
 
 export const GRATICULE_IMAGE_ID = 'graticule';
@@ -24,7 +24,7 @@ const WORLD_RING = [
 ];
 const POPULATION: ExpressionSpecification = ['get', 'population'];
 
-const ENTRIES = COUNTRY_CODES.flatMap(getGazetteerEntries);
+const ENTRIES = COUNTRY_CODES.flatMap(getGazetteer().getGazetteerEntries);
 
 const PLACE_FEATURES: FeatureCollection = {
   type: 'FeatureCollection',
