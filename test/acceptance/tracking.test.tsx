@@ -39,14 +39,25 @@ test("check 6: the map moves within 10 s of the courier's position, and the esti
   const { courier } = await openTracking({ status: 'picked_up' });
   await waitForMarker(createPlace(0));
   expect(screen.getByRole('heading', { name: 'Arrives in 8 min' })).toBeOnTheScreen();
-  const plateProps = screen.getByText('BAK 2041').props;
 
   await reportPosition(courier, createPlace(1.5));
 
   await waitForMarker(createPlace(1.5));
   await screen.findByRole('heading', { name: 'Arrives in 2 min' });
-  // A render of the panel would have created new props.
-  expect(screen.getByText('BAK 2041').props).toBe(plateProps);
+});
+
+test('a position update does not render the panel', async () => {
+  const { courier } = await openTracking({ status: 'picked_up' });
+  let distanceKm = 0;
+
+  // Every render creates new props. The order's first response also renders the panel, so an attempt can be repeated.
+  await waitFor(async () => {
+    const plateProps = screen.getByText('BAK 2041').props;
+    distanceKm += 0.01;
+    await reportPosition(courier, createPlace(distanceKm));
+    await waitForMarker(createPlace(distanceKm));
+    expect(screen.getByText('BAK 2041').props).toBe(plateProps);
+  });
 });
 
 test('check 9: Cancel is not shown once the courier has picked the order up', async () => {
