@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { ACCOUNT_SCREENS, PROFILE_TAB } from '../features/account/routes.ts';
 import { RoleNavigator } from './role-navigator.tsx';
-import type { ScreenDefinition } from './routes.ts';
 
-const SCREENS: ScreenDefinition[] = [];
+const TABS = [PROFILE_TAB];
 
 export function AdminNavigator(): ReactNode {
-  return <RoleNavigator screens={SCREENS} />;
+  return <RoleNavigator tabs={TABS} screens={ACCOUNT_SCREENS} />;
 }

@@ -44,7 +44,7 @@ interface ChipGroupProps<Value> {
 /** A single choice among wrapping chips. */
 export function ChipGroup<Value>({ label, choices, value, onChange }: ChipGroupProps<Value>): ReactNode {
   return (
-    <Row role="radiogroup" aria-label={label} wrap style={{ columnGap: 8 }}>
+    <Row role="radiogroup" aria-label={label} wrap style={{ columnGap: 8, maxWidth: '100%' }}>
       {choices.map((choice) => (
         <Chip
           key={choice.label}

@@ -1,0 +1,158 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { PagedQueryResult } from '../api/queries.ts';
+import { Divider, Row, Stack, Touchable } from './layout.tsx';
+import { PagedList } from './paged-list.tsx';
+import { SearchField } from './text-field.tsx';
+import { Text } from './text.tsx';
+import { SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
+
+export interface TableColumn<Item> {
+  title: string;
+  /** A string gets the table's text style. */
+  renderCell: (item: Item) => ReactNode;
+  /** The column's share of the width. Defaults to 1. */
+  flex?: number;
+  /** Right-aligned, with tabular figures. */
+  isNumeric?: boolean;
+  /** The cell's position in a compact row. By default it is a line below the first column. */
+  compactPosition?: 'trailing' | 'hidden';
+}
+
+interface CellsProps<Item> {
+  columns: readonly TableColumn<Item>[];
+  item: Item;
+}
+
+function Cell<Item>({ columns, column, item }: CellsProps<Item> & { column: TableColumn<Item> }): ReactNode {
+  const isWideLayout = useIsWideLayout();
+  const content = column.renderCell(item);
+  if (content === null || content === '') return null;
+  if (typeof content !== 'string') return <Row justify={column.isNumeric ? 'flex-end' : undefined}>{content}</Row>;
+  const isDetailLine = !isWideLayout && column.compactPosition !== 'trailing';
+  return (
+    <Text
+      variant={column === columns[0] ? 'label' : isDetailLine ? 'caption' : 'body'}
+      align={column.isNumeric && !isDetailLine ? 'right' : undefined}
+      isNumeric={column.isNumeric}
+      numberOfLines={3}
+    >
+      {isDetailLine && column.isNumeric ? `${column.title}: ${content}` : content}
+    </Text>
+  );
+}
+
+function Cells<Item>({ columns, item }: CellsProps<Item>): ReactNode {
+  const renderCell = (column: TableColumn<Item>): ReactNode => (
+    <Cell key={column.title} columns={columns} column={column} item={item} />
+  );
+  if (useIsWideLayout()) {
+    return columns.map((column) => (
+      <Stack key={column.title} flex={column.flex ?? 1}>
+        {renderCell(column)}
+      </Stack>
+    ));
+  }
+  return (
+    <>
+      <Stack flex={1} gap={2}>
+        {columns.filter((column) => !column.compactPosition).map(renderCell)}
+      </Stack>
+      <Stack gap={4} align="flex-end" style={{ maxWidth: '45%' }}>
+        {columns.filter((column) => column.compactPosition === 'trailing').map(renderCell)}
+      </Stack>
+    </>
+  );
+}
+
+interface DataTableProps<Item> {
+  query: PagedQueryResult<Item>;
+  columns: readonly TableColumn<Item>[];
+  getRowKey: (item: Item) => string;
+  emptyState: ReactElement;
+  onRowPress?: (item: Item) => void;
+  /** Controls at the end of each row, outside its pressable area. */
+  rowActions?: { width: number; render: (item: Item) => ReactNode };
+}
+
+const CELLS_LAYOUT = { direction: 'row', flex: 1, gap: 16, paddingY: 10, style: { minHeight: 56 } } as const;
+
+/** A paged, virtualized table: columns in the wide layout, compact rows on a phone. Its screen must not scroll. */
+export function DataTable<Item>({
+  query,
+  columns,
+  getRowKey,
+  emptyState,
+  onRowPress,
+  rowActions,
+}: DataTableProps<Item>): ReactNode {
+  const isWideLayout = useIsWideLayout();
+  const renderRow = ({ item }: { item: Item }): ReactElement => {
+    const cells = <Cells columns={columns} item={item} />;
+    return (
+      <>
+        <Row gap={16} paddingX={isWideLayout ? 12 : 0}>
+          {onRowPress ? (
+            <Touchable {...CELLS_LAYOUT} onPress={() => onRowPress(item)}>
+              {cells}
+            </Touchable>
+          ) : (
+            <Row {...CELLS_LAYOUT}>{cells}</Row>
+          )}
+          {rowActions && (
+            <Row gap={8} justify="flex-end" style={isWideLayout && { width: rowActions.width }}>
+              {rowActions.render(item)}
+            </Row>
+          )}
+        </Row>
+        <Divider />
+      </>
+    );
+  };
+  return (
+    <Stack flex={1}>
+      {isWideLayout && query.data?.length !== 0 && (
+        <Row background="surface" radius="badge" gap={16} padding={12} style={{ marginHorizontal: SCREEN_MARGIN }}>
+          {columns.map(({ title, flex = 1, isNumeric }) => (
+            <Text
+              key={title}
+              variant="captionStrong"
+              color="mutedText"
+              flex={flex}
+              align={isNumeric ? 'right' : undefined}
+            >
+              {title}
+            </Text>
+          ))}
+          {rowActions && <Stack style={{ width: rowActions.width }} />}
+        </Row>
+      )}
+      <PagedList
+        query={query}
+        data={query.data}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        emptyState={emptyState}
+      />
+    </Stack>
+  );
+}
+
+interface FilterBarProps {
+  /** Debounce `value` with `useDebouncedValue` before it enters a query. */
+  search?: { label: string; value: string; onChangeText: (text: string) => void };
+  /** Chips and buttons. They wrap below the search field on a phone. */
+  children?: ReactNode;
+}
+
+export function FilterBar({ search, children }: FilterBarProps): ReactNode {
+  return (
+    <Row wrap gap={8} paddingX={SCREEN_MARGIN} style={{ paddingBottom: 12 }}>
+      {search && (
+        <Stack style={{ flexGrow: 1, flexBasis: 260 }}>
+          <SearchField {...search} />
+        </Stack>
+      )}
+      {children}
+    </Row>
+  );
+}
