@@ -34,6 +34,7 @@ const HTTP_STATUS_BY_CODE = {
   pay_code_used: 409,
   pay_code_expired: 410,
   payload_too_large: 413,
+  spreadsheet_too_large: 413,
   unsupported_media_type: 415,
   country_required: 422,
   country_not_supported: 422,
@@ -41,6 +42,10 @@ const HTTP_STATUS_BY_CODE = {
   invalid_card: 422,
   invalid_image: 422,
   image_too_large: 422,
+  spreadsheet_unreadable: 422,
+  spreadsheet_quote_unclosed: 422,
+  spreadsheet_header_missing: 422,
+  spreadsheet_header_repeated: 422,
   merchant_closed: 422,
   merchant_paused: 422,
   item_unavailable: 422,
@@ -90,6 +95,8 @@ export interface ErrorDetails {
   reason?: DeclineReason;
   itemId?: string;
   itemName?: string;
+  rowNumber?: number;
+  columnTitle?: string;
   /** ISO 8601. */
   opensAt?: string;
   retryAfterSeconds?: number;

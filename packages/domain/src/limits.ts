@@ -24,6 +24,10 @@ export const LIMITS = {
   amount: 1_000_000_000,
   photoBytes: 8 * 1024 * 1024,
   photoPixels: 40_000_000,
+  spreadsheetBytes: 10 * 1024 * 1024,
+  spreadsheetDecompressedBytes: 64 * 1024 * 1024,
+  spreadsheetRows: 50_000,
+  reportDays: 366,
 } as const;
 
 export const MINIMUM_PURCHASE_AGE = 18;

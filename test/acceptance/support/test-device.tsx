@@ -28,6 +28,9 @@ export function createTestDevice(serviceOverrides = {}) {
     isLocationPermitted: true,
     /** What the photo picker returns. */
     nextPhoto: 'cancelled',
+    /** What the file picker returns: `{ name, bytes }`. */
+    nextFile: 'cancelled',
+    savedFiles: [],
     /** If it returns true, the request reaches the server but its response is lost. */
     shouldLoseResponse: (_method, _path) => false,
     alertSoundCount: 0,
@@ -62,6 +65,7 @@ export function createTestDevice(serviceOverrides = {}) {
         // Parsing here creates the objects in Jest's realm, where libraries recognise them as plain objects.
         return Object.assign(response, { json: async () => JSON.parse(await response.text()) });
       },
+      upload: (url, init) => device.services.fetch(url, init),
       createWebSocket(url) {
         const socket = new WebSocket(url);
         sockets.add(socket);
@@ -73,6 +77,8 @@ export function createTestDevice(serviceOverrides = {}) {
       openUrl: async (url) => void device.openedUrls.push(url),
       openSettings: async () => void device.openedUrls.push('settings'),
       playAlertSound: () => void (device.alertSoundCount += 1),
+      pickFile: async () => device.nextFile,
+      saveFile: async (file) => void device.savedFiles.push(file),
       storage: createMemoryStorage(),
       secureStorage: createMemoryStorage(),
       network: {

@@ -6,11 +6,14 @@ import type { AppServices } from '../platform/services.ts';
 import { ApiError } from './api-error.ts';
 
 const REQUEST_TIMEOUT_MS = 25_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const FILE_TIMEOUT_MS = 120_000;
 
 export interface RequestOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
+  onUploadProgress?: (fraction: number) => void;
+  /** A successful response is returned as a `Uint8Array`. */
+  hasBinaryResponse?: boolean;
 }
 
 export interface ApiClient {
@@ -25,7 +28,7 @@ export interface ApiClient {
 }
 
 interface ApiClientOptions {
-  services: Pick<AppServices, 'apiUrl' | 'fetch' | 'monitoring'>;
+  services: Pick<AppServices, 'apiUrl' | 'fetch' | 'upload' | 'monitoring'>;
   token: string | null;
   onUnauthenticated(): void;
 }
@@ -33,20 +36,27 @@ interface ApiClientOptions {
 export function createApiClient({ services, token, onUnauthenticated }: ApiClientOptions): ApiClient {
   let clockOffsetMs = 0;
 
-  async function fetchJson(
+  async function fetchBody(
     routeKey: RouteKey,
     input: UntypedRouteInput & RequestOptions,
   ): Promise<[Response, unknown]> {
     const { path, ...init } = buildHttpRequest(routeKey, input, token);
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
-    const timer = setTimeout(abortRequest, input.body instanceof Uint8Array ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(
+      abortRequest,
+      input.body instanceof Uint8Array || input.hasBinaryResponse ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+    );
     input.signal?.addEventListener('abort', abortRequest);
     try {
-      const response = await services.fetch(services.apiUrl + path, { ...init, signal: controller.signal });
+      const request = { ...init, signal: controller.signal };
+      const response = await (input.onUploadProgress
+        ? services.upload(services.apiUrl + path, request, input.onUploadProgress)
+        : services.fetch(services.apiUrl + path, request));
       const serverTime = response.headers.get(SERVER_TIME_HEADER);
       if (serverTime) clockOffsetMs = Number(serverTime) - Date.now();
-      return [response, await response.json()];
+      const isBinary = input.hasBinaryResponse && response.ok;
+      return [response, isBinary ? new Uint8Array(await response.arrayBuffer()) : await response.json()];
     } catch (error) {
       throw new ApiError('network_error', `${routeKey} failed: ${String(error)}`);
     } finally {
@@ -58,7 +68,7 @@ export function createApiClient({ services, token, onUnauthenticated }: ApiClien
     routeKey: RouteKey,
     input: UntypedRouteInput & RequestOptions = {},
   ): Promise<Result> {
-    const [response, body] = await fetchJson(routeKey, input);
+    const [response, body] = await fetchBody(routeKey, input);
     if (input.idempotencyKey) services.monitoring.addBreadcrumb('command', routeKey, { statusCode: response.status });
     if (response.ok) return body as Result;
     const { code = 'internal_error', message = routeKey, details } = body as Partial<ErrorBody>;

@@ -19,7 +19,7 @@ export interface MutationOptions<Key extends RouteKey> {
 
 export type ApiMutation<Key extends RouteKey> = UseMutationResult<RouteResponse<Key>, Error, RouteInput<Key>>;
 
-function useOnlineMutation<Key extends RouteKey>(
+export function useOnlineMutation<Key extends RouteKey>(
   sendRequest: IdempotentSender,
   routeKey: Key,
   { invalidates = [], onSuccess, onError }: MutationOptions<Key>,

@@ -11,6 +11,8 @@ export function formatErrorDetails(details: ErrorDetails): Record<string, string
   return {
     itemName,
     remainingAttempts,
+    rowNumber: details.rowNumber ?? 0,
+    columnTitle: details.columnTitle ?? '',
     retryAfter: retryAfterSeconds < 60 ? `${retryAfterSeconds} s` : `${Math.ceil(retryAfterSeconds / 60)} min`,
     amount: formatAmount(details.amount),
     minimum: formatAmount(details.minimum),

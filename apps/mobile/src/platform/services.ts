@@ -1,5 +1,6 @@
 import type { CountryCode, Language } from '@superapp/domain/countries.ts';
 import type { Point } from '@superapp/domain/geo.ts';
+import type { HttpRequest } from '@superapp/domain/http-request.ts';
 import type { ComponentType } from 'react';
 import { createRequiredContext } from './create-required-context.ts';
 import type { MapViewProps } from './map.ts';
@@ -41,6 +42,11 @@ export interface PhotoPicker {
   pickPhoto(source: 'camera' | 'library'): Promise<Photo | 'cancelled' | 'denied'>;
 }
 
+export interface LocalFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
 export interface QrScannerProps {
   /** Called once per mount. Remount the scanner to scan again. */
   onScan(text: string): void;
@@ -65,6 +71,12 @@ export interface AppServices {
   deviceLanguage: Language;
   deviceCountry: CountryCode | null;
   fetch(url: string, init: RequestInit): Promise<Response>;
+  /** Like `fetch`, and reports the fraction of the body that has been sent. The response has no headers. */
+  upload(
+    url: string,
+    request: Omit<HttpRequest, 'path'> & { signal: AbortSignal },
+    onProgress: (fraction: number) => void,
+  ): Promise<Response>;
   createWebSocket(url: string): WebSocket;
   createUuid(): string;
   loadFonts(): Promise<void>;
@@ -72,6 +84,9 @@ export interface AppServices {
   /** Null where the platform has no settings screen for the app. */
   openSettings: (() => Promise<void>) | null;
   playAlertSound(): void;
+  /** Rejects with `spreadsheet_too_large`, as the server would, before reading an oversized file. */
+  pickFile(): Promise<LocalFile | 'cancelled'>;
+  saveFile(file: LocalFile): Promise<void>;
   storage: KeyValueStorage;
   /** Holds the session. */
   secureStorage: KeyValueStorage;

@@ -10,6 +10,7 @@ import { QrScanner } from '../expo/qr-scanner.tsx';
 import { SchematicMap } from '../expo/schematic-map.tsx';
 import { createSentryMonitoring } from '../expo/sentry-monitoring.ts';
 import type { AppServices } from '../services.ts';
+import { NATIVE_FILES } from './native-files.ts';
 import { NATIVE_LOCATION } from './native-location.ts';
 import { NativeMap } from './native-map.tsx';
 
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string): AppServices {
   const monitoring = sentryDsn ? createSentryMonitoring(sentryDsn) : CONSOLE_MONITORING;
   return {
     ...createSharedServices(apiUrl),
+    ...NATIVE_FILES,
     basePath: '',
     linkPrefixes: [Constants.expoConfig?.scheme ?? []].flat().map((scheme) => `${scheme}://`),
     openSettings: () => Linking.openSettings(),

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { CONSOLE_MONITORING } from '../expo/console-monitoring.ts';
 import { createSharedServices } from '../expo/create-shared-services.ts';
 import type { AppServices, Monitoring } from '../services.ts';
+import { BROWSER_FILES } from './browser-files.ts';
 import { BROWSER_LOCATION } from './browser-location.ts';
 import { LazyMap, LazyQrScanner } from './lazy-views.tsx';
 
@@ -27,6 +28,7 @@ export function createWebServices(apiUrl: string): AppServices {
 
   return {
     ...sharedServices,
+    ...BROWSER_FILES,
     basePath: process.env.EXPO_BASE_URL ?? '',
     linkPrefixes: [],
     openSettings: null,

@@ -1,0 +1,39 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { DomainError } from '@superapp/domain/errors.ts';
+import { LIMITS } from '@superapp/domain/limits.ts';
+import { CsvError, parse } from 'csv-parse/sync';
+import { isUtf8 } from 'node:buffer';
+import { compareHeaderMatches, findHeader, HEADER_SEARCH_ROWS, type ColumnDefinitions } from './find-header.ts';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+/** Includes empty rows. */
+const MAX_RECORD_COUNT = 4 * LIMITS.spreadsheetRows;
+const PARSER_OPTIONS = {
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+};
+
+/** Returns the rows of delimited text. The delimiter is the one that yields the best header. */
+export function readCsv(file: Buffer, definitions: ColumnDefinitions<string>): string[][] {
+  // A byte order mark takes precedence. Excel's plain CSV format is Windows-1252 in this region.
+  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252');
+  if (text.includes('\0')) throw new Error('The file is binary');
+  const [bestCandidate] = DELIMITERS.map((delimiter) => {
+    const rows = parse(text, { ...PARSER_OPTIONS, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true });
+    return { delimiter, ...findHeader(rows, definitions) };
+  }).sort(compareHeaderMatches);
+  try {
+    const rows = parse(text, { ...PARSER_OPTIONS, delimiter: bestCandidate?.delimiter, to: MAX_RECORD_COUNT + 1 });
+    if (rows.length <= MAX_RECORD_COUNT) return rows;
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const rowNumber = Number(error.records) + 1;
+    throw new DomainError('spreadsheet_quote_unclosed', `row=${rowNumber}: ${error.message}`, {
+      field: 'body',
+      rowNumber,
+    });
+  }
+  throw new DomainError('spreadsheet_too_large', `The file has more than ${MAX_RECORD_COUNT} lines`, { field: 'body' });
+}

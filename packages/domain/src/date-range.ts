@@ -1,0 +1,31 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+import { DomainError } from './errors.ts';
+import { LIMITS } from './limits.ts';
+
+dayjs.extend(utc);
+
+/** Local `YYYY-MM-DD` dates, both inclusive. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+export function parseDate(date: string): Dayjs {
+  return dayjs.utc(date);
+}
+
+export function addToDate(date: string, count: number, unit: 'day' | 'month' = 'day'): string {
+  return parseDate(date).add(count, unit).format('YYYY-MM-DD');
+}
+
+/** Throws `invalid_input` if the range is reversed or longer than a report may be. */
+export function listDates({ from, to }: DateRange): string[] {
+  const dayCount = parseDate(to).diff(parseDate(from), 'day') + 1;
+  if (!(dayCount >= 1 && dayCount <= LIMITS.reportDays)) {
+    throw new DomainError('invalid_input', `from=${from} and to=${to} must span 1 to ${LIMITS.reportDays} days`, {
+      field: 'to',
+    });
+  }
+  return Array.from({ length: dayCount }, (_, index) => addToDate(from, index));
+}
