@@ -91,5 +91,6 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['bench/peer-vendure/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 );

@@ -129,10 +129,13 @@ test(
       for (const { customer, payments } of accounts) {
         let expectedFunds = INITIAL_BALANCE;
         for (const { paymentId, walletChange } of payments) {
-          const { status, purpose, orderId } = await call(customer, 'GET /payments/{paymentId}', {
+          const { status, purpose, orderId, refundedAmount } = await call(customer, 'GET /payments/{paymentId}', {
             params: { paymentId },
           });
           if (status === 'captured') expectedFunds += walletChange;
+          // A card refund that the gateway declined goes to the wallet.
+          const hold = gateway.holdsByPaymentId.get(paymentId);
+          if (hold) expectedFunds += refundedAmount - sumAmounts([...hold.refundAmountsById.values()]);
           if (status !== 'capture_failed' || purpose !== 'order') continue;
           const order = await call(customer, 'GET /orders/{orderId}', { params: { orderId } });
           expectedFunds -= order.status === 'delivered' ? 12_000 : 2000;

@@ -1,3 +1,4 @@
+import { Item } from '@superapp/domain/contract/catalogue.ts';
 import { expect, test } from 'vitest';
 import { CITY_CENTER, createDailyHours, createPlace } from '../support/fixture-values.ts';
 import { setUpServer } from '../support/set-up-server.ts';
@@ -87,4 +88,23 @@ test('pages items in section order, and filters by section and ids', async () =>
   expect(await listItemNames({})).toEqual(['A1', 'A2', 'A3', 'B1', 'B2', 'C1']);
   expect(await listItemNames({ sectionId: sections[1].id })).toEqual(['B1', 'B2']);
   expect(await listItemNames({ ids: [merchant.items[3].id, cafe.items[0].id].join() })).toEqual(['C1']);
+});
+
+test('answers 304 until a price, the stock or the permission changes, whichever process changed it', async () => {
+  const merchant = await createMerchantAt(200);
+  const requestPage = (etag = '') =>
+    send(customer, 'GET /merchants/{merchantId}/items', {
+      params: { merchantId: merchant.id },
+      headers: { 'if-none-match': etag },
+    });
+  for (const change of [{ price: 9500 }, { inStock: false }]) {
+    const { etag } = (await requestPage()).headers;
+    expect((await requestPage(etag)).statusCode).toBe(304);
+    await server.updateRow('items', merchant.items[0].id, change);
+    expect((await requestPage(etag)).body.items).toMatchObject([change]);
+  }
+  const { headers, body } = await requestPage();
+  expect(Object.keys(body.items[0]).sort()).toEqual(Object.keys(Item.properties).sort());
+  await server.updateRow('merchants', merchant.id, { status: 'suspended' });
+  expect((await requestPage(headers.etag)).code).toBe('merchant_not_found');
 });

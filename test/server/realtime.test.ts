@@ -61,6 +61,34 @@ test("shares a courier's position with the customer only until the order ends", 
   );
 });
 
+test('relays positions sent over the socket, from couriers only', async () => {
+  const fixtures = await Promise.all([0, 1].map(() => server.createOrder({ status: 'picked_up' })));
+  await Promise.all(
+    fixtures.map(async ({ customer, courier }, heading) => {
+      const [customerSocket, courierSocket] = await Promise.all([
+        openSocket(server, customer, `courierStates/${courier.id}`),
+        openSocket(server, courier),
+      ]);
+      for (const { sendMessage } of [customerSocket, courierSocket])
+        sendMessage({ type: 'position', lat: 14.3, lng: -87.3, heading });
+      expect(await customerSocket.waitForData(({ lat }) => lat === 14.3)).toMatchObject({
+        courierId: courier.id,
+        online: true,
+        heading,
+        updatedAt: clock.getNow().toISOString(),
+      });
+      expect(await customerSocket.waitForMessage(({ type }) => type === 'error')).toMatchObject({ code: 'forbidden' });
+    }),
+  );
+});
+
+test('takes a courier offline on sign-out', async () => {
+  const courier = await server.createCourier();
+  const socket = await openSocket(server, await server.createUser({ role: 'admin' }), `courierStates/${courier.id}`);
+  await call(courier, 'POST /auth/sign-out');
+  expect(await socket.waitForData(({ online }) => !online)).toMatchObject(CITY_CENTER);
+});
+
 test('ignores buffered and future-dated positions', async () => {
   const courier = await server.createCourier();
   const startMs = clock.getNow().getTime();

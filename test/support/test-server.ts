@@ -57,7 +57,8 @@ export async function createTestServer({ config = {}, adapters = {}, clock = new
       body: body && Buffer.from(body),
       remoteAddress: input.ip,
     });
-    const responseBody = response.headers['content-type']?.includes('json') ? response.json() : response.rawPayload;
+    const responseBody =
+      response.body && response.headers['content-type']?.includes('json') ? response.json() : response.rawPayload;
     return {
       statusCode: response.statusCode,
       code: response.statusCode < 400 ? 'ok' : responseBody.code,

@@ -1,5 +1,8 @@
 import { DomainError } from '@superapp/domain/errors.ts';
+import { sql } from 'kysely';
 import type { Actor, ServerContext, Transaction } from './context.ts';
+import type { Row } from './db/database.ts';
+import { defineStatement } from './db/statements.ts';
 import { runTransaction } from './transaction.ts';
 
 /** A write request of a signed-in user. Every route handler's argument is one. */
@@ -16,62 +19,59 @@ export interface CommandOutcome<Result> {
   result?: Result;
 }
 
-/** Blocks deletion, suspension and a country change of the actor until the transaction ends. */
-async function shareLockActor({ db }: Transaction, actor: Actor): Promise<void> {
-  const user = await db
-    .selectFrom('users')
-    .select(['deleted', 'suspended', 'country'])
-    .where('id', '=', actor.userId)
-    .forShare()
-    .executeTakeFirstOrThrow();
-  if (user.deleted || user.suspended)
-    throw new DomainError('unauthenticated', `userId=${actor.userId} is deleted or suspended`);
-  if (user.country !== actor.country) {
-    throw new DomainError(
-      'country_required',
-      `country changed from ${actor.country} to ${user.country} during the request`,
-    );
-  }
-}
+/**
+ * The share lock blocks deletion, suspension and a country change of the user until the transaction ends. A concurrent
+ * request with the same key waits in the insert until the first one commits or rolls back.
+ */
+const lockUserAndInsertKey = defineStatement<
+  Partial<Row<'idempotencyKeys'>>,
+  Pick<Actor, 'country'> & { isNewKey: boolean }
+>(
+  (_db, { userId, key, requestHash, resourceId, createdAt }) => sql`
+    WITH locked_user AS (SELECT id, country FROM users WHERE id = ${userId} AND NOT deleted AND NOT suspended FOR SHARE),
+    inserted_key AS (
+      INSERT INTO idempotency_keys (user_id, key, request_hash, resource_id, created_at)
+      SELECT id, ${key}, ${requestHash}, ${resourceId}, ${createdAt} FROM locked_user WHERE ${key}::text IS NOT NULL
+      ON CONFLICT DO NOTHING RETURNING key)
+    SELECT country, EXISTS (SELECT FROM inserted_key) AS is_new_key FROM locked_user`,
+);
 
 /**
  * Runs `execute` in a transaction, at most once per user and idempotency key. The key commits with the effect and
  * stores only `resourceId`, the record that the command creates or changes; a refused request does not consume it.
  */
 export function runCommand<Result>(
-  { context, actor, idempotency }: Command,
+  { context, actor: { userId, country }, idempotency }: Command,
   resourceId: string,
   execute: (transaction: Transaction) => Promise<Result | DomainError>,
 ): Promise<CommandOutcome<Result>> {
   return runTransaction<CommandOutcome<Result>>(context, async (transaction) => {
     const { db, now } = transaction;
-    await shareLockActor(transaction, actor);
-    const primaryKey = idempotency && { userId: actor.userId, key: idempotency.key };
+    const [user] = await lockUserAndInsertKey(db, { userId, ...idempotency, resourceId, createdAt: now });
+    if (!user) throw new DomainError('unauthenticated', `userId=${userId} is deleted or suspended`);
+    if (user.country !== country)
+      throw new DomainError(
+        'country_required',
+        `country changed from ${country} to ${user.country} during the request`,
+      );
 
-    if (primaryKey) {
-      // A concurrent request with the same key waits here until the first one commits or rolls back.
-      const { numInsertedOrUpdatedRows } = await db
-        .insertInto('idempotencyKeys')
-        .values({ ...primaryKey, requestHash: idempotency.requestHash, resourceId, createdAt: now })
-        .onConflict((conflict) => conflict.doNothing())
+    const primaryKey = { userId, key: idempotency?.key };
+    if (idempotency && !user.isNewKey) {
+      const storedKey = await db
+        .selectFrom('idempotencyKeys')
+        .selectAll()
+        .where(({ and }) => and(primaryKey))
         .executeTakeFirstOrThrow();
-      if (!numInsertedOrUpdatedRows) {
-        const storedKey = await db
-          .selectFrom('idempotencyKeys')
-          .selectAll()
-          .where(({ and }) => and(primaryKey))
-          .executeTakeFirstOrThrow();
-        if (storedKey.requestHash === idempotency.requestHash) return { resourceId: storedKey.resourceId };
-        throw new DomainError(
-          'idempotency_key_reused',
-          `Idempotency-Key=${idempotency.key} was used with a different request`,
-        );
-      }
+      if (storedKey.requestHash === idempotency.requestHash) return { resourceId: storedKey.resourceId };
+      throw new DomainError(
+        'idempotency_key_reused',
+        `Idempotency-Key=${idempotency.key} was used with a different request`,
+      );
     }
 
     const result = await execute(transaction);
     if (!(result instanceof DomainError)) return { resourceId, result };
-    if (primaryKey)
+    if (idempotency)
       await db
         .deleteFrom('idempotencyKeys')
         .where(({ and }) => and(primaryKey))

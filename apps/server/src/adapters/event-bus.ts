@@ -42,7 +42,7 @@ export async function createEventBus(transport: EventTransport, onError: (error:
   const emitEvent = (event: ServerEvent): void => listeners.forEach((listener) => listener(event));
 
   async function flushBatches(): Promise<void> {
-    const payloads = pendingBatches.map(({ events }) => `{"origin":"${processId}","events":[${events.join()}]}`);
+    const payloads = pendingBatches.map(({ events }) => `${processId}[${events.join()}]`);
     pendingBatches = [];
     clearTimeout(flushTimer);
     flushTimer = undefined;
@@ -51,8 +51,8 @@ export async function createEventBus(transport: EventTransport, onError: (error:
 
   await transport.start({
     onPayload(payload) {
-      const { origin, events } = JSON.parse(payload) as { origin: string; events: ServerEvent[] };
-      if (origin !== processId) events.forEach(emitEvent);
+      if (!payload.startsWith(processId))
+        (JSON.parse(payload.slice(processId.length)) as ServerEvent[]).forEach(emitEvent);
     },
     onReconnected: () => emitEvent({ type: 'events_lost' }),
     onError,

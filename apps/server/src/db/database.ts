@@ -1,5 +1,14 @@
 import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
-import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder, type Selectable } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  sql,
+  type PostgresPoolClient,
+  type RawBuilder,
+  type Selectable,
+} from 'kysely';
+import { hash } from 'node:crypto';
 import pg from 'pg';
 import type { DB } from './generated/schema.ts';
 
@@ -13,6 +22,8 @@ interface PoolOptions {
 }
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+
+const preparedStatementNames = new Map<string, string>();
 
 export function createPool(databaseUrl: string, { poolSize = 10, onConnectionError }: PoolOptions = {}): pg.Pool {
   // Amounts, counts and their sums stay far below Number.MAX_SAFE_INTEGER.
@@ -33,10 +44,32 @@ export function createPool(databaseUrl: string, { poolSize = 10, onConnectionErr
   return pool;
 }
 
+/** Makes each connection parse and plan `statement` only once. */
+export function markAsPrepared(statement: string): void {
+  preparedStatementNames.set(statement, hash('sha1', statement));
+}
+
+function adaptClient(client: pg.PoolClient): PostgresPoolClient {
+  let hasStalePlan = false;
+  async function executeQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    try {
+      return await client.query({ text, values, name: preparedStatementNames.get(text) });
+    } catch (error) {
+      // A newer process's migration changed the columns of a prepared statement. Only a new connection recovers.
+      hasStalePlan ||= error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
+      throw error;
+    }
+  }
+  return {
+    query: executeQuery as unknown as PostgresPoolClient['query'],
+    release: (isBroken) => client.release(isBroken || hasStalePlan),
+  };
+}
+
 /** `destroy()` also ends the pool. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: { connect: () => pool.connect().then(adaptClient), end: () => pool.end() } }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -99,7 +99,9 @@ function registerRoute(
         headers,
         ip,
       });
-      return result instanceof RawResponse ? reply.headers(result.headers).send(result.content) : result;
+      return result instanceof RawResponse
+        ? reply.status(result.statusCode).headers(result.headers).send(result.content)
+        : result;
     },
   });
 }

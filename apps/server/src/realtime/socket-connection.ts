@@ -1,3 +1,4 @@
+import { POSITION_FIELDS } from '@superapp/domain/contract/couriers.ts';
 import type { ClientMessage, ServerMessage } from '@superapp/domain/contract/realtime.ts';
 import { DomainError, type ErrorCode } from '@superapp/domain/errors.ts';
 import { UNAUTHENTICATED_CLOSE_CODE } from '@superapp/domain/protocol.ts';
@@ -7,6 +8,7 @@ import { Compile } from 'typebox/compile';
 import type { WebSocket } from 'ws';
 import type { Actor, ServerContext } from '../context.ts';
 import { authenticateToken } from '../modules/auth/sessions.ts';
+import { updateCourierState } from '../modules/couriers/courier-state.ts';
 import { loadChannelSnapshot } from './channel-snapshots.ts';
 import type { Subscriber, SubscriberIndex } from './subscriber-index.ts';
 
@@ -18,6 +20,7 @@ const CLIENT_MESSAGE_VALIDATOR = Compile(
     Type.Object({ type: Type.Literal('auth'), token: Type.String() }),
     Type.Object({ type: Type.Enum(['subscribe', 'unsubscribe']), channel: Type.String({ maxLength: 100 }) }),
     Type.Object({ type: Type.Literal('ping') }),
+    Type.Object({ type: Type.Literal('position'), ...POSITION_FIELDS }, { additionalProperties: false }),
   ]),
 );
 
@@ -132,6 +135,9 @@ export class SocketConnection implements Subscriber {
     switch (message.type) {
       case 'ping':
         return this.sendMessage({ type: 'pong' });
+      case 'position':
+        if (this.actor.role !== 'courier') return this.sendMessage({ type: 'error', channel: null, code: 'forbidden' });
+        return void (await updateCourierState(this.context, this.actor, message));
       case 'auth':
         if (this.token !== undefined) return this.sendMessage({ type: 'error', channel: null, code: 'invalid_input' });
         this.token = message.token;

@@ -1,4 +1,4 @@
-import Type, { type Static } from 'typebox';
+import Type, { type Static, type TObject } from 'typebox';
 import { ERRAND_KINDS, ORDER_TYPES } from '../enums.ts';
 import { Vehicle } from './accounts.ts';
 import { Order } from './order-schemas.ts';
@@ -33,6 +33,13 @@ export const CourierState = Type.Object({
   vehicle: Vehicle,
 });
 export type CourierState = Static<typeof CourierState>;
+
+export const POSITION_FIELDS = {
+  ...OPTIONAL_POINT_FIELDS,
+  heading: Type.Optional(Type.Number({ minimum: 0, maximum: 360 })),
+  recordedAt: Type.Optional(TimestampInput),
+};
+export type PositionReport = Static<TObject<typeof POSITION_FIELDS>>;
 
 const OfferStop = Type.Object(
   { ...POINT_FIELDS, text: Type.String() },
@@ -85,12 +92,7 @@ export const COURIER_ROUTES = {
   'PUT /courier/state': {
     summary: 'Go online or offline and report a position. An out-of-order or future-dated position is ignored.',
     roles: COURIER,
-    body: createInput({
-      online: Type.Boolean(),
-      ...OPTIONAL_POINT_FIELDS,
-      heading: Type.Optional(Type.Number({ minimum: 0, maximum: 360 })),
-      recordedAt: Type.Optional(TimestampInput),
-    }),
+    body: createInput({ online: Type.Boolean(), ...POSITION_FIELDS }),
     response: CourierState,
   },
   'GET /courier/offers': { summary: 'List open job offers', roles: COURIER, response: createPage(Offer) },

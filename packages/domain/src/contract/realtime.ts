@@ -1,6 +1,6 @@
 import type { ErrorCode } from '../errors.ts';
 import type { User } from './accounts.ts';
-import type { CourierState, Offer } from './couriers.ts';
+import type { CourierState, Offer, PositionReport } from './couriers.ts';
 import type { Order } from './order-schemas.ts';
 import type { Payment } from './payments.ts';
 
@@ -23,7 +23,10 @@ export interface ChannelDataByPrefix {
 export type ChannelPrefix = keyof ChannelDataByPrefix;
 
 export type ClientMessage =
-  { type: 'auth'; token: string } | { type: 'subscribe' | 'unsubscribe'; channel: string } | { type: 'ping' };
+  | { type: 'auth'; token: string }
+  | { type: 'subscribe' | 'unsubscribe'; channel: string }
+  | ({ type: 'position' } & PositionReport)
+  | { type: 'ping' };
 
 export type ServerMessage =
   | { type: 'event'; channel: string; data: ChannelDataByPrefix[ChannelPrefix] }

@@ -3,6 +3,15 @@ import type { UserRole } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { addMilliseconds, SESSION_TTL_MS } from '@superapp/domain/timeouts.ts';
 import type { Actor, ServerContext, Transaction } from '../../context.ts';
+import { defineLookup } from '../../db/statements.ts';
+
+const findSession = defineLookup('sessionId', (db, anyId) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id as sessionId', 'expiresAt', 'userId', 'role', 'country', 'merchantId', 'suspended'])
+    .where('sessions.id', '=', anyId),
+);
 
 /** Returns the new session's token. */
 export async function createSession(
@@ -25,16 +34,11 @@ export async function authenticateToken(
 ): Promise<Actor> {
   const claims = sessionTokenCodec.verifyToken(token);
   if (!claims) throw new DomainError('unauthenticated', 'The bearer token is missing, invalid or expired');
-  return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id as sessionId', 'userId', 'role', 'country', 'merchantId'])
-    .where('sessions.id', '=', claims.sessionId)
-    .where('expiresAt', '>', clock.getNow())
-    .where('suspended', '=', false)
-    .executeTakeFirstOrThrow(
-      () => new DomainError('unauthenticated', `sessionId=${claims.sessionId} is revoked or expired`),
-    );
+  const session = await findSession(db, claims.sessionId);
+  if (!session || session.suspended || session.expiresAt <= clock.getNow()) {
+    throw new DomainError('unauthenticated', `sessionId=${claims.sessionId} is revoked or expired`);
+  }
+  return session;
 }
 
 export async function revokeSession({ db, eventBus }: ServerContext, actor: Actor): Promise<void> {

@@ -17,7 +17,34 @@ const MAX_SEARCHED_MERCHANTS = 40;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export function buildItemView(item: Row<'items'> & { section: string }, currency: Currency): Item {
-  return { ...item, currency, imageUrl: getImageUrl(item.imageId) };
+  const {
+    id,
+    merchantId,
+    sectionId,
+    section,
+    name,
+    description,
+    price,
+    inStock,
+    ageRestricted,
+    optionGroups,
+    options,
+  } = item;
+  return {
+    id,
+    merchantId,
+    sectionId,
+    section,
+    name,
+    description,
+    price,
+    currency,
+    inStock,
+    ageRestricted,
+    imageUrl: getImageUrl(item.imageId),
+    optionGroups,
+    options,
+  };
 }
 
 /** Reads at most one page from each section's index, so the time does not grow with the catalogue. */

@@ -1,30 +1,44 @@
-import type { CourierState } from '@superapp/domain/contract/couriers.ts';
-import type { RouteBody } from '@superapp/domain/contract/index.ts';
+import type { CourierState, PositionReport } from '@superapp/domain/contract/couriers.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
-import { sql, type RawBuilder } from 'kysely';
 import type { Actor, ServerContext } from '../../context.ts';
-import type { Database, Row } from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
+import { defineBatchedOperation, defineLookup } from '../../db/statements.ts';
 import { getOptionalPoint } from '../merchants/list-merchants.ts';
+import {
+  JOB_PARTIES,
+  writeCourierStates,
+  type CourierStateChange,
+  type CourierStateRecord,
+} from './write-courier-states.ts';
 
 /** A position stamped further ahead than this is discarded. One within it is treated as current. */
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
+const POSITION_BATCH_DELAY_MS = 80;
 
 /** A courier's state with the parties of their active order, who may see it. */
-export interface TrackedCourier {
+interface TrackedCourier {
   state: CourierState;
   customerId: string | null;
   merchantId: string | null;
 }
 
-type JobParties = Omit<TrackedCourier, 'state'>;
+const findStateRecord = defineLookup('courierId', (db, anyId) =>
+  db.selectFrom('courierStates').selectAll().select(JOB_PARTIES.as('jobParties')).where('courierId', '=', anyId),
+);
+const writeStateNow = defineBatchedOperation(writeCourierStates);
+const writeStateInNextBatch = defineBatchedOperation(writeCourierStates, POSITION_BATCH_DELAY_MS);
 
-const JOB_PARTIES = sql<JobParties | null>`(
-  SELECT json_build_object('customerId', customer_id, 'merchantId', merchant_id) FROM orders
-  WHERE courier_id = courier_states.courier_id AND ended_at IS NULL)`.as('jobParties');
-
-function buildTrackedCourier(row: Row<'courierStates'> & { jobParties: JobParties | null }): TrackedCourier {
-  const { courierId, online, lat, lng, heading, updatedAt, vehicle, jobParties } = row;
+function buildTrackedCourier({
+  courierId,
+  online,
+  lat,
+  lng,
+  heading,
+  updatedAt,
+  vehicle,
+  jobParties,
+}: CourierStateRecord): TrackedCourier {
   return {
     state: { courierId, online, lat, lng, heading, updatedAt: updatedAt?.toISOString() ?? null, vehicle },
     customerId: jobParties?.customerId ?? null,
@@ -42,54 +56,44 @@ export function canTrackCourier(actor: Actor, { state, customerId, merchantId }:
 }
 
 export async function getCourierState(db: Database, actor: Actor, courierId: string): Promise<CourierState> {
-  const row = await db
-    .selectFrom('courierStates')
-    .selectAll()
-    .select(JOB_PARTIES)
-    .where('courierId', '=', courierId)
-    .executeTakeFirst();
-  const courier = row && buildTrackedCourier(row);
+  const record = await findStateRecord(db, courierId);
+  const courier = record && buildTrackedCourier(record);
   if (!courier || !canTrackCourier(actor, courier))
     throw new DomainError('forbidden', `The caller has no active order with courierId=${courierId}`);
   return courier.state;
 }
 
+function parsePosition(report: PositionReport, nowMs: number): CourierStateChange['position'] {
+  const point = getOptionalPoint(report);
+  const reportedAtMs = report.recordedAt ? Date.parse(report.recordedAt) : nowMs;
+  if (!point || reportedAtMs > nowMs + MAX_CLOCK_SKEW_MS) return undefined;
+  return { lat: point.lat, lng: point.lng, heading: report.heading ?? 0, recordedAtMs: Math.min(reportedAtMs, nowMs) };
+}
+
+/** A report without `online` comes from the socket. Nobody awaits it, so it joins a larger batch. */
 export async function updateCourierState(
   { db, clock, eventBus }: ServerContext,
-  actor: Actor,
-  update: RouteBody<'PUT /courier/state'>,
+  { userId }: Pick<Actor, 'userId'>,
+  report: PositionReport & { online?: boolean },
 ): Promise<CourierState> {
-  const nowMs = clock.getNow().getTime();
-  const position = getOptionalPoint(update);
-  const reportedAtMs = update.recordedAt ? Date.parse(update.recordedAt) : nowMs;
-  const recordedAt = new Date(Math.min(reportedAtMs, nowMs));
-  const keepNewest = <Value>(column: string, value: Value): RawBuilder<Value> =>
-    sql`CASE WHEN updated_at > ${recordedAt} THEN ${sql.ref(column)} ELSE ${value} END`;
-  const positionChanges = position &&
-    reportedAtMs <= nowMs + MAX_CLOCK_SKEW_MS && {
-      lat: keepNewest('lat', position.lat),
-      lng: keepNewest('lng', position.lng),
-      heading: keepNewest('heading', update.heading ?? 0),
-      updatedAt: keepNewest('updatedAt', recordedAt),
-    };
-
-  const row = await db
-    .updateTable('courierStates')
-    .set({ online: update.online, ...positionChanges })
-    .where('courierId', '=', actor.userId)
-    .returningAll()
-    .returning(JOB_PARTIES)
-    .executeTakeFirstOrThrow(() => new DomainError('forbidden', `userId=${actor.userId} is not an approved courier`));
-  const courier = buildTrackedCourier(row);
+  const { online } = report;
+  const writeState = online === undefined ? writeStateInNextBatch : writeStateNow;
+  const record = await writeState(db, {
+    courierId: userId,
+    online,
+    position: parsePosition(report, clock.getNow().getTime()),
+  });
+  if (!record) throw new DomainError('forbidden', `userId=${userId} is not an approved courier`);
+  const courier = buildTrackedCourier(record);
   eventBus.publish({ type: 'courier_state', ...courier });
 
-  if (!update.online) {
+  if (online === false) {
     await db
       .updateTable('offers')
       .set({ status: 'expired' })
-      .where(({ and }) => and({ courierId: actor.userId, status: 'open' }))
+      .where(({ and }) => and({ courierId: userId, status: 'open' }))
       .execute();
-    eventBus.publish({ type: 'offers', userId: actor.userId });
+    eventBus.publish({ type: 'offers', userId });
   }
   return courier.state;
 }

@@ -3,30 +3,33 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import type { Database, Row } from '../../db/database.ts';
 import type { LedgerAccount } from '../../db/generated/schema.ts';
+import { defineStatement } from '../../db/statements.ts';
 import type { LedgerEntry } from './ledger-entry.ts';
+
+type WalletKey = Pick<Row<'wallets'>, 'userId' | 'currency'>;
+
+const selectWallet = defineStatement<WalletKey, Row<'wallets'>>(
+  (_db, { userId, currency }) => sql`SELECT * FROM wallets WHERE user_id = ${userId} AND currency = ${currency}`,
+);
 
 /** Stands in for a wallet that has no row yet. */
 export function createEmptyWallet(userId: string, currency: Currency): Row<'wallets'> {
   return { userId, currency, balance: 0, held: 0, outstandingBalance: 0, cashbackEarned: 0 };
 }
 
-export async function getWallet(
-  db: Database,
-  userId: string,
-  currency: Currency,
-  { isLocked = false } = {},
-): Promise<Row<'wallets'>> {
+export async function getWallet(db: Database, userId: string, currency: Currency): Promise<Row<'wallets'>> {
+  const [wallet] = await selectWallet(db, { userId, currency });
+  return wallet ?? createEmptyWallet(userId, currency);
+}
+
+export async function lockWallet({ db }: Transaction, userId: string, currency: Currency): Promise<Row<'wallets'>> {
   const wallet = await db
     .selectFrom('wallets')
     .selectAll()
     .where(({ and }) => and({ userId, currency }))
-    .$if(isLocked, (query) => query.forNoKeyUpdate())
+    .forNoKeyUpdate()
     .executeTakeFirst();
   return wallet ?? createEmptyWallet(userId, currency);
-}
-
-export function lockWallet({ db }: Transaction, userId: string, currency: Currency): Promise<Row<'wallets'>> {
-  return getWallet(db, userId, currency, { isLocked: true });
 }
 
 /** A scalar subquery for the sum of one owner's entries. */

@@ -5,6 +5,7 @@ import { KM_PER_DEGREE, type Point } from '@superapp/domain/geo.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../context.ts';
 import type { Database, Row } from '../../db/database.ts';
+import { defineLookup } from '../../db/statements.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
 import { getActorCountry } from '../auth/sessions.ts';
 
@@ -12,21 +13,24 @@ import { getActorCountry } from '../auth/sessions.ts';
 const LONGITUDE_SCALE = 0.96;
 const MERCHANT_LOCATION = sql`point(lng * ${sql.lit(LONGITUDE_SCALE)}, lat)`;
 
-export function createMerchantNotFoundError(merchantId: string): DomainError {
-  return new DomainError(
+const findMerchant = defineLookup('id', (db, anyId) => db.selectFrom('merchants').selectAll().where('id', '=', anyId));
+
+/** Throws unless `merchant` exists, is active and is in the actor's country. */
+export function requireVisibleMerchant<Merchant extends Pick<Row<'merchants'>, 'country' | 'status'>>(
+  merchant: Merchant | undefined,
+  actor: Actor,
+  merchantId: string,
+): Merchant {
+  if (merchant?.country === getActorCountry(actor).code && merchant.status === 'active') return merchant;
+  throw new DomainError(
     'merchant_not_found',
     `merchantId=${merchantId} is not an active merchant in the caller's country`,
     { field: 'merchantId' },
   );
 }
 
-/** Returns an active merchant of the actor's country. */
-export function getVisibleMerchant(db: Database, actor: Actor, merchantId: string): Promise<Row<'merchants'>> {
-  return db
-    .selectFrom('merchants')
-    .selectAll()
-    .where(({ and }) => and({ id: merchantId, country: getActorCountry(actor).code, status: 'active' }))
-    .executeTakeFirstOrThrow(() => createMerchantNotFoundError(merchantId));
+export async function getVisibleMerchant(db: Database, actor: Actor, merchantId: string): Promise<Row<'merchants'>> {
+  return requireVisibleMerchant(await findMerchant(db, merchantId), actor, merchantId);
 }
 
 export function getActorMerchantId({ userId, merchantId }: Actor): string {

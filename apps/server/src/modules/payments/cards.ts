@@ -2,11 +2,18 @@ import type { Card } from '@superapp/domain/contract/payments.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { createCardSchema, type CardFields } from '@superapp/domain/field-rules.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
+import { sql } from 'kysely';
 import type { Command } from '../../command.ts';
 import type { Database, Row } from '../../db/database.ts';
+import { defineStatement } from '../../db/statements.ts';
 import { runTransaction } from '../../transaction.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { callGateway } from './call-gateway.ts';
+
+const selectCard = defineStatement<{ userId: string; cardId?: string }, Row<'cards'>>(
+  (_db, { userId, cardId }) =>
+    sql`SELECT * FROM cards WHERE user_id = ${userId} AND coalesce(id = ${cardId}, is_default)`,
+);
 
 export function listCards(db: Database, userId: string): Promise<Card[]> {
   return db
@@ -19,17 +26,12 @@ export function listCards(db: Database, userId: string): Promise<Card[]> {
 }
 
 /** Without `cardId`, returns the default card. */
-export function getCard(db: Database, userId: string, cardId: string | undefined): Promise<Row<'cards'>> {
-  return db
-    .selectFrom('cards')
-    .selectAll()
-    .where(({ and }) => and(cardId ? { userId, id: cardId } : { userId, isDefault: true }))
-    .executeTakeFirstOrThrow(
-      () =>
-        new DomainError('card_not_found', `cardId=${cardId ?? 'default'} is not one of the caller's cards`, {
-          field: 'cardId',
-        }),
-    );
+export async function getCard(db: Database, userId: string, cardId: string | undefined): Promise<Row<'cards'>> {
+  const [card] = await selectCard(db, { userId, cardId });
+  if (card) return card;
+  throw new DomainError('card_not_found', `cardId=${cardId ?? 'default'} is not one of the caller's cards`, {
+    field: 'cardId',
+  });
 }
 
 /** Serialises changes to one user's cards, so that exactly one of them is the default. */

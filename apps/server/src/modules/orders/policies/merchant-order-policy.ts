@@ -4,11 +4,19 @@ import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
 import { calculateUnitPrice, isOptionSelectionValid, listSelectedOptions } from '@superapp/domain/item-options.ts';
 import { getOpeningState } from '@superapp/domain/opening-hours.ts';
 import { calculateSubtotal } from '@superapp/domain/pricing.ts';
-import { matchAnyId, type Database, type Row } from '../../../db/database.ts';
+import type { Database, Row } from '../../../db/database.ts';
+import { defineLookup } from '../../../db/statements.ts';
 import { requireField } from '../../../require-field.ts';
 import { getCashbackBps, getVisibleMerchant } from '../../merchants/merchant-queries.ts';
 import { getMerchantOrderType } from '../../merchants/merchant-view.ts';
 import { calculateTariffCharges, GOODS_POLICY_DEFAULTS, type OrderTypePolicy } from './order-type-policy.ts';
+
+const findItem = defineLookup('id', (db, anyId) =>
+  db
+    .selectFrom('items')
+    .select(['id', 'merchantId', 'name', 'price', 'inStock', 'ageRestricted', 'optionGroups', 'options'])
+    .where('id', '=', anyId),
+);
 
 function assertMerchantCanDeliver(merchant: Row<'merchants'>, dropoff: Point, now: Date): void {
   const distanceKm = calculateDistanceKm(merchant, dropoff);
@@ -35,16 +43,10 @@ async function priceLines(
   merchantId: string,
   requestedLines: NonNullable<QuoteRequest['items']>,
 ): Promise<OrderLine[]> {
-  const items = await db
-    .selectFrom('items')
-    .select(['id', 'name', 'price', 'inStock', 'ageRestricted', 'optionGroups', 'options'])
-    .where('merchantId', '=', merchantId)
-    .where('id', '=', matchAnyId(requestedLines.map((line) => line.itemId)))
-    .execute();
-  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const items = await Promise.all(requestedLines.map(({ itemId }) => findItem(db, itemId)));
 
   return requestedLines.map(({ itemId, qty, options: optionIds = [] }, index) => {
-    const item = itemsById.get(itemId);
+    const item = items[index]?.merchantId === merchantId ? items[index] : undefined;
     const details = { itemId, itemName: item?.name };
     if (!item?.inStock) {
       throw new DomainError(
