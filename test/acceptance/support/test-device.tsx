@@ -19,6 +19,7 @@ export function createTestDevice(serviceOverrides = {}) {
   const networkListeners = new Set();
   const positionListeners = new Set();
   const sockets = new Set();
+  const files = createMemoryStorage();
   let isOnline = true;
   let areSocketsBlocked = false;
   let point = CITY_CENTER;
@@ -33,6 +34,7 @@ export function createTestDevice(serviceOverrides = {}) {
     savedFiles: [],
     /** If it returns true, the request reaches the server but its response is lost. */
     shouldLoseResponse: (_method, _path) => false,
+    filesByName: files.valuesByKey,
     alertSoundCount: 0,
     openedUrls: [],
     capturedErrors: [],
@@ -81,6 +83,7 @@ export function createTestDevice(serviceOverrides = {}) {
       saveFile: async (file) => void device.savedFiles.push(file),
       storage: createMemoryStorage(),
       secureStorage: createMemoryStorage(),
+      files: { readFile: files.getItem, writeFile: files.setItem, deleteFile: files.removeItem },
       network: {
         subscribe(listener) {
           networkListeners.add(listener);

@@ -7,7 +7,7 @@ import { updateUserAtom } from '../state/session.ts';
 import { createQueryKey, invalidateRoutes } from './queries.ts';
 
 /** Restarts a fetch in progress, whose response may predate a value that was just written to the cache. */
-function restartFetch(queryClient: QueryClient, queryKey: readonly unknown[]): void {
+export function restartFetch(queryClient: QueryClient, queryKey: readonly unknown[]): void {
   const filters = { queryKey, exact: true };
   if (queryClient.isFetching(filters) === 0) return;
   void queryClient.cancelQueries(filters).then(() => queryClient.refetchQueries(filters));

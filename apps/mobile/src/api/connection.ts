@@ -5,12 +5,14 @@ import { createRequiredContext } from '../platform/create-required-context.ts';
 import type { ApiClient } from './api-client.ts';
 import type { IdempotentSender } from './idempotent-sender.ts';
 import type { ConnectionStatus, RealtimeClient } from './realtime-client.ts';
+import type { WriteQueue } from './write-queue.ts';
 
 /** The clients of one session. */
 export interface Connection {
   apiClient: ApiClient;
   realtimeClient: RealtimeClient;
   sendIdempotentRequest: IdempotentSender;
+  writeQueue: WriteQueue;
 }
 
 export const [ConnectionContext, useConnection] = createRequiredContext<Connection>('ConnectionContext');

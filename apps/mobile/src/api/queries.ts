@@ -22,6 +22,9 @@ export interface ApiQueryOptions {
   isPersisted?: boolean;
 }
 
+/** Garbage collection would also remove the query from the device's storage. */
+const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
+
 type PagedRouteKey = { [Key in RouteKey]: RouteResponse<Key> extends Page<unknown> ? Key : never }[RouteKey];
 type PageItem<Key extends RouteKey> = RouteResponse<Key> extends Page<infer Item> ? Item : never;
 export type PagedQueryResult<Item> = UseInfiniteQueryResult<Item[]>;
@@ -52,7 +55,7 @@ export function useApiQuery<Key extends RouteKey>(
       apiClient.requestUntyped<RouteResponse<Key>>(routeKey, { ...(input as UntypedRouteInput), signal }),
     enabled: input !== null,
     placeholderData: keepsPreviousData && input !== null ? keepPreviousData : undefined,
-    meta: { isPersisted },
+    ...(isPersisted && PERSISTED_QUERY_OPTIONS),
     ...options,
   });
 }
@@ -83,7 +86,7 @@ export function usePagedQuery<Key extends PagedRouteKey>(
     select: flattenPages,
     enabled: input !== null,
     placeholderData: keepsPreviousData && input !== null ? keepPreviousData : undefined,
-    meta: { isPersisted },
+    ...(isPersisted && PERSISTED_QUERY_OPTIONS),
     ...options,
   });
 }

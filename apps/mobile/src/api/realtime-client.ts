@@ -6,11 +6,10 @@ import type {
 } from '@superapp/domain/contract/realtime.ts';
 import { UNAUTHENTICATED_CLOSE_CODE } from '@superapp/domain/protocol.ts';
 import type { AppServices } from '../platform/services.ts';
+import { calculateBackoffMs } from './backoff.ts';
 
 /** A connection that is silent for one whole interval after a ping is replaced. */
 const HEARTBEAT_INTERVAL_MS = 15_000;
-const MIN_RECONNECT_DELAY_MS = 500;
-const MAX_RECONNECT_DELAY_MS = 15_000;
 
 export type ConnectionStatus = 'connecting' | 'connected' | 'disconnected';
 type ChannelListener = (data: never) => void;
@@ -120,9 +119,8 @@ export class RealtimeClient {
   private scheduleReconnect(): void {
     this.disconnect();
     this.setStatus('disconnected');
-    const maxDelayMs = Math.min(MAX_RECONNECT_DELAY_MS, MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount);
+    this.reconnectTimer = setTimeout(() => this.connect(), calculateBackoffMs(this.failureCount));
     this.failureCount += 1;
-    this.reconnectTimer = setTimeout(() => this.connect(), maxDelayMs * (0.5 + Math.random() / 2));
   }
 
   private setStatus(status: ConnectionStatus): void {

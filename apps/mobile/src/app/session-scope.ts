@@ -9,6 +9,8 @@ import { applyUserChannelData } from '../api/cache-updates.ts';
 import type { Connection } from '../api/connection.ts';
 import { createIdempotentSender } from '../api/idempotent-sender.ts';
 import { RealtimeClient } from '../api/realtime-client.ts';
+import { WriteQueue } from '../api/write-queue.ts';
+import { applyWriteResult } from '../api/write-results.ts';
 import type { AppServices, KeyValueStorage } from '../platform/services.ts';
 import { getUserStorageKey, persistUserState, type Store } from '../state/persistence.ts';
 import { sessionAtom, type Session } from '../state/session.ts';
@@ -37,6 +39,7 @@ async function persistQueries(queryClient: QueryClient, services: AppServices, k
     queryClient,
     persister: createAsyncStoragePersister({ storage, key }),
     maxAge: QUERY_CACHE_MAX_AGE_MS,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
       shouldDehydrateMutation: () => false,
@@ -83,17 +86,28 @@ export async function openSessionScope(
     onUnauthenticated,
     onReconnected: () => void queryClient.invalidateQueries(),
   });
+  const writeQueue = new WriteQueue({
+    services,
+    apiClient,
+    storageKey: getUserStorageKey(userId, 'writeQueue'),
+    isOnline: () => onlineManager.isOnline(),
+    onApplied: (write, result) => applyWriteResult(queryClient, store, write, result),
+  });
 
   const [sendIdempotentRequest, ...cleanupFunctions] = await Promise.all([
     createIdempotentSender(apiClient, services, getUserStorageKey(userId, 'idempotencyKeys')),
     persistUserState(store, services, userId),
     persistQueries(queryClient, services, getUserStorageKey(userId, 'queryCache')),
   ]);
+  await writeQueue.restoreWrites().catch(services.monitoring.captureError);
+  writeQueue.sendWrites();
 
   if (userId) realtimeClient.subscribe('users', userId, (data) => applyUserChannelData(queryClient, store, data));
   realtimeClient.connect();
   const skipBackoff = (isAvailable: boolean): void => {
-    if (isAvailable && realtimeClient.getStatus() === 'disconnected') realtimeClient.connect();
+    if (!isAvailable) return;
+    if (realtimeClient.getStatus() === 'disconnected') realtimeClient.connect();
+    writeQueue.sendWrites();
   };
   cleanupFunctions.push(
     onlineManager.subscribe(skipBackoff),
@@ -108,7 +122,9 @@ export async function openSessionScope(
     apiClient,
     realtimeClient,
     sendIdempotentRequest,
+    writeQueue,
     close() {
+      writeQueue.close();
       cleanupFunctions.forEach((cleanUp) => cleanUp());
       realtimeClient.disconnect();
       queryClient.clear();

@@ -11,6 +11,14 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+/** Private storage for data that is too large for `KeyValueStorage`. */
+export interface FileStorage {
+  /** Resolves to undefined if the file does not exist. */
+  readFile(name: string): Promise<Uint8Array | undefined>;
+  writeFile(name: string, bytes: Uint8Array): Promise<void>;
+  deleteFile(name: string): Promise<void>;
+}
+
 export interface NetworkMonitor {
   /** Reports false only when the device is known to be offline. Returns the unsubscribe function. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
@@ -90,6 +98,7 @@ export interface AppServices {
   storage: KeyValueStorage;
   /** Holds the session. */
   secureStorage: KeyValueStorage;
+  files: FileStorage;
   network: NetworkMonitor;
   location: LocationService;
   photoPicker: PhotoPicker;

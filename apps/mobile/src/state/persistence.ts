@@ -21,8 +21,8 @@ const USER_RECORD_NAMES = [
 ] as const;
 type UserRecordName = (typeof USER_RECORD_NAMES)[number];
 
-/** `userId` is null before sign-in. */
-export function getUserStorageKey(userId: string | null, recordName: UserRecordName): string {
+/** `userId` is null before sign-in. The write queue outlives a sign-out, unlike the other records. */
+export function getUserStorageKey(userId: string | null, recordName: UserRecordName | 'writeQueue'): string {
   return `${KEY_PREFIX}.${userId ?? 'anonymous'}.${recordName}`;
 }
 

@@ -21,6 +21,7 @@ type PlatformServiceName =
   | 'pickFile'
   | 'saveFile'
   | 'secureStorage'
+  | 'files'
   | 'location'
   | 'monitoring'
   | 'MapView'

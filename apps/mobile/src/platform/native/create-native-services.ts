@@ -1,6 +1,7 @@
 // Hermes lacks Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Linking, Platform } from 'react-native';
 import { playAlertSound } from '../expo/alert-sound.ts';
@@ -11,6 +12,7 @@ import { SchematicMap } from '../expo/schematic-map.tsx';
 import { createSentryMonitoring } from '../expo/sentry-monitoring.ts';
 import type { AppServices } from '../services.ts';
 import { NATIVE_FILES } from './native-files.ts';
+import { createNativeFileStorage } from './native-file-storage.ts';
 import { NATIVE_LOCATION } from './native-location.ts';
 import { NativeMap } from './native-map.tsx';
 
@@ -34,6 +36,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     openSettings: () => Linking.openSettings(),
     playAlertSound: () => void playAlertSound().catch(monitoring.captureError),
     secureStorage: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    files: createNativeFileStorage((name) => new File(Paths.document, name)),
     location: NATIVE_LOCATION,
     monitoring,
     MapView: canMountNativeMap() ? NativeMap : SchematicMap,

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { del, get, set } from 'idb-keyval';
 import { CONSOLE_MONITORING } from '../expo/console-monitoring.ts';
 import { createSharedServices } from '../expo/create-shared-services.ts';
 import type { AppServices, Monitoring } from '../services.ts';
@@ -39,6 +40,7 @@ export function createWebServices(apiUrl: string): AppServices {
     },
     // Browsers have no keychain.
     secureStorage: sharedServices.storage,
+    files: { readFile: get, writeFile: set, deleteFile: del },
     location: BROWSER_LOCATION,
     monitoring,
     MapView: LazyMap,
