@@ -25,6 +25,7 @@ const COLUMN_TYPES = {
   'orders.items': 'OrderLine[]',
   'orders.pickup': 'Place | null',
   'orders.promotion_terms': 'DiscountTerms | null',
+  'orders.removed_items': 'OrderLine[] | null',
   'orders.route': 'GeoPoint[] | null',
   'payments.card': '{ brand: string; last4: string } | null',
   'payments.decline_reason': 'DeclineReason | null',

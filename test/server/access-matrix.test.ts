@@ -24,7 +24,7 @@ const ALLOWED_CALLERS = [
   [/^GET \/photos\/\{photoId\}$/, ['admin', 'customer']],
   [/^GET \/(orders\/\{orderId\}|couriers\/\{courierId\}\/state)$/, ORDER_PARTIES],
   [/^POST \/orders\/\{orderId\}\/(cancel|rating|tip)$/, ['customer']],
-  [/^POST \/orders\/\{orderId\}\/(accept|reject|mark-ready)$/, ['staff']],
+  [/^POST \/orders\/\{orderId\}\/(accept|reject|mark-ready|remove-line)$/, ['staff']],
   [/^POST \/orders\/\{orderId\}\/(arrive|pickup|receipt|deliver|fail|release)$/, ['courier']],
   [/^\w+ \/courier\/.*\{/, ['courier']],
   [/^\w+ \/courier\//, ['otherCourier', 'courier']],

@@ -89,6 +89,20 @@ export const ATTENTION_REASONS = [
 ] as const;
 export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
+/** Why a row of a catalogue file is refused. */
+export const IMPORT_ERROR_CODES = [
+  'required',
+  'too_long',
+  'price_invalid',
+  'price_ambiguous',
+  'price_foreign_currency',
+  'price_too_high',
+  'boolean_invalid',
+  'options_invalid',
+  'duplicate',
+  'extra_cells',
+] as const;
+
 export const PAYMENT_METHODS = ['cash', 'card', 'wallet'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 

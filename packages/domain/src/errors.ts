@@ -30,6 +30,7 @@ const HTTP_STATUS_BY_CODE = {
   courier_holds_cash: 409,
   payment_in_progress: 409,
   phone_in_use: 409,
+  section_name_in_use: 409,
   role_request_not_allowed: 409,
   pay_code_used: 409,
   pay_code_expired: 410,
@@ -46,6 +47,9 @@ const HTTP_STATUS_BY_CODE = {
   spreadsheet_quote_unclosed: 422,
   spreadsheet_header_missing: 422,
   spreadsheet_header_repeated: 422,
+  import_rows_invalid: 422,
+  catalogue_full: 422,
+  last_order_line: 422,
   merchant_closed: 422,
   merchant_paused: 422,
   item_unavailable: 422,
@@ -108,6 +112,8 @@ export interface ErrorDetails {
   maximum?: number;
   /** The current quote, with `total_changed`. */
   quote?: unknown;
+  /** The first `ImportError`s, with `import_rows_invalid`. */
+  errors?: unknown[];
 }
 
 export interface ErrorBody {

@@ -42,3 +42,26 @@ export function isOptionSelectionValid(item: ConfigurableItem, optionIds: readon
 export function calculateUnitPrice(item: ConfigurableItem, optionIds: readonly string[]): number {
   return item.price + sumAmounts(listSelectedOptions(item, optionIds).map((option) => option.priceDelta));
 }
+
+export type ItemOptionSet = Omit<ConfigurableItem, 'price'>;
+
+export function listGroupOptions({ options }: ItemOptionSet, group: OptionGroup): ItemOption[] {
+  return options.filter(({ groupId }) => groupId === group.id);
+}
+
+/** Describes why `optionSet` is inconsistent or cannot be ordered. Undefined if it is valid. */
+export function findOptionSetProblem(optionSet: ItemOptionSet): string | undefined {
+  const { optionGroups, options } = optionSet;
+  const groupIds = new Set(optionGroups.map(({ id }) => id));
+  if (groupIds.size < optionGroups.length) return 'optionGroups repeats an id';
+  if (new Set(options.map(({ id }) => id)).size < options.length) return 'options repeats an id';
+  const orphan = options.find(({ groupId }) => !groupIds.has(groupId));
+  if (orphan) return `groupId=${orphan.groupId} is not in optionGroups`;
+  for (const group of optionGroups) {
+    const { id, minSelections, maxSelections } = group;
+    const optionCount = listGroupOptions(optionSet, group).length;
+    if (Math.max(1, minSelections) > Math.min(optionCount, maxSelections))
+      return `groupId=${id} has minSelections=${minSelections}, maxSelections=${maxSelections} and ${optionCount} options`;
+  }
+  return undefined;
+}

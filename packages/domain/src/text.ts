@@ -6,3 +6,8 @@ export function removeDiacritics(text: string): string {
 export function normalizeText(text: string): string {
   return removeDiacritics(text).toLowerCase().replace(/\s+/g, ' ').trim();
 }
+
+/** Counts code points, as the contract's length limits do. */
+export function countCharacters(text: string): number {
+  return text.replace(/[\u{10000}-\u{10ffff}]/gu, '_').length;
+}

@@ -7,12 +7,15 @@ import type { PeriodicTask } from '../jobs/periodic-task.ts';
 import { ACCOUNT_DELETION_HANDLERS } from './account-deletion/routes.ts';
 import { ADDRESS_HANDLERS } from './addresses/routes.ts';
 import { CATALOGUE_HANDLERS } from './catalogue/routes.ts';
+import { CATALOGUE_FILE_HANDLERS } from './catalogue-files/routes.ts';
 import { COURIER_HANDLERS } from './couriers/routes.ts';
 import { dispatchOrders } from './dispatch/dispatch-orders.ts';
 import { DISPATCH_HANDLERS } from './dispatch/routes.ts';
 import { MEDIA_HANDLERS } from './media/routes.ts';
 import { MERCHANT_PAYMENT_POLICY } from './merchant-payments/pay-merchant.ts';
 import { MERCHANT_PAYMENT_HANDLERS } from './merchant-payments/routes.ts';
+import { MERCHANT_CATALOGUE_HANDLERS } from './merchant-catalogue/routes.ts';
+import { MERCHANT_SALES_HANDLERS } from './merchant-sales/routes.ts';
 import { MERCHANT_HANDLERS } from './merchants/routes.ts';
 import { sendOrderNotification } from './notifications/order-notifications.ts';
 import { ORDER_PAYMENT_POLICY, TIP_POLICY } from './orders/payment-purposes.ts';
@@ -33,10 +36,13 @@ export const ROUTE_HANDLERS: RouteHandlers = {
   ...ACCOUNT_DELETION_HANDLERS,
   ...ADDRESS_HANDLERS,
   ...CATALOGUE_HANDLERS,
+  ...CATALOGUE_FILE_HANDLERS,
   ...COURIER_HANDLERS,
   ...DISPATCH_HANDLERS,
   ...MEDIA_HANDLERS,
   ...MERCHANT_HANDLERS,
+  ...MERCHANT_CATALOGUE_HANDLERS,
+  ...MERCHANT_SALES_HANDLERS,
   ...MERCHANT_PAYMENT_HANDLERS,
   ...ORDER_HANDLERS,
   ...PAYMENT_HANDLERS,

@@ -37,9 +37,11 @@ async function readTables(file: Buffer, definitions: ColumnDefinitions<string>):
 }
 
 /** Removes characters that are invisible or that PostgreSQL cannot store. */
-function cleanCell(text = ''): string {
-  const visibleText = text.replace(/(?![\t\n])[\p{Cc}\p{Cs}\u200b\ufeff]/gu, '');
-  return unescapeFormula(visibleText.trim()).normalize();
+export function cleanCellText(text: string): string {
+  return text
+    .replace(/(?![\t\n])[\p{Cc}\p{Cs}\u200b\ufeff]/gu, '')
+    .trim()
+    .normalize();
 }
 
 function assertHeaderUsable({ missingColumns, repeatedTitle }: HeaderMatch<string>): void {
@@ -68,10 +70,9 @@ export async function readSpreadsheet<Column extends string>(
 
   const columnIndexes = [...header.indexesByColumn];
   const selectCells = (row: readonly string[]): Partial<Record<Column, string>> =>
-    Object.fromEntries(columnIndexes.map(([column, index]) => [column, cleanCell(row[index])])) as Record<
-      Column,
-      string
-    >;
+    Object.fromEntries(
+      columnIndexes.map(([column, index]) => [column, unescapeFormula(cleanCellText(row[index] ?? ''))]),
+    ) as Record<Column, string>;
   const headerRow = header.table[header.rowIndex] ?? [];
   const titles = selectCells(headerRow);
 
@@ -88,6 +89,6 @@ export async function readSpreadsheet<Column extends string>(
     }
   }
   const usedIndexes = new Set(header.indexesByColumn.values());
-  const ignoredTitles = headerRow.flatMap((title, index) => (usedIndexes.has(index) ? [] : cleanCell(title) || []));
+  const ignoredTitles = headerRow.flatMap((title, index) => (usedIndexes.has(index) ? [] : cleanCellText(title) || []));
   return { titles, ignoredTitles, rows };
 }

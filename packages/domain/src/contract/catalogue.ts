@@ -27,7 +27,7 @@ import { SIGNED_IN, type RouteDefinitions } from './route.ts';
 const TimeOfDay = Type.String({ pattern: '^([01]\\d|2[0-3]):[0-5]\\d$' });
 export const OpeningHours = Type.Array(
   createInput({ day: Type.Integer({ minimum: 0, maximum: 6 }), open: TimeOfDay, close: TimeOfDay }),
-  { maxItems: 28 },
+  { maxItems: 7 * LIMITS.openingIntervalsPerDay },
 );
 
 export const MERCHANT_FIELDS = {
@@ -77,7 +77,7 @@ export const OptionGroups = Type.Array(
     minSelections: SelectionCount,
     maxSelections: SelectionCount,
   }),
-  { maxItems: 20 },
+  { maxItems: LIMITS.optionGroups },
 );
 export const ItemOptions = Type.Array(
   createInput({ id: OptionId, groupId: OptionId, name: createText(LIMITS.nameLength), priceDelta: Amount }),

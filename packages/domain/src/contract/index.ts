@@ -2,7 +2,9 @@ import type { Static, TSchema } from 'typebox';
 import { ACCOUNT_ROUTES } from './accounts.ts';
 import { CATALOGUE_ROUTES } from './catalogue.ts';
 import { COURIER_ROUTES } from './couriers.ts';
+import { MERCHANT_CATALOGUE_ROUTES } from './merchant-catalogue.ts';
 import { MERCHANT_COUNTER_ROUTES } from './merchant-counter.ts';
+import { MERCHANT_SALES_ROUTES } from './merchant-sales.ts';
 import { ORDER_ROUTES } from './orders.ts';
 import { PAYMENT_ROUTES } from './payments.ts';
 import { SYSTEM_ROUTES } from './system.ts';
@@ -15,6 +17,8 @@ export const CONTRACT = {
   ...COURIER_ROUTES,
   ...PAYMENT_ROUTES,
   ...MERCHANT_COUNTER_ROUTES,
+  ...MERCHANT_CATALOGUE_ROUTES,
+  ...MERCHANT_SALES_ROUTES,
   ...SYSTEM_ROUTES,
 };
 

@@ -1,12 +1,25 @@
 import Type, { type Static } from 'typebox';
 import { LIMITS } from '../limits.ts';
-import { MERCHANT_FIELDS } from './catalogue.ts';
+import { MERCHANT_FIELDS, OpeningHours } from './catalogue.ts';
 import { Payment } from './payments.ts';
-import { Amount, createInput, createPage, createText, Id, PageQuery, SignedAmount, Timestamp } from './primitives.ts';
+import {
+  Amount,
+  createBlankableText,
+  createInput,
+  createPage,
+  createText,
+  Id,
+  NullableId,
+  PageQuery,
+  SignedAmount,
+  Timestamp,
+} from './primitives.ts';
 import { MERCHANT_STAFF, type RouteDefinitions } from './route.ts';
 
 export const OwnMerchant = Type.Object({
   ...MERCHANT_FIELDS,
+  commissionRate: Type.Number({ description: 'Fraction of the subtotal of an order' }),
+  hasItems: Type.Boolean(),
   today: Type.Object(
     { orderCount: Type.Integer(), sales: SignedAmount },
     { description: 'Accepted orders and their subtotals' },
@@ -30,10 +43,17 @@ export const REFUND_FIELDS = {
 export const MERCHANT_COUNTER_ROUTES = {
   'GET /merchant': { summary: "Get the caller's merchant", roles: MERCHANT_STAFF, response: OwnMerchant },
   'PATCH /merchant': {
-    summary: 'Pause or resume orders',
+    summary: 'Change the given settings, such as pausing orders',
     roles: MERCHANT_STAFF,
-    body: createInput({ paused: Type.Boolean() }),
+    body: createInput({
+      paused: Type.Optional(Type.Boolean()),
+      hours: Type.Optional(OpeningHours),
+      description: Type.Optional(createBlankableText(LIMITS.descriptionLength)),
+      preparationMinutes: Type.Optional(Type.Integer({ minimum: 0, maximum: LIMITS.preparationMinutes })),
+      imageId: Type.Optional(NullableId),
+    }),
     response: OwnMerchant,
+    isIdempotent: true,
   },
   'GET /merchant/pay-code': {
     summary: 'Get the fixed pay code',

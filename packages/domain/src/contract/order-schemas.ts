@@ -134,6 +134,7 @@ export const Order = Type.Object({
   receiptAmount: NullableAmount,
   cashAmount: NullableAmount,
   ...PRICE_FIELDS,
+  removedItems: Type.Array(OrderLine, { description: 'Lines that the merchant removed. They are not charged.' }),
   paymentMethod: createEnum(PAYMENT_METHODS),
   paymentId: Id,
   paymentStatus: createEnum(PAYMENT_STATUSES),

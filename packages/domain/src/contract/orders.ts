@@ -75,6 +75,16 @@ export const ORDER_ROUTES = {
     ...ORDER_COMMAND,
   },
   'POST /orders/{orderId}/mark-ready': { summary: 'Mark as ready for pickup', roles: MERCHANT_STAFF, ...ORDER_COMMAND },
+  'POST /orders/{orderId}/remove-line': {
+    summary:
+      'Remove an unavailable line before pickup. `expectedLineCount` is the number of lines that the caller saw.',
+    roles: MERCHANT_STAFF,
+    body: createInput({
+      lineIndex: Type.Integer({ minimum: 0, maximum: LIMITS.orderLines - 1 }),
+      expectedLineCount: Type.Integer({ minimum: 1, maximum: LIMITS.orderLines }),
+    }),
+    ...ORDER_COMMAND,
+  },
   'POST /orders/{orderId}/arrive': {
     summary: 'Record arrival at the pickup or, after pickup, at the drop-off',
     roles: COURIER,

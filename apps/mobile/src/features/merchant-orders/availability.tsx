@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useApiMutation } from '../../api/mutations.ts';
+import { useIdempotentMutation } from '../../api/mutations.ts';
 import { createQueryKey } from '../../api/queries.ts';
 import { useTimeFormatters } from '../../i18n/formatters.ts';
 import { Button } from '../../ui/button.tsx';
@@ -19,7 +19,7 @@ const AVAILABILITY_TONES = { open: TONES.primary, paused: TONES.highlight, close
 export function AvailabilityControls({ merchant }: { merchant: OwnMerchant }): ReactNode {
   const translate = useMerchantOrderTexts();
   const queryClient = useQueryClient();
-  const setPaused = useApiMutation('PATCH /merchant', {
+  const setPaused = useIdempotentMutation('PATCH /merchant', {
     onSuccess: (updatedMerchant) => queryClient.setQueryData(createQueryKey('GET /merchant', {}), updatedMerchant),
     onError: useShowErrorToast(),
   });

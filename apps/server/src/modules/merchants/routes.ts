@@ -1,8 +1,11 @@
 import type { OwnMerchant } from '@superapp/domain/contract/merchant-counter.ts';
 import { getStartOfLocalDay } from '@superapp/domain/local-time.ts';
+import { BASIS_POINTS_PER_UNIT } from '@superapp/domain/money.ts';
+import { runCommand } from '../../command.ts';
 import type { Actor, ServerContext } from '../../context.ts';
-import { sumColumn } from '../../db/database.ts';
+import { encodeJson, sumColumn } from '../../db/database.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
+import { lockMerchantImage } from '../media/merchant-images.ts';
 import { listZones } from '../zones/zone-queries.ts';
 import { getOptionalPoint, listMerchants } from './list-merchants.ts';
 import { getActorMerchantId, getOwnMerchant, getVisibleMerchant } from './merchant-queries.ts';
@@ -18,7 +21,14 @@ async function getOwnMerchantView({ db, clock }: ServerContext, actor: Actor): P
     .where((builder) => builder('endedAt', 'is', null).or('endedAt', '>=', getStartOfLocalDay(now, merchant.country)))
     .where('status', 'in', ['accepted', 'courier_assigned', 'picked_up', 'delivered'])
     .executeTakeFirstOrThrow();
-  return { ...buildMerchantProfile(merchant, now), today };
+  const anyItem = await db
+    .selectFrom('items')
+    .select('id')
+    .where('merchantId', '=', merchant.id)
+    .limit(1)
+    .executeTakeFirst();
+  const commissionRate = merchant.commissionBps / BASIS_POINTS_PER_UNIT;
+  return { ...buildMerchantProfile(merchant, now), commissionRate, hasItems: anyItem !== undefined, today };
 }
 
 export const MERCHANT_HANDLERS = {
@@ -40,10 +50,16 @@ export const MERCHANT_HANDLERS = {
     return { ...buildMerchantProfile(merchant, now), ...estimateDelivery(merchant, dropoff, zones, now), sections };
   },
   'GET /merchant': ({ context, actor }) => getOwnMerchantView(context, actor),
-  async 'PATCH /merchant'({ context, actor, body }) {
+  async 'PATCH /merchant'(request) {
+    const { context, actor, body } = request;
     const merchantId = getActorMerchantId(actor);
-    await context.db.updateTable('merchants').set(body).where('id', '=', merchantId).execute();
-    context.eventBus.publish({ type: 'merchant', merchantId });
+    await runCommand(request, merchantId, async (transaction) => {
+      if (Object.keys(body).length === 0) return;
+      await lockMerchantImage(transaction, merchantId, body.imageId);
+      const changes = { ...body, description: body.description?.trim(), hours: body.hours && encodeJson(body.hours) };
+      await transaction.db.updateTable('merchants').set(changes).where('id', '=', merchantId).execute();
+      transaction.publishEvent({ type: 'merchant', merchantId });
+    });
     return getOwnMerchantView(context, actor);
   },
 } satisfies Partial<RouteHandlers>;

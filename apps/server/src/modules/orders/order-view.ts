@@ -88,6 +88,7 @@ export function buildOrderView(record: OrderRecord, actor: Actor): Order | null 
     cashAmount: record.cashAmount,
     currency: record.currency,
     items: record.items,
+    removedItems: record.removedItems ?? [],
     subtotal: record.subtotal,
     deliveryFee: record.deliveryFee,
     serviceFee: record.serviceFee,

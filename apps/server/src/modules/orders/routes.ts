@@ -12,7 +12,7 @@ import {
   releaseCourier,
 } from './courier-steps.ts';
 import { cancelOrder, rateOrder, tipCourier } from './customer-steps.ts';
-import { acceptOrder, markOrderReady, rejectOrder } from './merchant-steps.ts';
+import { acceptOrder, markOrderReady, rejectOrder, removeOrderLine } from './merchant-steps.ts';
 import { runOrderCommand, type OrderCommand, type OrderStep } from './order-command.ts';
 import { getOrderView, listOrders } from './order-queries.ts';
 import { placeOrder } from './place-order.ts';
@@ -44,6 +44,7 @@ export const ORDER_HANDLERS = {
   'POST /orders/{orderId}/tip': tipCourier,
   'POST /orders/{orderId}/accept': createStepHandler('merchant', 'accept', acceptOrder),
   'POST /orders/{orderId}/reject': createStepHandler('merchant', 'reject', rejectOrder),
+  'POST /orders/{orderId}/remove-line': createStepHandler('merchant', 'remove_line', removeOrderLine),
   'POST /orders/{orderId}/mark-ready': createStepHandler('merchant', 'mark_ready', markOrderReady),
   'POST /orders/{orderId}/arrive': createStepHandler('courier', 'arrive', recordArrival),
   'POST /orders/{orderId}/pickup': createStepHandler('courier', 'pickup', pickUpOrder),

@@ -33,6 +33,7 @@ export type OrderChanges = Partial<Omit<OrderRow, 'id' | 'sequence' | 'status' |
 /** The event of an action. Actions that are not listed record the new status. */
 const EVENT_TYPE_BY_ACTION: Partial<Record<OrderAction, (order: OrderRow) => OrderEventType>> = {
   mark_ready: () => 'ready',
+  remove_line: () => 'line_removed',
   release_courier: () => 'courier_released',
   arrive: (order) => (order.status === 'picked_up' ? 'arrived_at_dropoff' : 'arrived_at_pickup'),
   record_receipt: () => 'receipt_recorded',
@@ -80,7 +81,11 @@ async function writeOrder(
   const updatedOrder = { ...order, ...allChanges };
   await db
     .updateTable('orders')
-    .set({ ...allChanges, items: changes.items && encodeJson(changes.items) })
+    .set({
+      ...allChanges,
+      items: changes.items && encodeJson(changes.items),
+      removedItems: changes.removedItems && encodeJson(changes.removedItems),
+    })
     .where(({ and }) => and({ id: order.id, version: order.version }))
     .returning('id')
     .executeTakeFirstOrThrow(

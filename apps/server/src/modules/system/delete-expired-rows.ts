@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS } from '@superapp/domain/timeouts.ts';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../../context.ts';
 import type { DB } from '../../db/generated/schema.ts';
+import { IS_IMAGE_UNATTACHED } from '../media/merchant-images.ts';
 
 const BATCH_SIZE = 5000;
 
@@ -12,6 +13,7 @@ const RETENTION_RULES: { table: keyof DB; column: string; retentionMs: number; c
   { table: 'signInChallenges', column: 'expiresAt', retentionMs: DAY_MS },
   { table: 'signInSends', column: 'createdAt', retentionMs: DAY_MS },
   { table: 'idempotencyKeys', column: 'createdAt', retentionMs: 7 * DAY_MS },
+  { table: 'images', column: 'createdAt', retentionMs: 7 * DAY_MS, condition: IS_IMAGE_UNATTACHED },
   { table: 'photos', column: 'createdAt', retentionMs: 7 * DAY_MS, condition: sql`order_id IS NULL` },
   {
     table: 'paymentRequests',

@@ -1,0 +1,18 @@
+import type { Section } from './contract/catalogue.ts';
+import { normalizeText } from './text.ts';
+
+/** An import finds a section by its name, so names must differ by more than case and accents. */
+export function isSectionNameTaken(sections: readonly Section[], { id, name }: Section): boolean {
+  return sections.some((section) => section.id !== id && normalizeText(section.name) === normalizeText(name));
+}
+
+/** Returns `sections` with the one that has `sectionId` at `index`, or last if `index` is beyond the end. */
+export function moveSection<Entry extends Section>(
+  sections: readonly Entry[],
+  sectionId: string,
+  index: number,
+): Entry[] {
+  const reorderedSections = sections.filter(({ id }) => id !== sectionId);
+  reorderedSections.splice(index, 0, ...sections.filter(({ id }) => id === sectionId));
+  return reorderedSections;
+}
