@@ -20,6 +20,11 @@ export class RecordingMessaging {
   async sendNotifications(notifications) {
     this.assertAvailable();
     this.notifications.push(...notifications);
+    return [];
+  }
+
+  async fetchReceipts() {
+    return [];
   }
 
   private assertAvailable() {

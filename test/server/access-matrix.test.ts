@@ -14,13 +14,15 @@ const ORDER_PARTIES = ['admin', 'staff', 'courier', 'customer'];
 /** Who may call each route, declared independently of the contract. `customer`, `staff` and `courier` own the records. */
 const ALLOWED_CALLERS = [
   [
-    /^GET \/(health|ready|capabilities|images\/\{imageId\})$|^POST \/(auth\/(code|verify)|payments\/callback)$/,
+    /^GET \/(health|ready|capabilities|shared-order|images\/\{imageId\})$|^POST \/(auth\/(code|verify)|payments\/callback)$/,
     EVERYONE,
   ],
   [/^\w+ \/(me|wallet)(\/[\w-]+)?$|^POST \/auth\/sign-out$/, SIGNED_IN],
   [/^\w+ \/(addresses|cards|photos|orders|orders\/quote|pay-codes\/resolve|merchant-payments)$/, SIGNED_IN],
   [/^GET \/(merchants(\/\{merchantId\}(\/items)?)?|items|promotions|service-area)$/, SIGNED_IN],
   [/^\w+ \/(addresses|cards|payments)\/\{\w+\}(\/make-default)?$/, ['customer']],
+  [/^\w+ \/orders\/\{orderId\}\/messages/, ['courier', 'customer']],
+  [/^\w+ \/orders\/\{orderId\}\/share-links$/, ['customer']],
   [/^GET \/photos\/\{photoId\}$/, ['admin', 'customer']],
   [/^GET \/(orders\/\{orderId\}|couriers\/\{courierId\}\/state)$/, ORDER_PARTIES],
   [/^POST \/orders\/\{orderId\}\/(cancel|rating|tip)$/, ['customer']],

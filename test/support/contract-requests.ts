@@ -58,6 +58,7 @@ export async function createOwnedRecords(server) {
       country: 'HN',
       amount: 1000,
       expectedTotal: 12_000,
+      pushToken: 'ExponentPushToken[sample]',
       promoCode: '',
       cursor: '',
     },

@@ -44,9 +44,12 @@ export function runCommand<Result>(
   { context, actor: { userId, country }, idempotency }: Command,
   resourceId: string,
   execute: (transaction: Transaction) => Promise<Result | DomainError>,
+  { updatesUser = false } = {},
 ): Promise<CommandOutcome<Result>> {
   return runTransaction<CommandOutcome<Result>>(context, async (transaction) => {
     const { db, now } = transaction;
+    // Two commands that each upgraded a share lock on the user would deadlock.
+    if (updatesUser) await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
     const [user] = await lockUserAndInsertKey(db, { userId, ...idempotency, resourceId, createdAt: now });
     if (!user) throw new DomainError('unauthenticated', `userId=${userId} is deleted or suspended`);
     if (user.country !== country)

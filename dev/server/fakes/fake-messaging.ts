@@ -1,4 +1,10 @@
-import type { EmailSender, Notification, Notifier, SmsSender } from '@superapp/server/adapters/messaging.ts';
+import type {
+  EmailSender,
+  Notification,
+  Notifier,
+  PushResult,
+  SmsSender,
+} from '@superapp/server/adapters/messaging.ts';
 
 const MAX_STORED_MESSAGES = 2000;
 
@@ -30,7 +36,12 @@ export class FakeMessaging implements SmsSender, EmailSender, Notifier {
     return this.sendSms(message);
   }
 
-  async sendNotifications(notifications: Notification[]): Promise<void> {
+  async sendNotifications(notifications: Notification[]): Promise<PushResult[]> {
     for (const { title, data } of notifications) this.logLine(`Notification to ${data.audience}: ${title}`);
+    return [];
+  }
+
+  async fetchReceipts(): Promise<PushResult[]> {
+    return [];
   }
 }

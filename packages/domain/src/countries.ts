@@ -16,6 +16,8 @@ export interface Country {
   symbol: string;
   flag: string;
   callingCode: string;
+  /** The unified emergency line, or that of the police where there is none. */
+  emergencyNumber: string;
   /** Constant, because none of the six countries observes daylight saving time. */
   utcOffsetMinutes: number;
   capital: Point & { text: string };

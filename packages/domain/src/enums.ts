@@ -143,3 +143,6 @@ export const LEDGER_KINDS = [
   'payout',
 ] as const;
 export type LedgerKind = (typeof LEDGER_KINDS)[number];
+
+/** Android notification channels. The app creates each one; Android drops a message for any other. */
+export type NotificationChannel = 'orders' | 'requests' | 'messages';

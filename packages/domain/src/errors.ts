@@ -24,6 +24,7 @@ const HTTP_STATUS_BY_CODE = {
   cancellation_fee_changed: 409,
   offer_unavailable: 409,
   courier_busy: 409,
+  chat_closed: 409,
   already_rated: 409,
   already_tipped: 409,
   active_order_exists: 409,

@@ -24,6 +24,8 @@ export const LIMITS = {
   openingIntervalsPerDay: 4,
   preparationMinutes: 180,
   addressesPerUser: 50,
+  messagesPerSender: 100,
+  shareLinksPerOrder: 20,
   cardsPerUser: 10,
   pageSize: 100,
   amount: 1_000_000_000,

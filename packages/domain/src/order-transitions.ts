@@ -81,3 +81,7 @@ export function isOrderActive(order: { status: OrderStatus }): boolean {
 export function hasActiveCourier(order: { status: OrderStatus }): boolean {
   return COURIER_JOB_STATUSES.some((status) => status === order.status);
 }
+
+export function isOrderShareable(order: OrderState): boolean {
+  return ORDER_TYPE_TRAITS[order.type].isShareable && isOrderActive(order) && order.status !== 'payment_pending';
+}

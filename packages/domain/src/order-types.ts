@@ -11,6 +11,8 @@ export interface OrderTypeTraits {
   allowsPhotoProof: boolean;
   /** `order`: subtotal and delivery fee. `delivery_fee`: the subtotal is the customer's own money. */
   discountScope: 'order' | 'delivery_fee' | 'none';
+  /** Whether the customer can create a link with which anyone follows the courier. */
+  isShareable: boolean;
   /** If true, the order becomes `delivered` only after its payment has been captured. */
   requiresCaptureBeforeDelivery: boolean;
 }
@@ -22,6 +24,7 @@ const MERCHANT_ORDER_TRAITS: OrderTypeTraits = {
   codeStep: 'deliver',
   allowsPhotoProof: true,
   discountScope: 'order',
+  isShareable: true,
   requiresCaptureBeforeDelivery: false,
 };
 
@@ -37,6 +40,8 @@ export const ORDER_TYPE_TRAITS: Record<OrderType, OrderTypeTraits> = {
     codeStep: 'deliver',
     allowsPhotoProof: false,
     discountScope: 'none',
+    // A forwarded link would reveal where a courier who carries cash is.
+    isShareable: false,
     requiresCaptureBeforeDelivery: true,
   },
 };

@@ -32,6 +32,10 @@ export const COURIER_INACTIVITY_TIMEOUT_MS = 10 * MINUTE_MS;
 /** Minimum time at the drop-off before a courier can report the customer as unreachable. */
 export const UNREACHABLE_WAIT_MS = 10 * MINUTE_MS;
 
+export const SHARE_LINK_TTL_MS = 6 * HOUR_MS;
+/** How long after an order ends its share links still show the outcome. */
+export const SHARE_LINK_GRACE_MS = HOUR_MS;
+
 export function addMilliseconds(date: Date, durationMs: number): Date {
   return new Date(date.getTime() + durationMs);
 }

@@ -13,6 +13,12 @@ export function restartFetch(queryClient: QueryClient, queryKey: readonly unknow
   void queryClient.cancelQueries(filters).then(() => queryClient.refetchQueries(filters));
 }
 
+/** Replaces the item with `id`, or prepends `replacement` if there is none. A null `replacement` removes the item. */
+export function replaceItem<Item extends { id: string }>(items: Item[], id: string, replacement: Item | null): Item[] {
+  if (replacement && !items.some((item) => item.id === id)) return [replacement, ...items];
+  return items.flatMap((item) => (item.id === id ? (replacement ?? []) : item));
+}
+
 /** Writes an order from a socket event or a command response to its detail query and to the active lists. */
 export function applyOrderUpdate(queryClient: QueryClient, order: Order): void {
   const detailKey = createQueryKey('GET /orders/{orderId}', { params: { orderId: order.id } });
@@ -47,6 +53,8 @@ export function applyUserChannelData(queryClient: QueryClient, store: Store, dat
       return applyOrderUpdate(queryClient, data.order);
     case 'order_unassigned':
       return invalidateRoutes(queryClient, 'GET /orders', 'GET /orders/{orderId}');
+    case 'messages':
+      return invalidateRoutes(queryClient, 'GET /orders/{orderId}/messages');
     case 'offers': {
       const offersKey = createQueryKey('GET /courier/offers', {});
       queryClient.setQueryData(offersKey, { items: data.offers, nextCursor: null });
@@ -57,9 +65,9 @@ export function applyUserChannelData(queryClient: QueryClient, store: Store, dat
         createQueryKey('GET /payments/{paymentId}', { params: { paymentId: data.payment.id } }),
         data.payment,
       );
-      return invalidateRoutes(queryClient, 'GET /merchant/payments');
+      return invalidateRoutes(queryClient, 'GET /merchant/payments', 'GET /wallet/payments');
     case 'wallet':
-      return invalidateRoutes(queryClient, 'GET /wallet', 'GET /wallet/transactions');
+      return invalidateRoutes(queryClient, 'GET /wallet', 'GET /wallet/transactions', 'GET /wallet/payments');
     case 'merchant':
       return invalidateRoutes(queryClient, 'GET /merchant');
   }

@@ -1,11 +1,13 @@
+import type { User } from '@superapp/domain/contract/accounts.ts';
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { createStore, Provider as StoreProvider, useAtomValue, useStore } from 'jotai';
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConnectionContext } from '../api/connection.ts';
+import { useQueuedWrites } from '../api/queued-mutations.ts';
 import { createI18n } from '../i18n/i18n.ts';
 import { RootNavigator } from '../navigation/root-navigator.tsx';
 import { ServicesContext, useServices, type AppServices } from '../platform/services.ts';
@@ -21,20 +23,28 @@ import { useSessionScope } from './use-session-scope.ts';
 
 const ZERO_METRICS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
 
+/** Provides the user with their queued profile edits applied, and follows their language. */
+function UserProvider({ storedUser, children }: { storedUser: User | null; children: ReactNode }): ReactNode {
+  const { i18n } = useTranslation();
+  const edits = useQueuedWrites().flatMap((write) =>
+    write.routeKey === 'PATCH /me' && !write.refusal ? [write.input.body] : [],
+  );
+  const { name, language } = Object.assign({}, storedUser, ...edits) as User;
+  const user = useMemo(() => storedUser && { ...storedUser, name, language }, [storedUser, name, language]);
+  useLayoutEffect(() => {
+    if (user && user.language !== i18n.language) void i18n.changeLanguage(user.language);
+  }, [i18n, user]);
+  return <UserContext value={user}>{children}</UserContext>;
+}
+
 function SessionRoot(): ReactNode {
   const scope = useSessionScope(useServices(), useStore());
   const session = useAtomValue(sessionAtom);
-  const { i18n } = useTranslation();
-  const language = session?.user.language;
-  useLayoutEffect(() => {
-    if (language && language !== i18n.language) void i18n.changeLanguage(language);
-  }, [i18n, language]);
-
   if (!scope || scope.token !== (session?.token ?? null)) return <LoadingState />;
   return (
     <QueryClientProvider client={scope.queryClient}>
       <ConnectionContext value={scope}>
-        <UserContext value={session?.user ?? null}>
+        <UserProvider storedUser={session?.user ?? null}>
           <ToastProvider>
             <DialogProvider>
               <ConnectionBanner>
@@ -44,7 +54,7 @@ function SessionRoot(): ReactNode {
               </ConnectionBanner>
             </DialogProvider>
           </ToastProvider>
-        </UserContext>
+        </UserProvider>
       </ConnectionContext>
     </QueryClientProvider>
   );

@@ -7,6 +7,7 @@ export type ServerEvent =
   | { type: 'courier_state'; state: CourierState; customerId: string | null; merchantId: string | null }
   | { type: 'account' | 'offers' | 'wallet'; userId: string }
   | { type: 'payment'; paymentId: string; userId: string; merchantId: string | null }
+  | { type: 'messages'; orderId: string; userIds: (string | null)[] }
   | { type: 'merchant'; merchantId: string }
   /** Local to one process: the transport reconnected, so events may have been lost. */
   | { type: 'events_lost' };

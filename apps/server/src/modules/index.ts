@@ -1,5 +1,5 @@
 /** The composition root of the modules: their routes, payment purposes, jobs and periodic tasks. */
-import { HOUR_MS, SECOND_MS } from '@superapp/domain/timeouts.ts';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@superapp/domain/timeouts.ts';
 import type { ServerContext } from '../context.ts';
 import type { RouteHandlers } from '../http/route-handlers.ts';
 import type { JobHandlers } from '../jobs/job-queue.ts';
@@ -8,6 +8,7 @@ import { ACCOUNT_DELETION_HANDLERS } from './account-deletion/routes.ts';
 import { ADDRESS_HANDLERS } from './addresses/routes.ts';
 import { CATALOGUE_HANDLERS } from './catalogue/routes.ts';
 import { CATALOGUE_FILE_HANDLERS } from './catalogue-files/routes.ts';
+import { CHAT_HANDLERS } from './chat/routes.ts';
 import { COURIER_HANDLERS } from './couriers/routes.ts';
 import { dispatchOrders } from './dispatch/dispatch-orders.ts';
 import { DISPATCH_HANDLERS } from './dispatch/routes.ts';
@@ -18,6 +19,7 @@ import { MERCHANT_CATALOGUE_HANDLERS } from './merchant-catalogue/routes.ts';
 import { MERCHANT_SALES_HANDLERS } from './merchant-sales/routes.ts';
 import { MERCHANT_HANDLERS } from './merchants/routes.ts';
 import { sendOrderNotification } from './notifications/order-notifications.ts';
+import { checkPushReceipts, PUSH_TOKEN_HANDLERS } from './notifications/push-tokens.ts';
 import { ORDER_PAYMENT_POLICY, TIP_POLICY } from './orders/payment-purposes.ts';
 import { processDueDeadlines } from './orders/process-deadlines.ts';
 import { ORDER_HANDLERS } from './orders/routes.ts';
@@ -26,6 +28,7 @@ import { sendRefund } from './payments/refund-payment.ts';
 import { PAYMENT_HANDLERS } from './payments/routes.ts';
 import { sendSettlement } from './payments/settle-payment.ts';
 import { PROMOTION_HANDLERS } from './promotions/routes.ts';
+import { SHARE_LINK_HANDLERS } from './share-links/routes.ts';
 import { deleteExpiredRows } from './system/delete-expired-rows.ts';
 import { SYSTEM_HANDLERS } from './system/routes.ts';
 import { USER_HANDLERS } from './users/routes.ts';
@@ -37,6 +40,7 @@ export const ROUTE_HANDLERS: RouteHandlers = {
   ...ADDRESS_HANDLERS,
   ...CATALOGUE_HANDLERS,
   ...CATALOGUE_FILE_HANDLERS,
+  ...CHAT_HANDLERS,
   ...COURIER_HANDLERS,
   ...DISPATCH_HANDLERS,
   ...MEDIA_HANDLERS,
@@ -47,6 +51,8 @@ export const ROUTE_HANDLERS: RouteHandlers = {
   ...ORDER_HANDLERS,
   ...PAYMENT_HANDLERS,
   ...PROMOTION_HANDLERS,
+  ...PUSH_TOKEN_HANDLERS,
+  ...SHARE_LINK_HANDLERS,
   ...SYSTEM_HANDLERS,
   ...USER_HANDLERS,
   ...WALLET_HANDLERS,
@@ -77,6 +83,7 @@ export function createPeriodicTasks(context: ServerContext): PeriodicTask[] {
   return [
     { name: 'dispatch_orders', intervalMs: SECOND_MS / 2, run: () => dispatchOrders(context) },
     { name: 'process_deadlines', intervalMs: SECOND_MS, run: () => processDueDeadlines(context) },
+    { name: 'check_push_receipts', intervalMs: MINUTE_MS, run: () => checkPushReceipts(context) },
     { name: 'delete_expired_rows', intervalMs: HOUR_MS, run: () => deleteExpiredRows(context) },
   ];
 }

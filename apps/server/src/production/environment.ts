@@ -40,6 +40,9 @@ export const ENVIRONMENT_RULES = {
   TWILIO_AUTH_TOKEN: createOptionalRule(Joi.string()),
   TWILIO_FROM: createOptionalRule(Joi.string()),
   TWILIO_API_URL: HTTP_URL_RULE.default('https://api.twilio.com'),
+  EXPO_PUSH_ENABLED: Joi.boolean().default(false),
+  EXPO_PUSH_ACCESS_TOKEN: createOptionalRule(Joi.string()),
+  EXPO_PUSH_API_URL: HTTP_URL_RULE.default('https://exp.host'),
   OSRM_URL: createOptionalRule(HTTP_URL_RULE),
   REDIS_URL: createOptionalRule(Joi.string().uri({ scheme: ['redis', 'rediss'] })),
 

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { SYSTEM_CLOCK } from '../adapters/clock.ts';
+import type { Notifier } from '../adapters/messaging.ts';
 import { createOsrmRouteEstimator } from '../adapters/osrm-route-estimator.ts';
 import { STRAIGHT_LINE_ROUTE_ESTIMATOR } from '../adapters/route-estimator.ts';
 import { createSentryErrorReporter } from '../adapters/sentry-error-reporter.ts';
@@ -42,6 +43,14 @@ function buildConfig(environment: Environment): ServerConfig {
   };
 }
 
+async function loadNotifier(environment: Environment): Promise<Notifier> {
+  const { createExpoPushNotifier } = await import('../adapters/expo-push-notifier.ts');
+  return createExpoPushNotifier({
+    baseUrl: environment.EXPO_PUSH_API_URL,
+    accessToken: environment.EXPO_PUSH_ACCESS_TOKEN,
+  });
+}
+
 async function createAdapters(environment: Environment, onRoutingError: (error: unknown) => void): Promise<Adapters> {
   const { PAYMENT_GATEWAY_MODULE, OSRM_URL, SENTRY_DSN } = environment;
   const {
@@ -59,7 +68,7 @@ async function createAdapters(environment: Environment, onRoutingError: (error: 
       from: environment.EMAIL_FROM,
       requiresTls: environment.SMTP_REQUIRE_TLS,
     }),
-    notifier: null,
+    notifier: environment.EXPO_PUSH_ENABLED ? await loadNotifier(environment) : null,
     routeEstimator: OSRM_URL
       ? createOsrmRouteEstimator({ baseUrl: OSRM_URL, onError: onRoutingError })
       : STRAIGHT_LINE_ROUTE_ESTIMATOR,

@@ -91,6 +91,10 @@ export async function relayEvent(
       return listUserChannelSubscribers(index, [event.userId]).forEach((subscriber) =>
         sendUserData(subscriber, { kind: 'wallet' }),
       );
+    case 'messages':
+      return listUserChannelSubscribers(index, event.userIds).forEach((subscriber) =>
+        sendUserData(subscriber, { kind: 'messages', orderId: event.orderId }),
+      );
     case 'merchant':
       return listUserChannelSubscribers(index, [], event.merchantId).forEach((subscriber) =>
         sendUserData(subscriber, { kind: 'merchant' }),

@@ -118,6 +118,7 @@ export const ACCOUNT_ROUTES = {
       language: Type.Optional(LanguageSchema),
     }),
     response: User,
+    isIdempotent: true,
   },
   'PUT /me/phone': {
     summary: 'Change the phone number, with a code that `POST /auth/code` sent to the new number',
@@ -151,6 +152,7 @@ export const ACCOUNT_ROUTES = {
     roles: SIGNED_IN,
     body: AddressInput,
     response: Address,
+    isIdempotent: true,
   },
   'DELETE /addresses/{addressId}': {
     summary: 'Delete an address',

@@ -92,7 +92,10 @@ export const COURIER_ROUTES = {
   'PUT /courier/state': {
     summary: 'Go online or offline and report a position. An out-of-order or future-dated position is ignored.',
     roles: COURIER,
-    body: createInput({ online: Type.Boolean(), ...POSITION_FIELDS }),
+    body: createInput({
+      online: Type.Optional(Type.Boolean({ description: 'Unchanged if omitted' })),
+      ...POSITION_FIELDS,
+    }),
     response: CourierState,
   },
   'GET /courier/offers': { summary: 'List open job offers', roles: COURIER, response: createPage(Offer) },

@@ -1,6 +1,7 @@
 import type { Static, TSchema } from 'typebox';
 import { ACCOUNT_ROUTES } from './accounts.ts';
 import { CATALOGUE_ROUTES } from './catalogue.ts';
+import { CONTACT_ROUTES } from './contact.ts';
 import { COURIER_ROUTES } from './couriers.ts';
 import { MERCHANT_CATALOGUE_ROUTES } from './merchant-catalogue.ts';
 import { MERCHANT_COUNTER_ROUTES } from './merchant-counter.ts';
@@ -15,6 +16,7 @@ export const CONTRACT = {
   ...CATALOGUE_ROUTES,
   ...ORDER_ROUTES,
   ...COURIER_ROUTES,
+  ...CONTACT_ROUTES,
   ...PAYMENT_ROUTES,
   ...MERCHANT_COUNTER_ROUTES,
   ...MERCHANT_CATALOGUE_ROUTES,

@@ -9,6 +9,7 @@ export type UserChannelData =
   | { kind: 'account'; user: User }
   | { kind: 'order'; order: Order }
   | { kind: 'order_unassigned'; orderId: string }
+  | { kind: 'messages'; orderId: string }
   | { kind: 'offers'; offers: Offer[] }
   | { kind: 'payment'; payment: Payment }
   | { kind: 'wallet' }

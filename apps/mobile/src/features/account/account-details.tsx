@@ -5,18 +5,20 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserIcon from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
+import { useQueuedWrites } from '../../api/queued-mutations.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { useCountry, useUser } from '../../state/session.ts';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
+import { WriteStatusBadge } from '../../ui/write-status-badge.tsx';
 import { CountrySheet } from '../sign-in/country-sheet.tsx';
 import { formatPhone } from '../sign-in/format-phone.ts';
 import { LanguageChips } from '../sign-in/language-chips.tsx';
 import { NameSheet } from './name-sheet.tsx';
 import { PhoneSheet } from './phone-sheet.tsx';
 import { useAccountTexts } from './texts.ts';
-import { useUpdateProfile } from './use-update-profile.ts';
+import { useQueuedProfileUpdate, useUpdateProfile } from './use-update-profile.ts';
 
 /** The editable rows of Profile: name, phone, country and language. */
 export function AccountDetails(): ReactNode {
@@ -27,6 +29,8 @@ export function AccountDetails(): ReactNode {
   const { code: currentCountry } = useCountry();
   const hasSmsSignIn = useApiQuery('GET /capabilities', {}).data?.hasSmsSignIn ?? true;
   const updateProfile = useUpdateProfile(useShowErrorToast());
+  const updateLanguage = useQueuedProfileUpdate('language', useShowErrorToast());
+  const nameWrite = useQueuedWrites().find(({ group }) => group === 'profile.name');
   const [openSheet, setOpenSheet] = useState<'name' | 'phone' | 'country'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -41,7 +45,13 @@ export function AccountDetails(): ReactNode {
 
   return (
     <>
-      <ListRow icon={UserIcon} title={translate('name')} subtitle={name} onPress={() => setOpenSheet('name')} />
+      <ListRow
+        icon={UserIcon}
+        title={translate('name')}
+        subtitle={name}
+        trailing={<WriteStatusBadge status={nameWrite?.status} />}
+        onPress={() => setOpenSheet('name')}
+      />
       {(hasSmsSignIn || phone !== null) && (
         <ListRow
           icon={Smartphone}
@@ -59,7 +69,7 @@ export function AccountDetails(): ReactNode {
       <ListRow
         icon={Languages}
         title={translate('language')}
-        trailing={<LanguageChips onChange={(language) => updateProfile.mutate({ body: { language } })} />}
+        trailing={<LanguageChips onChange={(language) => updateLanguage.mutate({ body: { language } })} />}
       />
       {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
       {openSheet === 'phone' && <PhoneSheet onClose={closeSheet} />}

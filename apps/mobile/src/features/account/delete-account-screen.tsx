@@ -5,6 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
+import { useConnection } from '../../api/connection.ts';
 import { useApiMutation } from '../../api/mutations.ts';
 import { useApiQuery } from '../../api/queries.ts';
 import { useErrorTexts } from '../../i18n/error-texts.ts';
@@ -65,7 +66,10 @@ export function DeleteAccountScreen(): ReactNode {
   const requestConfirmation = useRequestConfirmation();
   const setSession = useSetAtom(sessionAtom);
   const previewQuery = useApiQuery('GET /me/deletion-preview', {}, { staleTime: 0 });
-  const deleteAccount = useApiMutation('DELETE /me', { onSuccess: () => setSession(null) });
+  const { writeQueue } = useConnection();
+  const deleteAccount = useApiMutation('DELETE /me', {
+    onSuccess: () => void writeQueue.eraseWrites().finally(() => setSession(null)),
+  });
   const blockedBy = previewQuery.data?.blockedBy;
 
   async function confirmDeletion(): Promise<void> {

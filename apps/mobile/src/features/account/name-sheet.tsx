@@ -9,14 +9,14 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAccountTexts } from './texts.ts';
-import { useUpdateProfile } from './use-update-profile.ts';
+import { useQueuedProfileUpdate } from './use-update-profile.ts';
 
 const NAME_SCHEMA = Joi.object<{ name: string }>({ name: createTextRule(LIMITS.nameLength) });
 
 export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const translate = useAccountTexts();
   const translateCommon = useCommonTexts();
-  const updateProfile = useUpdateProfile();
+  const updateProfile = useQueuedProfileUpdate('name');
   const form = useAppForm({
     schema: NAME_SCHEMA,
     defaultValues: { name: useUser().name },

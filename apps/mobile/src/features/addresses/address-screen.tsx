@@ -149,6 +149,6 @@ function AddressEditor({ address }: { address: Address }): ReactNode {
 }
 
 export function AddressScreen({ route }: ScreenProps<'Address'>): ReactNode {
-  const address = useSavedAddresses()?.find(({ id }) => id === route.params?.addressId);
+  const address = useSavedAddresses().find(({ id }) => id === route.params?.addressId);
   return address ? <AddressEditor address={address} /> : <AddressSelection />;
 }

@@ -10,6 +10,7 @@ import { IconButton } from '../../ui/button.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Heading } from '../../ui/text.tsx';
+import { WriteStatusBadge } from '../../ui/write-status-badge.tsx';
 import { useAddressTexts } from './texts.ts';
 import { formatCoordinates } from './use-map-pin.ts';
 import { useSavedAddresses } from './use-saved-addresses.ts';
@@ -22,7 +23,7 @@ interface KnownAddressesProps {
 /** The saved addresses, then the recent ones that are not saved. */
 export function KnownAddresses({ onSelect, onEdit }: KnownAddressesProps): ReactNode {
   const translate = useAddressTexts();
-  const savedAddresses = useSavedAddresses() ?? [];
+  const savedAddresses = useSavedAddresses();
   const recentAddresses = useAtomValue(recentAddressesAtom).filter(
     (recentAddress) => !savedAddresses.some((address) => isSamePoint(address, recentAddress)),
   );
@@ -38,6 +39,7 @@ export function KnownAddresses({ onSelect, onEdit }: KnownAddressesProps): React
                   icon={Bookmark}
                   title={address.label}
                   subtitle={joinDetails(address.text, address.note)}
+                  trailing={<WriteStatusBadge status={address.writeStatus} />}
                   onPress={() => onSelect(address)}
                 />
               </Stack>

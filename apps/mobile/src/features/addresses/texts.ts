@@ -2,6 +2,8 @@ import { defineTexts } from '../../i18n/i18n.ts';
 
 export const useAddressTexts = defineTexts('addresses', {
   en: {
+    savingAddress: 'Save address “{{label}}”',
+    deletingAddress: 'Delete an address',
     'select.title': 'Delivery address',
     deliverTo: 'Deliver to',
     chooseAddress: 'Choose an address',
@@ -35,6 +37,8 @@ export const useAddressTexts = defineTexts('addresses', {
     changeAddress: 'Change address',
   },
   es: {
+    savingAddress: 'Guardar la dirección «{{label}}»',
+    deletingAddress: 'Eliminar una dirección',
     'select.title': 'Dirección de entrega',
     deliverTo: 'Entregar en',
     chooseAddress: 'Elige una dirección',

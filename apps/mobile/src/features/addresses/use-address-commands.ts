@@ -1,43 +1,47 @@
-import type { Address } from '@superapp/domain/contract/accounts.ts';
 import type { Place } from '@superapp/domain/contract/primitives.ts';
-import { useQueryClient } from '@tanstack/react-query';
 import { useSetAtom } from 'jotai';
-import { useIdempotentMutation, useApiMutation } from '../../api/mutations.ts';
-import { createQueryKey } from '../../api/queries.ts';
-import { selectedAddressAtom } from '../../state/selected-address.ts';
+import { useQueuedMutation } from '../../api/queued-mutations.ts';
+import { selectedAddressAtom, type SelectedAddress } from '../../state/selected-address.ts';
+import { useAddressTexts } from './texts.ts';
 
 type AddressInput = Place & { label: string };
 
 interface AddressCommands {
-  createAddress: (body: AddressInput) => Promise<Address>;
-  updateAddress: (addressId: string, body: AddressInput) => Promise<unknown>;
-  deleteAddress: (addressId: string) => Promise<unknown>;
+  createAddress: (body: AddressInput) => Promise<SelectedAddress>;
+  updateAddress: (addressId: string, body: AddressInput) => Promise<void>;
+  deleteAddress: (addressId: string) => Promise<void>;
 }
 
-/** Each command also updates the cached list and the selected address. */
+/** Each command can wait for a connection. The selected address follows it at once. */
 export function useAddressCommands(): AddressCommands {
-  const queryClient = useQueryClient();
+  const translate = useAddressTexts();
   const setSelectedAddress = useSetAtom(selectedAddressAtom);
-
-  function replaceAddress(addressId: string, replacement: Address | null): void {
-    queryClient.setQueryData(
-      createQueryKey('GET /addresses', {}),
-      (page) =>
-        page && { ...page, items: page.items.flatMap((item) => (item.id === addressId ? (replacement ?? []) : item)) },
-    );
+  const replaceSelectedAddress = (addressId: string, replacement: SelectedAddress | null): void =>
     setSelectedAddress((address) => (address?.id === addressId ? replacement : address));
-  }
 
-  const creation = useIdempotentMutation('POST /addresses', { invalidates: ['GET /addresses'] });
-  const update = useApiMutation('PUT /addresses/{addressId}', {
-    onSuccess: (address) => replaceAddress(address.id, address),
+  const creation = useQueuedMutation('POST /addresses', {
+    describe: ({ body: { label } }) => ({ label: translate('savingAddress', { label }) }),
   });
-  const deletion = useIdempotentMutation('DELETE /addresses/{addressId}', {
-    onSuccess: (_result, { params }) => replaceAddress(params.addressId, null),
+  const update = useQueuedMutation('PUT /addresses/{addressId}', {
+    describe: ({ params, body: { label } }) => ({
+      label: translate('savingAddress', { label }),
+      group: params.addressId,
+      correctionPath: `/address/${params.addressId}`,
+      replacesRefused: true,
+    }),
+  });
+  const deletion = useQueuedMutation('DELETE /addresses/{addressId}', {
+    describe: () => ({ label: translate('deletingAddress') }),
   });
   return {
-    createAddress: (body) => creation.mutateAsync({ body }),
-    updateAddress: (addressId, body) => update.mutateAsync({ params: { addressId }, body }),
-    deleteAddress: (addressId) => deletion.mutateAsync({ params: { addressId } }),
+    createAddress: async (body) => ({ ...body, id: (await creation.mutateAsync({ body })).id }),
+    async updateAddress(addressId, body) {
+      await update.mutateAsync({ params: { addressId }, body });
+      replaceSelectedAddress(addressId, { ...body, id: addressId });
+    },
+    async deleteAddress(addressId) {
+      await deletion.mutateAsync({ params: { addressId } });
+      replaceSelectedAddress(addressId, null);
+    },
   };
 }

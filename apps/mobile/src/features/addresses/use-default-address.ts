@@ -9,7 +9,7 @@ import { useServiceArea } from './use-service-area.ts';
 export function useDefaultAddress(): void {
   const { currency } = useCountry();
   const [selectedAddress, setSelectedAddress] = useAtom(selectedAddressAtom);
-  const newestAddress = useSavedAddresses()?.[0];
+  const newestAddress = useSavedAddresses()[0];
   const candidate = selectedAddress ? undefined : newestAddress;
   const { data: area } = useServiceArea(candidate);
   // After a change of country, the cache can still hold the previous country's answer.

@@ -2,6 +2,7 @@ import { defineTexts } from '../../i18n/i18n.ts';
 
 export const useRatingTexts = defineTexts('rating', {
   en: {
+    queuedRating: 'Your rating of #{{number}}',
     title: 'Rating',
     question: 'How was your order?',
     question_ride: 'How was your trip?',
@@ -26,6 +27,7 @@ export const useRatingTexts = defineTexts('rating', {
     cashback: 'You earned {{amount}} in cashback.',
   },
   es: {
+    queuedRating: 'Tu calificación de #{{number}}',
     title: 'Calificación',
     question: '¿Qué tal tu pedido?',
     question_ride: '¿Qué tal tu viaje?',

@@ -8,8 +8,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import Joi from 'joi';
 import { useWatch } from 'react-hook-form';
 import { useIdempotentMutation } from '../../api/mutations.ts';
-import { useOrderCommand } from '../../api/orders.ts';
 import { invalidateRoutes } from '../../api/queries.ts';
+import { useQueuedMutation } from '../../api/queued-mutations.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { useAppForm, type AppForm } from '../../ui/use-app-form.ts';
@@ -44,7 +44,9 @@ export function useRatingForm(order: Order): RatingForm {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
-  const ratingCommand = useOrderCommand('POST /orders/{orderId}/rating');
+  const ratingCommand = useQueuedMutation('POST /orders/{orderId}/rating', {
+    describe: () => ({ label: translate('queuedRating', { number: order.number }) }),
+  });
   const tipCommand = useIdempotentMutation('POST /orders/{orderId}/tip');
   const { currency } = order;
 

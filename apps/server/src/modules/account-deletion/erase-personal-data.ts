@@ -23,7 +23,9 @@ export async function erasePersonalData({ context, db, now }: Transaction, user:
   const ownOrderIds = db.selectFrom('orders').select('orders.id').where('customerId', '=', userId);
   const ownPaymentIds = db.selectFrom('payments').select('payments.id').where('userId', '=', userId);
   for (const table of USER_OWNED_TABLES) await db.deleteFrom(table).where('userId', '=', userId).execute();
-  await db.deleteFrom('photos').where('orderId', 'in', ownOrderIds).execute();
+  for (const table of ['photos', 'chatMessages', 'shareLinks'] as const)
+    await db.deleteFrom(table).where('orderId', 'in', ownOrderIds).execute();
+  await db.deleteFrom('chatMessages').where('courierId', '=', userId).execute();
   await db.deleteFrom('photos').where('userId', '=', userId).where('orderId', 'is', null).execute();
   await db.deleteFrom('offers').where('courierId', '=', userId).execute();
   await db.deleteFrom('courierStates').where('courierId', '=', userId).execute();

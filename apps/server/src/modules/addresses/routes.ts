@@ -17,6 +17,14 @@ function createNotFoundError(addressId: string): DomainError {
   return new DomainError('not_found', `addressId=${addressId} is not one of the caller's addresses`);
 }
 
+function getAddress(db: Database, addressId: string): Promise<Address> {
+  return db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('id', '=', addressId)
+    .executeTakeFirstOrThrow(() => createNotFoundError(addressId));
+}
+
 export const ADDRESS_HANDLERS = {
   'GET /addresses': async ({ context, actor }) => buildSinglePage(await listAddresses(context.db, actor.userId)),
   async 'POST /addresses'(request) {
@@ -36,19 +44,20 @@ export const ADDRESS_HANDLERS = {
         .values({ id, userId, label: body.label.trim(), ...normalizePlace(body) })
         .execute();
     });
-    return context.db
-      .selectFrom('addresses')
-      .selectAll()
-      .where('id', '=', resourceId)
-      .executeTakeFirstOrThrow(() => createNotFoundError(resourceId));
+    return getAddress(context.db, resourceId);
   },
-  'PUT /addresses/{addressId}': ({ context, actor, params, body }) =>
-    context.db
-      .updateTable('addresses')
-      .set({ label: body.label.trim(), ...normalizePlace(body) })
-      .where(({ and }) => and({ id: params.addressId, userId: actor.userId }))
-      .returningAll()
-      .executeTakeFirstOrThrow(() => createNotFoundError(params.addressId)),
+  async 'PUT /addresses/{addressId}'(request) {
+    const { context, actor, params, body } = request;
+    await runCommand(request, params.addressId, ({ db }) =>
+      db
+        .updateTable('addresses')
+        .set({ label: body.label.trim(), ...normalizePlace(body) })
+        .where(({ and }) => and({ id: params.addressId, userId: actor.userId }))
+        .returning('id')
+        .executeTakeFirstOrThrow(() => createNotFoundError(params.addressId)),
+    );
+    return getAddress(context.db, params.addressId);
+  },
   async 'DELETE /addresses/{addressId}'(request) {
     const { addressId } = request.params;
     await runCommand(request, addressId, ({ db }) =>

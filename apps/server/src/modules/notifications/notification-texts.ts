@@ -1,10 +1,12 @@
+import type { NotificationData } from '@superapp/domain/contract/contact.ts';
 import type { Language } from '@superapp/domain/countries.ts';
 import { MERCHANT_RESPONSE_TIMEOUT_MS, OFFER_TTL_MS, SECOND_MS } from '@superapp/domain/timeouts.ts';
-import type { Notification } from '../../adapters/messaging.ts';
 
 /** Each language has a title and a body. `{number}` stands for the order's short number. */
 export interface NotificationTemplate extends Record<Language, readonly [title: string, body: string]> {
-  audience: Notification['data']['audience'];
+  audience: NotificationData['audience'];
+  /** Defaults to `order`. */
+  subject?: NotificationData['subject'];
   ttlSeconds?: number;
 }
 
@@ -22,6 +24,7 @@ export const NOTIFICATION_TEMPLATES = {
   },
   job_offer: {
     audience: 'courier',
+    subject: 'offer',
     ttlSeconds: OFFER_TTL_MS / SECOND_MS,
     es: ['Tienes una oferta', 'Ábrela antes de que venza.'],
     en: ['You have a job offer', 'Open it before it expires.'],
@@ -35,6 +38,18 @@ export const NOTIFICATION_TEMPLATES = {
     audience: 'courier',
     es: ['Ya no tienes el trabajo #{number}', 'Fue cancelado o reasignado.'],
     en: ['Job #{number} is no longer yours', 'It was cancelled or reassigned.'],
+  },
+  message_from_customer: {
+    audience: 'courier',
+    subject: 'chat',
+    es: ['Tu cliente te escribió', 'Abre el chat del trabajo #{number}.'],
+    en: ['Your customer wrote to you', 'Open the chat of job #{number}.'],
+  },
+  message_from_courier: {
+    audience: 'customer',
+    subject: 'chat',
+    es: ['Tienes un mensaje nuevo', 'Abre el chat para leerlo.'],
+    en: ['You have a new message', 'Open the chat to read it.'],
   },
   order_accepted: {
     audience: 'customer',

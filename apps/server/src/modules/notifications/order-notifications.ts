@@ -2,6 +2,7 @@ import type { OrderActorRole, OrderEventType, OrderType } from '@superapp/domain
 import type { ServerContext } from '../../context.ts';
 import type { Row } from '../../db/database.ts';
 import { NOTIFICATION_TEMPLATES, type NotificationKind, type NotificationTemplate } from './notification-texts.ts';
+import { listPushTokens, recordPushResults } from './push-tokens.ts';
 
 type KindsByEvent = Partial<Record<OrderEventType, NotificationKind[]>>;
 
@@ -51,12 +52,13 @@ export function listNotificationKinds(
 
 /** Job: sends one notification to each recipient, in that recipient's language. */
 export async function sendOrderNotification(
-  { db, notifier }: ServerContext,
+  context: ServerContext,
   { kind, orderId, courierId }: { kind: NotificationKind; orderId: string; courierId?: string },
 ): Promise<void> {
+  const { db, notifier } = context;
   if (!notifier) return;
   const template: NotificationTemplate = NOTIFICATION_TEMPLATES[kind];
-  const { audience, ttlSeconds } = template;
+  const { audience, subject = 'order', ttlSeconds } = template;
   const recipients = await db
     .selectFrom(['orders', 'users'])
     .select(['users.id as userId', 'language', 'number'])
@@ -69,10 +71,16 @@ export async function sendOrderNotification(
     .execute();
   if (recipients.length === 0) return;
 
-  await notifier.sendNotifications(
+  const devices = await listPushTokens(
+    context,
+    recipients.map(({ userId }) => userId),
+  );
+  const results = await notifier.sendNotifications(
     recipients.map(({ userId, language, number }) => {
       const [title = '', body = ''] = template[language].map((text) => text.replace('{number}', number));
-      return { userId, title, body, data: { audience, orderId }, ttlSeconds };
+      const pushTokens = devices.filter((device) => device.userId === userId).map(({ pushToken }) => pushToken);
+      return { userId, pushTokens, title, body, data: { audience, subject, orderId }, ttlSeconds };
     }),
   );
+  await recordPushResults(context, results);
 }

@@ -41,7 +41,7 @@ export function requiresAgeCheck(order: OrderRow): boolean {
   return order.items.some((line) => line.ageRestricted);
 }
 
-function formatTimestamp(date: Date | null): string | null {
+export function formatTimestamp(date: Date | null): string | null {
   return date?.toISOString() ?? null;
 }
 

@@ -14,6 +14,9 @@ const RETENTION_RULES: { table: keyof DB; column: string; retentionMs: number; c
   { table: 'signInSends', column: 'createdAt', retentionMs: DAY_MS },
   { table: 'idempotencyKeys', column: 'createdAt', retentionMs: 7 * DAY_MS },
   { table: 'images', column: 'createdAt', retentionMs: 7 * DAY_MS, condition: IS_IMAGE_UNATTACHED },
+  { table: 'shareLinks', column: 'expiresAt', retentionMs: 0 },
+  { table: 'pushTickets', column: 'createdAt', retentionMs: DAY_MS },
+  { table: 'chatMessages', column: 'createdAt', retentionMs: 30 * DAY_MS },
   { table: 'photos', column: 'createdAt', retentionMs: 7 * DAY_MS, condition: sql`order_id IS NULL` },
   {
     table: 'paymentRequests',

@@ -1,6 +1,7 @@
 import type { RouteBody } from '@superapp/domain/contract/index.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
-import type { Command } from '../../command.ts';
+import { runCommand, type Command } from '../../command.ts';
+import type { Transaction } from '../../context.ts';
 import { isUniqueViolation, type Database } from '../../db/database.ts';
 import { runTransaction } from '../../transaction.ts';
 import { parseDestination } from '../auth/destinations.ts';
@@ -21,20 +22,21 @@ async function assertNoActiveOrder(db: Database, userId: string): Promise<void> 
     });
 }
 
-export function updateProfile(
-  { context, actor }: Command,
+export async function updateProfile(
+  command: Command,
   { name, country, language }: RouteBody<'PATCH /me'>,
 ): Promise<void> {
-  return runTransaction(context, async (transaction) => {
-    const user = await lockUser(transaction, actor.userId);
-    if (country && country !== user.country) await assertNoActiveOrder(transaction.db, user.id);
-    await transaction.db
+  const { userId } = command.actor;
+  async function updateUser({ db, publishEvent }: Transaction): Promise<void> {
+    if (country && country !== command.actor.country) await assertNoActiveOrder(db, userId);
+    await db
       .updateTable('users')
-      .set({ name: name?.trim() ?? user.name, country, language })
-      .where('id', '=', user.id)
+      .set(({ ref }) => ({ name: name?.trim() ?? ref('name'), country, language }))
+      .where('id', '=', userId)
       .execute();
-    transaction.publishEvent({ type: 'account', userId: user.id });
-  });
+    publishEvent({ type: 'account', userId });
+  }
+  await runCommand(command, userId, updateUser, { updatesUser: true });
 }
 
 export async function changePhone(

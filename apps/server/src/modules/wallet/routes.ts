@@ -4,6 +4,7 @@ import type { RouteHandlers } from '../../http/route-handlers.ts';
 import { getActorCountry } from '../auth/sessions.ts';
 import { createEmptyWallet, lockWallet } from '../ledger/balances.ts';
 import { chargeImmediately } from '../payments/charge-immediately.ts';
+import { buildPaymentView, selectPaymentRecords } from '../payments/payment-view.ts';
 
 export const WALLET_HANDLERS = {
   async 'GET /wallet'({ context, actor }) {
@@ -41,6 +42,15 @@ export const WALLET_HANDLERS = {
       'walletTransactions.sequence',
       query,
       (row) => ({ ...row, createdAt: row.createdAt.toISOString() }),
+    ),
+  'GET /wallet/payments': ({ context, actor: { userId }, query }) =>
+    fetchPageBySequence(
+      selectPaymentRecords(context.db)
+        .where(({ and }) => and({ userId, purpose: query.purpose }))
+        .where('status', 'in', ['pending', 'authorised', 'captured']),
+      'sequence',
+      query,
+      (record) => buildPaymentView(record, 'payer'),
     ),
   'POST /wallet/topups': (request) =>
     chargeImmediately(request, { ...request.body, paymentMethod: 'card' }, () => {
