@@ -46,7 +46,7 @@ export function createPool(databaseUrl: string, { poolSize = 10, onConnectionErr
 
 /** Makes each connection parse and plan `statement` only once. */
 export function markAsPrepared(statement: string): void {
-  preparedStatementNames.set(statement, hash('sha1', statement));
+  if (!preparedStatementNames.has(statement)) preparedStatementNames.set(statement, hash('sha1', statement));
 }
 
 function adaptClient(client: pg.PoolClient): PostgresPoolClient {
@@ -75,8 +75,8 @@ export function createDatabase(pool: pg.Pool): Database {
 }
 
 /** Encodes a `jsonb` parameter. `pg` would otherwise encode an array as a PostgreSQL array. */
-export function encodeJson<Value>(value: Value): RawBuilder<Value> {
-  return sql<Value>`${JSON.stringify(value)}::jsonb`;
+export function encodeJson<Value>(value: Value): Value {
+  return JSON.stringify(value) as Value;
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {

@@ -13,7 +13,7 @@ class Placeholder {
   }
 }
 
-type Placeholders<Values> = { readonly [Name in keyof Values]-?: RawBuilder<Values[Name]> };
+type Placeholders<Values> = { readonly [Name in keyof Values]-?: RawBuilder<Exclude<Values[Name], undefined>> };
 
 /**
  * For queries on hot paths: `buildQuery` runs and compiles once, and PostgreSQL plans it once per connection. Use it
@@ -76,4 +76,25 @@ export function defineLookup<IdColumn extends string, ResultRow extends Record<I
     const rowsById = new Map<string, ResultRow>((await selectRows(db, { ids })).map((row) => [row[idColumn], row]));
     return ids.map((id) => rowsById.get(id));
   });
+}
+
+/** Like `defineStatement`, for inserts and updates whose set of columns varies. It compiles once per distinct set. */
+export function defineStatementPerColumnSet<Values extends object, ResultRow>(
+  buildQuery: (db: Database, columns: Placeholders<Values>) => Compilable<ResultRow>,
+): (db: Database, values: Values) => Promise<ResultRow[]> {
+  const statementsByColumns = new Map<string, (db: Database, values: Values) => Promise<ResultRow[]>>();
+  return (db, values) => {
+    const names = (Object.keys(values) as (keyof Values)[]).filter((name) => values[name] !== undefined);
+    const key = names.join();
+    const executeStatement =
+      statementsByColumns.get(key) ??
+      defineStatement<Values, ResultRow>((compilingDb, placeholders) =>
+        buildQuery(
+          compilingDb,
+          Object.fromEntries(names.map((name) => [name, placeholders[name]])) as Placeholders<Values>,
+        ),
+      );
+    statementsByColumns.set(key, executeStatement);
+    return executeStatement(db, values);
+  };
 }

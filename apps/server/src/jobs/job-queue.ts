@@ -1,6 +1,6 @@
 import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
-import type { Database } from '../db/database.ts';
+import { markAsPrepared, type Database } from '../db/database.ts';
 import type { NotificationKind } from '../modules/notifications/notification-texts.ts';
 
 /** Payloads hold identifiers only. Every handler is idempotent, because a job can run more than once. */
@@ -42,8 +42,13 @@ export interface JobQueue {
   close(): Promise<void>;
 }
 
-function adaptDatabase(db: Database): PgBoss.Db {
-  return { executeSql: (text, values) => db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values)) };
+function adaptDatabase(db: Database, { isPrepared = false } = {}): PgBoss.Db {
+  return {
+    executeSql(text, values) {
+      if (isPrepared) markAsPrepared(text);
+      return db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values));
+    },
+  };
 }
 
 export async function createJobQueue(
@@ -68,7 +73,10 @@ export async function createJobQueue(
   return {
     async insertJobs(transactionDb, jobs) {
       for (const { name, data, delaySeconds } of jobs) {
-        await boss.send(name, data, { startAfter: delaySeconds, db: adaptDatabase(transactionDb) });
+        await boss.send(name, data, {
+          startAfter: delaySeconds,
+          db: adaptDatabase(transactionDb, { isPrepared: true }),
+        });
       }
     },
     async runBatch(name, handlers, options) {

@@ -89,5 +89,7 @@ export function listNearbyMerchants(
       ]),
     );
   }
-  return query.orderBy('planarDistance').orderBy('id').limit(limit).execute();
+  // The index orders by distance alone, so ties are fetched whole and then ordered by id.
+  const nearestMerchants = query.orderBy('planarDistance').fetch(limit, 'with ties').as('nearest');
+  return db.selectFrom(nearestMerchants).selectAll().orderBy('planarDistance').orderBy('id').limit(limit).execute();
 }

@@ -1,8 +1,13 @@
 import { isOrderActive } from '@superapp/domain/order-transitions.ts';
-import type { PaymentPurposePolicy } from '../../context.ts';
+import type { PaymentPurposePolicy, Transaction } from '../../context.ts';
 import { requireColumn } from '../../require-field.ts';
 import { endOrder } from './end-order.ts';
+import type { OrderRow } from './policies/order-type-policy.ts';
 import { lockOrder, SYSTEM_ACTOR, transitionOrder, updateOrder } from './transition-order.ts';
+
+export async function confirmOrderPayment(transaction: Transaction, order: OrderRow): Promise<void> {
+  await transitionOrder(transaction, order, 'confirm_payment', SYSTEM_ACTOR, { placedAt: transaction.now });
+}
 
 export const ORDER_PAYMENT_POLICY: PaymentPurposePolicy = {
   createCreditEntries: (_transaction, payment) => [
@@ -19,7 +24,7 @@ export const ORDER_PAYMENT_POLICY: PaymentPurposePolicy = {
         );
       await updateOrder(transaction, order, hasCaptureFailed ? { attentionReason: 'capture_failed' } : {});
     } else if (payment.status === 'authorised') {
-      await transitionOrder(transaction, order, 'confirm_payment', SYSTEM_ACTOR, { placedAt: transaction.now });
+      await confirmOrderPayment(transaction, order);
     } else if (payment.status === 'captured') {
       await endOrder(transaction, order, 'deliver', SYSTEM_ACTOR);
     } else {

@@ -2,21 +2,28 @@ import type { Order, OrderRequest, Quote } from '@superapp/domain/contract/order
 import { DomainError } from '@superapp/domain/errors.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import { addMilliseconds, PAYMENT_PENDING_TIMEOUT_MS } from '@superapp/domain/timeouts.ts';
+import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { runCommand, type Command } from '../../command.ts';
 import type { Actor, Transaction } from '../../context.ts';
 import { encodeJson } from '../../db/database.ts';
+import type { Orders } from '../../db/generated/schema.ts';
+import { defineStatementPerColumnSet } from '../../db/statements.ts';
 import { generateAlphanumericCode, generateNumericCode } from '../../random-codes.ts';
 import { getAreaName, normalizePlace } from '../addresses/places.ts';
 import { attachPhoto } from '../media/attach-photo.ts';
 import { createPayment, requestAuthorisation } from '../payments/authorise-payment.ts';
 import { createDeclineError } from '../payments/payment-view.ts';
 import { getOrderView } from './order-queries.ts';
-import type { OrderRow } from './policies/order-type-policy.ts';
+import { confirmOrderPayment } from './payment-purposes.ts';
 import { draftOrder, priceDraft, type OrderDraft } from './quote-order.ts';
-import { SYSTEM_ACTOR, transitionOrder } from './transition-order.ts';
+import { lockOrder } from './transition-order.ts';
 
 const ORDER_NUMBER_LENGTH = 4;
+
+const insertOrder = defineStatementPerColumnSet<Insertable<Orders>, unknown>((db, columns) =>
+  db.insertInto('orders').values(columns),
+);
 
 function assertRequestMatchesQuote({ paymentMethod, expectedTotal, type }: OrderRequest, quote: Quote): void {
   const { currency, total, outstandingBalance } = quote;
@@ -48,59 +55,55 @@ function assertRequestMatchesQuote({ paymentMethod, expectedTotal, type }: Order
   }
 }
 
-/** Stores the order with a copy of its prices, rates and addresses. */
-async function insertOrder(
+/** An order keeps a copy of its prices, rates and addresses. */
+async function buildOrder(
   transaction: Transaction,
   actor: Actor,
   id: string,
   draft: OrderDraft,
   request: OrderRequest,
-): Promise<OrderRow> {
-  const { db, now } = transaction;
+): Promise<Insertable<Orders>> {
+  const { now } = transaction;
   const { quote, promotion } = await priceDraft(transaction, actor, draft);
   assertRequestMatchesQuote(request, quote);
   const { zone } = draft;
-  return db
-    .insertInto('orders')
-    .values({
-      id,
-      number: generateAlphanumericCode(ORDER_NUMBER_LENGTH),
-      status: 'payment_pending',
-      country: zone.country,
-      zoneId: zone.id,
-      customerId: actor.userId,
-      preparationMinutes: 0,
-      commissionBps: 0,
-      cashbackBps: 0,
-      ...draft.columns,
-      items: encodeJson(quote.items),
-      pickup: normalizePlace(draft.pickup),
-      dropoff: normalizePlace(request.dropoff),
-      dropoffArea: getAreaName(request.dropoff, zone),
-      distanceMeters: draft.route.distanceMeters,
-      roadFactor: draft.route.roadFactor,
-      route: draft.route.path && encodeJson(draft.route.path),
-      note: request.note?.trim() || null,
-      photoId: request.photoId ?? null,
-      currency: quote.currency,
-      ...draft.charges,
-      discount: quote.discount,
-      total: quote.total,
-      outstandingToCollect: quote.outstandingBalance,
-      courierShareBps: zone.courierShareBps,
-      promotionId: promotion?.id ?? null,
-      promotionTerms: promotion
-        ? { kind: promotion.kind, value: promotion.value, maxDiscount: promotion.maxDiscount }
-        : null,
-      paymentMethod: request.paymentMethod,
-      paymentId: randomUUID(),
-      deliveryCode: generateNumericCode(LIMITS.deliveryCodeLength),
-      deadlineAt: addMilliseconds(now, PAYMENT_PENDING_TIMEOUT_MS),
-      createdAt: now,
-      updatedAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return {
+    id,
+    number: generateAlphanumericCode(ORDER_NUMBER_LENGTH),
+    status: 'payment_pending',
+    country: zone.country,
+    zoneId: zone.id,
+    customerId: actor.userId,
+    preparationMinutes: 0,
+    commissionBps: 0,
+    cashbackBps: 0,
+    ...draft.columns,
+    items: encodeJson(quote.items),
+    pickup: normalizePlace(draft.pickup),
+    dropoff: normalizePlace(request.dropoff),
+    dropoffArea: getAreaName(request.dropoff, zone),
+    distanceMeters: draft.route.distanceMeters,
+    roadFactor: draft.route.roadFactor,
+    route: draft.route.path && encodeJson(draft.route.path),
+    note: request.note?.trim() || null,
+    photoId: request.photoId ?? null,
+    currency: quote.currency,
+    ...draft.charges,
+    discount: quote.discount,
+    total: quote.total,
+    outstandingToCollect: quote.outstandingBalance,
+    courierShareBps: zone.courierShareBps,
+    promotionId: promotion?.id ?? null,
+    promotionTerms: promotion
+      ? { kind: promotion.kind, value: promotion.value, maxDiscount: promotion.maxDiscount }
+      : null,
+    paymentMethod: request.paymentMethod,
+    paymentId: randomUUID(),
+    deliveryCode: generateNumericCode(LIMITS.deliveryCodeLength),
+    deadlineAt: addMilliseconds(now, PAYMENT_PENDING_TIMEOUT_MS),
+    createdAt: now,
+    updatedAt: now,
+  };
 }
 
 export async function placeOrder(command: Command, request: OrderRequest): Promise<Order> {
@@ -111,7 +114,8 @@ export async function placeOrder(command: Command, request: OrderRequest): Promi
 
   const newOrderId = randomUUID();
   const { resourceId: orderId, result: attempt } = await runCommand(command, newOrderId, async (transaction) => {
-    const order = await insertOrder(transaction, actor, newOrderId, await draftPromise, request);
+    const order = await buildOrder(transaction, actor, newOrderId, await draftPromise, request);
+    await insertOrder(transaction.db, order);
     if (order.photoId) await attachPhoto(transaction, actor.userId, order.photoId, order.id);
     const newAttempt = await createPayment(transaction, {
       id: order.paymentId,
@@ -125,7 +129,7 @@ export async function placeOrder(command: Command, request: OrderRequest): Promi
       merchantId: order.merchantId,
     });
     if (newAttempt.payment.status === 'authorised')
-      await transitionOrder(transaction, order, 'confirm_payment', SYSTEM_ACTOR, { placedAt: transaction.now });
+      await confirmOrderPayment(transaction, await lockOrder(transaction, order.id));
     return newAttempt;
   });
   if (attempt) await requestAuthorisation(context, attempt);

@@ -13,9 +13,10 @@ import {
   DISPATCH_TIMEOUT_MS,
   MERCHANT_RESPONSE_TIMEOUT_MS,
 } from '@superapp/domain/timeouts.ts';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import { encodeJson, type Row } from '../../db/database.ts';
-import { defineStatement } from '../../db/statements.ts';
+import { defineStatement, defineStatementPerColumnSet } from '../../db/statements.ts';
 import { listNotificationKinds } from '../notifications/order-notifications.ts';
 import type { OrderRow } from './policies/order-type-policy.ts';
 
@@ -33,7 +34,6 @@ export type OrderChanges = Partial<Omit<OrderRow, 'id' | 'sequence' | 'status' |
 /** The event of an action. Actions that are not listed record the new status. */
 const EVENT_TYPE_BY_ACTION: Partial<Record<OrderAction, (order: OrderRow) => OrderEventType>> = {
   mark_ready: () => 'ready',
-  remove_line: () => 'line_removed',
   release_courier: () => 'courier_released',
   arrive: (order) => (order.status === 'picked_up' ? 'arrived_at_dropoff' : 'arrived_at_pickup'),
   record_receipt: () => 'receipt_recorded',
@@ -44,9 +44,25 @@ const selectLockedOrder = defineStatement<{ orderId: string }, OrderRow>((db, { 
   db.selectFrom('orders').selectAll().where('id', '=', orderId).forNoKeyUpdate(),
 );
 
-const insertEvent = defineStatement<Row<'orderEvents'>, unknown>(
-  (db, { orderId, version, status, type, actorRole, actorId, deviceTime, createdAt }) =>
-    db.insertInto('orderEvents').values({ orderId, version, status, type, actorRole, actorId, deviceTime, createdAt }),
+type EventColumns = Pick<Row<'orderEvents'>, 'actorRole' | 'actorId' | 'deviceTime'> & { eventType: OrderEventType };
+
+/** Updates the order if it is still at the previous version, and records the event, if any, in the same statement. */
+const updateOrderRow = defineStatementPerColumnSet<Partial<OrderRow & EventColumns>, unknown>(
+  (db, { id, eventType, actorRole, actorId, deviceTime, ...changes }) => {
+    const update = db
+      .updateTable('orders')
+      .set(changes)
+      .where('id', '=', id)
+      .where('version', '=', sql<number>`${changes.version} - 1`)
+      .returning(['id', 'version', 'status', 'updatedAt']);
+    if (!eventType) return update;
+    return db
+      .with('updatedOrder', () => update)
+      .insertInto('orderEvents')
+      .columns(['orderId', 'version', 'status', 'createdAt', 'type', 'actorRole', 'actorId', 'deviceTime'])
+      .expression(sql`SELECT *, ${eventType}, ${actorRole}, ${actorId}, ${deviceTime} FROM updated_order`)
+      .returning('orderId');
+  },
 );
 
 export function createOrderNotFoundError(orderId: string): DomainError {
@@ -79,34 +95,28 @@ async function writeOrder(
   const { db, now } = transaction;
   const allChanges = { ...changes, version: order.version + 1, updatedAt: now };
   const updatedOrder = { ...order, ...allChanges };
-  await db
-    .updateTable('orders')
-    .set({
-      ...allChanges,
-      items: changes.items && encodeJson(changes.items),
-      removedItems: changes.removedItems && encodeJson(changes.removedItems),
-    })
-    .where(({ and }) => and({ id: order.id, version: order.version }))
-    .returning('id')
-    .executeTakeFirstOrThrow(
-      () =>
-        new Error(`version=${order.version} of orderId=${order.id} is stale; use the row that the last write returned`),
+  const updatedRows = await updateOrderRow(db, {
+    id: order.id,
+    ...allChanges,
+    ...Object.fromEntries(
+      Object.entries(changes).flatMap(([column, value]) => (Array.isArray(value) ? [[column, encodeJson(value)]] : [])),
+    ),
+    ...(event && {
+      eventType: event.type,
+      actorRole: event.actor.role,
+      actorId: event.actor.userId,
+      deviceTime: event.actor.deviceTime ?? null,
+    }),
+  });
+  if (updatedRows.length === 0) {
+    throw new Error(
+      `version=${order.version} of orderId=${order.id} is stale; use the row that the last write returned`,
     );
+  }
 
-  const { id: orderId, version, status, customerId, merchantId } = updatedOrder;
+  const { id: orderId, customerId, merchantId } = updatedOrder;
   if (event) {
-    const { role: actorRole, userId: actorId, deviceTime = null } = event.actor;
-    await insertEvent(db, {
-      orderId,
-      version,
-      status,
-      type: event.type,
-      actorRole,
-      actorId,
-      deviceTime,
-      createdAt: now,
-    });
-    for (const kind of listNotificationKinds(updatedOrder, event.type, actorRole)) {
+    for (const kind of listNotificationKinds(updatedOrder, event.type, event.actor.role)) {
       transaction.enqueueJob({
         name: 'send_notification',
         data: { kind, orderId, courierId: order.courierId ?? undefined },

@@ -1,6 +1,9 @@
 import { SECOND_MS } from '@superapp/domain/timeouts.ts';
+import type { Insertable } from 'kysely';
 import type { AuthorisationResult } from '../../adapters/payment-gateway.ts';
 import type { ServerContext, Transaction } from '../../context.ts';
+import type { Payments } from '../../db/generated/schema.ts';
+import { defineStatementPerColumnSet } from '../../db/statements.ts';
 import { runTransaction } from '../../transaction.ts';
 import { callGateway, GATEWAY_TIMEOUT_MS, getPaymentGateway } from './call-gateway.ts';
 import { getCard } from './cards.ts';
@@ -22,6 +25,10 @@ export interface PaymentAttempt {
   cardToken?: string;
 }
 
+const insertPayment = defineStatementPerColumnSet<Insertable<Payments>, PaymentRow>((db, columns) =>
+  db.insertInto('payments').values(columns).returningAll(),
+);
+
 /** Records a payment. Wallet funds are held at once; a card attempt commits with its reconciliation job. */
 export async function createPayment(
   transaction: Transaction,
@@ -31,16 +38,12 @@ export async function createPayment(
   const isPending = requiresGateway(fields);
   if (isPending) getPaymentGateway(context);
   const card = isPending ? await getCard(db, fields.userId, cardId) : undefined;
-  const payment = await db
-    .insertInto('payments')
-    .values({
-      ...fields,
-      status: isPending ? 'pending' : 'authorised',
-      card: card ? { brand: card.brand, last4: card.last4 } : null,
-      createdAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const [payment] = (await insertPayment(db, {
+    ...fields,
+    status: isPending ? 'pending' : 'authorised',
+    card: card ? { brand: card.brand, last4: card.last4 } : null,
+    createdAt: now,
+  })) as [PaymentRow];
 
   await postPaymentEntries(
     transaction,
