@@ -75,8 +75,8 @@ export function createDatabase(pool: pg.Pool): Database {
 }
 
 /** Encodes a `jsonb` parameter. `pg` would otherwise encode an array as a PostgreSQL array. */
-export function encodeJson<Value>(value: Value): Value {
-  return JSON.stringify(value) as Value;
+export function encodeJson<Value>(value: Value): RawBuilder<Value> {
+  return sql<Value>`${JSON.stringify(value)}::jsonb`;
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {

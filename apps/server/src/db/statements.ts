@@ -78,7 +78,10 @@ export function defineLookup<IdColumn extends string, ResultRow extends Record<I
   });
 }
 
-/** Like `defineStatement`, for inserts and updates whose set of columns varies. It compiles once per distinct set. */
+/**
+ * Like `defineStatement`, for inserts and updates whose set of columns varies. It compiles once per distinct set.
+ * Array values are encoded for `jsonb` columns.
+ */
 export function defineStatementPerColumnSet<Values extends object, ResultRow>(
   buildQuery: (db: Database, columns: Placeholders<Values>) => Compilable<ResultRow>,
 ): (db: Database, values: Values) => Promise<ResultRow[]> {
@@ -95,6 +98,9 @@ export function defineStatementPerColumnSet<Values extends object, ResultRow>(
         ),
       );
     statementsByColumns.set(key, executeStatement);
-    return executeStatement(db, values);
+    const encodedArrays = names
+      .filter((name) => Array.isArray(values[name]))
+      .map((name) => [name, JSON.stringify(values[name])] as const);
+    return executeStatement(db, { ...values, ...Object.fromEntries(encodedArrays) });
   };
 }

@@ -6,7 +6,6 @@ import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { runCommand, type Command } from '../../command.ts';
 import type { Actor, Transaction } from '../../context.ts';
-import { encodeJson } from '../../db/database.ts';
 import type { Orders } from '../../db/generated/schema.ts';
 import { defineStatementPerColumnSet } from '../../db/statements.ts';
 import { generateAlphanumericCode, generateNumericCode } from '../../random-codes.ts';
@@ -78,13 +77,13 @@ async function buildOrder(
     commissionBps: 0,
     cashbackBps: 0,
     ...draft.columns,
-    items: encodeJson(quote.items),
+    items: quote.items,
     pickup: normalizePlace(draft.pickup),
     dropoff: normalizePlace(request.dropoff),
     dropoffArea: getAreaName(request.dropoff, zone),
     distanceMeters: draft.route.distanceMeters,
     roadFactor: draft.route.roadFactor,
-    route: draft.route.path && encodeJson(draft.route.path),
+    route: draft.route.path,
     note: request.note?.trim() || null,
     photoId: request.photoId ?? null,
     currency: quote.currency,

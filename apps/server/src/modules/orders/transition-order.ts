@@ -15,7 +15,7 @@ import {
 } from '@superapp/domain/timeouts.ts';
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import { encodeJson, type Row } from '../../db/database.ts';
+import type { Row } from '../../db/database.ts';
 import { defineStatement, defineStatementPerColumnSet } from '../../db/statements.ts';
 import { listNotificationKinds } from '../notifications/order-notifications.ts';
 import type { OrderRow } from './policies/order-type-policy.ts';
@@ -98,9 +98,6 @@ async function writeOrder(
   const updatedRows = await updateOrderRow(db, {
     id: order.id,
     ...allChanges,
-    ...Object.fromEntries(
-      Object.entries(changes).flatMap(([column, value]) => (Array.isArray(value) ? [[column, encodeJson(value)]] : [])),
-    ),
     ...(event && {
       eventType: event.type,
       actorRole: event.actor.role,
