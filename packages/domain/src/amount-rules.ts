@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import type { Currency } from './countries.ts';
 import { DomainError } from './errors.ts';
+import { LIMITS } from './limits.ts';
 
 export interface AmountRange {
   minimum: number;
@@ -18,6 +19,8 @@ export const REFERENCE_AMOUNTS: Record<Currency, number> = {
   DOP: 5000,
   JMD: 15_000,
 };
+
+export const PRICE_RANGE: AmountRange = { minimum: 0, maximum: LIMITS.amount };
 
 export function getTopUpRange(currency: Currency): AmountRange {
   return { minimum: 100, maximum: 1000 * REFERENCE_AMOUNTS[currency] };

@@ -55,3 +55,31 @@ export function getOpeningState(hours: readonly OpeningInterval[], country: Coun
   const nextRange = ranges.find(({ start }) => start > currentMinute);
   return { isOpen: false, changesAt: nextRange ? convertMinuteToDate(nextRange.start) : null };
 }
+
+export const DAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;
+export type Weekday = (typeof DAYS_FROM_MONDAY)[number];
+export type TimeInterval = Omit<OpeningInterval, 'day'>;
+
+export const ALL_DAY: TimeInterval = { open: '00:00', close: '00:00' };
+
+export function isAllDay({ open, close }: TimeInterval): boolean {
+  return open === ALL_DAY.open && close === ALL_DAY.close;
+}
+
+export function listDayIntervals(hours: readonly OpeningInterval[], day: number): OpeningInterval[] {
+  return hours
+    .filter((interval) => interval.day === day)
+    .sort((first, second) => first.open.localeCompare(second.open));
+}
+
+/** Gives each of `days` exactly `intervals`. */
+export function replaceIntervals(
+  hours: readonly OpeningInterval[],
+  days: readonly number[],
+  intervals: readonly TimeInterval[],
+): OpeningInterval[] {
+  return [
+    ...hours.filter(({ day }) => !days.includes(day)),
+    ...days.flatMap((day) => intervals.map(({ open, close }) => ({ day, open, close }))),
+  ];
+}

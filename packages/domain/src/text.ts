@@ -11,3 +11,10 @@ export function normalizeText(text: string): string {
 export function countCharacters(text: string): number {
   return text.replace(/[\u{10000}-\u{10ffff}]/gu, '_').length;
 }
+
+export function includesEveryWord(text: string, searchText: string): boolean {
+  const normalizedText = normalizeText(text);
+  return normalizeText(searchText)
+    .split(' ')
+    .every((word) => normalizedText.includes(word));
+}

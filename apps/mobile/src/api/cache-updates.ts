@@ -1,3 +1,4 @@
+import type { RouteKey } from '@superapp/domain/contract/index.ts';
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import type { UserChannelData } from '@superapp/domain/contract/realtime.ts';
 import { isOrderActive } from '@superapp/domain/order-transitions.ts';
@@ -5,6 +6,14 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Store } from '../state/persistence.ts';
 import { updateUserAtom } from '../state/session.ts';
 import { createQueryKey, invalidateRoutes } from './queries.ts';
+
+/** The queries that a change to the caller's own merchant or its catalogue makes stale. */
+export const CATALOGUE_QUERY_ROUTES: RouteKey[] = [
+  'GET /merchant',
+  'GET /merchant/sections',
+  'GET /merchant/items',
+  'GET /merchant/items/{itemId}',
+];
 
 /** Restarts a fetch in progress, whose response may predate a value that was just written to the cache. */
 export function restartFetch(queryClient: QueryClient, queryKey: readonly unknown[]): void {
@@ -69,6 +78,6 @@ export function applyUserChannelData(queryClient: QueryClient, store: Store, dat
     case 'wallet':
       return invalidateRoutes(queryClient, 'GET /wallet', 'GET /wallet/transactions', 'GET /wallet/payments');
     case 'merchant':
-      return invalidateRoutes(queryClient, 'GET /merchant');
+      return invalidateRoutes(queryClient, ...CATALOGUE_QUERY_ROUTES);
   }
 }

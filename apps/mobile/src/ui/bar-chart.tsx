@@ -15,9 +15,9 @@ const useChartTexts = defineTexts('barChart', {
   es: { previous: 'Barra anterior: {{title}}', next: 'Barra siguiente: {{title}}' },
 });
 
-const CHART_HEIGHT = 200;
+const MIN_CHART_HEIGHT = 200;
 const PLOT_TOP = 8;
-const PLOT_BOTTOM = CHART_HEIGHT - 24;
+const AXIS_HEIGHT = 24;
 const MAX_BAR_WIDTH = 44;
 const MAX_GRID_INTERVALS = 4;
 const MIN_LABEL_SPACING = 64;
@@ -50,7 +50,7 @@ function listGridValues(maxValue: number): number[] {
 export function BarChart({ title, bars, formatValue }: BarChartProps): ReactNode {
   const translate = useChartTexts();
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [requestedIndex, setRequestedIndex] = useState(Infinity);
   const selectedIndex = Math.max(0, Math.min(requestedIndex, bars.length - 1));
   const selectedBar = bars[selectedIndex];
@@ -58,16 +58,17 @@ export function BarChart({ title, bars, formatValue }: BarChartProps): ReactNode
   const gridValues = listGridValues(Math.max(0, ...bars.map(({ value }) => value)));
   const gridLabels = gridValues.map((value) => formatValue(value).replace(/\.00$/, ''));
   const plotLeft = Math.max(...gridLabels.map(({ length }) => length)) * LABEL_CHARACTER_WIDTH + 12;
+  const plotBottom = height - AXIS_HEIGHT;
   const slotWidth = (width - plotLeft) / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.7);
   const labelInterval = Math.ceil(MIN_LABEL_SPACING / slotWidth);
   const labelProps = { fill: colors.mutedText, fontSize: 11, fontFamily: FONT_FAMILIES.regular };
-  const getY = (value: number): number => PLOT_BOTTOM - (value / (gridValues.at(-1) || 1)) * (PLOT_BOTTOM - PLOT_TOP);
+  const getY = (value: number): number => plotBottom - (value / (gridValues.at(-1) || 1)) * (plotBottom - PLOT_TOP);
   const selectTouchedBar = ({ nativeEvent }: GestureResponderEvent): void =>
     setRequestedIndex(Math.floor((nativeEvent.locationX - plotLeft) / slotWidth));
 
   return (
-    <Card>
+    <Card style={{ flexGrow: 1 }}>
       <Row gap={4}>
         <Stack flex={1}>
           <Heading>{title}</Heading>
@@ -92,14 +93,14 @@ export function BarChart({ title, bars, formatValue }: BarChartProps): ReactNode
         role="img"
         accessible
         aria-label={title}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={selectTouchedBar}
         onResponderMove={selectTouchedBar}
-        style={{ height: CHART_HEIGHT }}
+        style={{ minHeight: MIN_CHART_HEIGHT, flexGrow: 1 }}
       >
         {width > plotLeft && (
-          <Svg width={width} height={CHART_HEIGHT} style={{ position: 'absolute', pointerEvents: 'none' }}>
+          <Svg width={width} height={height} style={{ position: 'absolute', pointerEvents: 'none' }}>
             {gridValues.map((value, index) => (
               <Fragment key={value}>
                 <Line x1={plotLeft} x2={width} y1={getY(value)} y2={getY(value)} stroke={colors.border} />
@@ -118,13 +119,13 @@ export function BarChart({ title, bars, formatValue }: BarChartProps): ReactNode
                     x={centerX - barWidth / 2}
                     y={getY(value)}
                     width={barWidth}
-                    height={PLOT_BOTTOM - getY(value)}
+                    height={plotBottom - getY(value)}
                     rx={Math.min(4, barWidth / 2)}
                     fill={colors.primary}
                     opacity={index === selectedIndex ? 1 : 0.65}
                   />
                   {hasLabel && (
-                    <SvgText {...labelProps} x={centerX} y={CHART_HEIGHT - 6} textAnchor="middle">
+                    <SvgText {...labelProps} x={centerX} y={height - 6} textAnchor="middle">
                       {label}
                     </SvgText>
                   )}

@@ -71,7 +71,7 @@ interface DataTableProps<Item> {
   emptyState: ReactElement;
   onRowPress?: (item: Item) => void;
   /** Controls at the end of each row, outside its pressable area. */
-  rowActions?: { width: number; render: (item: Item) => ReactNode };
+  rowActions?: { width: number; title?: string; render: (item: Item) => ReactNode };
 }
 
 const CELLS_LAYOUT = { direction: 'row', flex: 1, gap: 16, paddingY: 10, style: { minHeight: 56 } } as const;
@@ -123,7 +123,11 @@ export function DataTable<Item>({
               {title}
             </Text>
           ))}
-          {rowActions && <Stack style={{ width: rowActions.width }} />}
+          {rowActions && (
+            <Text variant="captionStrong" color="mutedText" align="right" style={{ width: rowActions.width }}>
+              {rowActions.title}
+            </Text>
+          )}
         </Row>
       )}
       <PagedList

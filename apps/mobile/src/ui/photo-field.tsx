@@ -5,8 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useApiMutation } from '../api/mutations.ts';
 import { defineTexts } from '../i18n/i18n.ts';
-import { useServices } from '../platform/services.ts';
-import { Button, IconButton } from './button.tsx';
+import { useServices, type Photo } from '../platform/services.ts';
+import { Button, IconButton, type ButtonProps } from './button.tsx';
 import type { FormFieldProps } from './form-fields.tsx';
 import { OrderPhoto } from './images.tsx';
 import { Row, Stack } from './layout.tsx';
@@ -35,6 +35,45 @@ const usePhotoTexts = defineTexts('photoField', {
 const SOURCE_ICONS = { camera: Camera, library: Images };
 type PhotoSource = keyof typeof SOURCE_ICONS;
 
+interface PhotoSourceButtonsProps extends Pick<ButtonProps, 'size' | 'isLoading'> {
+  sources: readonly PhotoSource[];
+  onPick: (photo: Photo) => void;
+}
+
+/** One button per source, and a notice if the permission is denied. */
+export function PhotoSourceButtons({ sources, onPick, ...buttonProps }: PhotoSourceButtonsProps): ReactNode {
+  const translate = usePhotoTexts();
+  const { photoPicker } = useServices();
+  const showErrorToast = useShowErrorToast();
+  const openSettingsAction = useOpenSettingsAction();
+  const [isDenied, setIsDenied] = useState(false);
+
+  async function pickPhoto(source: PhotoSource): Promise<void> {
+    const result = await photoPicker.pickPhoto(source);
+    setIsDenied(result === 'denied');
+    if (typeof result === 'object') onPick(result);
+  }
+
+  return (
+    <>
+      <Row gap={8}>
+        {sources.map((source) => (
+          <Button
+            key={source}
+            flex={1}
+            variant="secondary"
+            icon={SOURCE_ICONS[source]}
+            label={translate(source)}
+            onPress={() => void pickPhoto(source).catch(showErrorToast)}
+            {...buttonProps}
+          />
+        ))}
+      </Row>
+      {isDenied && <Notice tone="highlight" message={translate('denied')} action={openSettingsAction} />}
+    </>
+  );
+}
+
 interface PhotoFieldProps {
   label: string;
   hint?: string;
@@ -48,17 +87,7 @@ interface PhotoFieldProps {
 /** Picks a photo, uploads it at once and previews it. */
 export function PhotoField({ sources, value, onChange, ...fieldProps }: PhotoFieldProps): ReactNode {
   const translate = usePhotoTexts();
-  const { photoPicker } = useServices();
-  const showErrorToast = useShowErrorToast();
-  const openSettingsAction = useOpenSettingsAction();
-  const [isDenied, setIsDenied] = useState(false);
   const upload = useApiMutation('POST /photos', { onSuccess: ({ id }) => onChange(id) });
-
-  async function pickPhoto(source: PhotoSource): Promise<void> {
-    const result = await photoPicker.pickPhoto(source);
-    setIsDenied(result === 'denied');
-    if (typeof result === 'object') upload.mutate({ body: result.bytes });
-  }
 
   return (
     <Field {...fieldProps}>
@@ -76,22 +105,13 @@ export function PhotoField({ sources, value, onChange, ...fieldProps }: PhotoFie
           </Stack>
         </Stack>
       ) : (
-        <Row gap={8}>
-          {sources.map((source) => (
-            <Button
-              key={source}
-              flex={1}
-              variant="secondary"
-              size="large"
-              icon={SOURCE_ICONS[source]}
-              label={translate(source)}
-              isLoading={upload.isPending}
-              onPress={() => void pickPhoto(source).catch(showErrorToast)}
-            />
-          ))}
-        </Row>
+        <PhotoSourceButtons
+          sources={sources}
+          size="large"
+          isLoading={upload.isPending}
+          onPick={({ bytes }) => upload.mutate({ body: bytes })}
+        />
       )}
-      {isDenied && <Notice tone="highlight" message={translate('denied')} action={openSettingsAction} />}
       {upload.isError && (
         <ErrorNotice
           error={upload.error}

@@ -81,7 +81,9 @@ export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }): ReactNode
   );
 }
 
-type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & { refetch: () => Promise<unknown> };
+export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {
+  refetch: () => Promise<unknown>;
+};
 
 interface QueryPlaceholderProps<Data> {
   query: QueryState<Data>;

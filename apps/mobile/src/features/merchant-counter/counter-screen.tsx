@@ -11,7 +11,7 @@ import { SplitView } from '../../ui/split-view.tsx';
 import { EmptyState, QueryContent, Skeleton } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
-import { useOwnMerchant } from '../merchant-orders/own-merchant.tsx';
+import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
 import { AmountCode } from './amount-code.tsx';
 import { PayCodeCard } from './pay-code-card.tsx';
 import { PaymentRow } from './payment-row.tsx';

@@ -1,29 +1,27 @@
 import type { OwnMerchant } from '@superapp/domain/contract/merchant-counter.ts';
-import { useQueryClient } from '@tanstack/react-query';
+import { getOpeningState } from '@superapp/domain/opening-hours.ts';
+import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { useIdempotentMutation } from '../../api/mutations.ts';
-import { createQueryKey } from '../../api/queries.ts';
+import { useServerTimeMs } from '../../api/connection.ts';
 import { useTimeFormatters } from '../../i18n/formatters.ts';
 import { Button } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TONES } from '../../ui/theme.ts';
-import { useShowErrorToast } from '../../ui/toast.tsx';
+import { useUpdateMerchant } from '../own-merchant/own-merchant.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
 
 const AVAILABILITY_TONES = { open: TONES.primary, paused: TONES.highlight, closed: TONES.neutral };
 
 export function AvailabilityControls({ merchant }: { merchant: OwnMerchant }): ReactNode {
   const translate = useMerchantOrderTexts();
-  const queryClient = useQueryClient();
-  const setPaused = useIdempotentMutation('PATCH /merchant', {
-    onSuccess: (updatedMerchant) => queryClient.setQueryData(createQueryKey('GET /merchant', {}), updatedMerchant),
-    onError: useShowErrorToast(),
-  });
-  const { paused, isOpen } = merchant;
+  const { paused, hours, country } = merchant;
+  const label = translate(paused ? 'resume' : 'pause');
+  const setPaused = useUpdateMerchant(label);
+  const { isOpen } = getOpeningState(hours, country, new Date(useServerTimeMs(MINUTE_MS)));
   const scheduledAvailability = isOpen ? 'open' : 'closed';
   const availability = paused ? 'paused' : scheduledAvailability;
   const { background, color } = AVAILABILITY_TONES[availability];
@@ -38,8 +36,7 @@ export function AvailabilityControls({ merchant }: { merchant: OwnMerchant }): R
         variant={paused ? 'primary' : 'secondary'}
         size="small"
         icon={paused ? Play : Pause}
-        label={translate(paused ? 'resume' : 'pause')}
-        isLoading={setPaused.isPending}
+        label={label}
         onPress={() => setPaused.mutate({ body: { paused: !paused } })}
       />
     </>

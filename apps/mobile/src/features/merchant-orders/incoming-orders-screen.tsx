@@ -8,10 +8,11 @@ import { Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryContent } from '../../ui/states.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
 import { AvailabilityControls, AvailabilityNotice } from './availability.tsx';
 import { CancellationNotices } from './cancellation-notices.tsx';
 import { OrderBoard } from './order-board.tsx';
-import { useOwnMerchant } from './own-merchant.tsx';
+import { SetupChecklist } from './setup-checklist.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
 
 export function IncomingOrdersScreen(): ReactNode {
@@ -51,6 +52,7 @@ export function IncomingOrdersScreen(): ReactNode {
           {controls}
         </Row>
       )}
+      {merchant && <SetupChecklist merchant={merchant} />}
       {merchant && <AvailabilityNotice merchant={merchant} />}
       <QueryContent query={ordersQuery}>
         {({ items }) => (

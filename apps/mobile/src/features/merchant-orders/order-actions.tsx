@@ -1,6 +1,7 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
+import { isOrderActionAllowed } from '@superapp/domain/order-transitions.ts';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useOrderCommand } from '../../api/orders.ts';
@@ -11,6 +12,7 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { RejectSheet } from './reject-sheet.tsx';
+import { RemoveLineSheet } from './remove-line-sheet.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
 
 const SHORTER_STEP_MINUTES = 5;
@@ -100,5 +102,17 @@ export function MarkReadyButton({ orderId }: { orderId: string }): ReactNode {
       isLoading={markReady.isPending}
       onPress={() => markReady.mutate({ params: { orderId } })}
     />
+  );
+}
+
+export function RemoveLineButton({ order }: { order: Order }): ReactNode {
+  const translate = useMerchantOrderTexts();
+  const [isOpen, setIsOpen] = useState(false);
+  if (order.items.length < 2 || !isOrderActionAllowed(order, 'remove_line', 'merchant')) return null;
+  return (
+    <>
+      <Button variant="link" size="small" label={translate('removeLine')} onPress={() => setIsOpen(true)} />
+      {isOpen && <RemoveLineSheet order={order} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }

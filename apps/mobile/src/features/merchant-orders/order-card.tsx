@@ -12,7 +12,7 @@ import { Card, Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
 import type { BoardColumn } from './board-columns.ts';
-import { MarkReadyButton, ResponseActions } from './order-actions.tsx';
+import { MarkReadyButton, RemoveLineButton, ResponseActions } from './order-actions.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
 
 interface OrderCardProps {
@@ -97,6 +97,7 @@ export function OrderCard({ order, column }: OrderCardProps): ReactNode {
       ) : null}
       {isNew ? <ResponseActions order={order} /> : <CourierStatus order={order} />}
       {column === 'preparing' && <MarkReadyButton orderId={order.id} />}
+      <RemoveLineButton order={order} />
     </Card>
   );
 }

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Field } from '../../ui/text-field.tsx';
 import { OrderAmounts } from '../orders/order-amounts.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
+import { RemovedLines } from '../orders/removed-lines.tsx';
 import { CancellationSummary } from '../tracking/cancellation-summary.tsx';
 import { CourierRow } from '../tracking/courier-row.tsx';
 import { OrderLoader } from '../tracking/order-loader.tsx';
@@ -42,6 +43,7 @@ function OrderReceipt({ order }: { order: Order }): ReactNode {
       {/* The content has no control, so this focus stop lets a keyboard scroll it. */}
       <Card role="group" aria-label={translate('receipt')} tabIndex={0}>
         <OrderLines order={order} />
+        <RemovedLines order={order} />
         {order.items.length > 0 && <Divider />}
         <OrderAmounts order={order} />
         <Divider />

@@ -7,6 +7,7 @@ export const useOrderTexts = defineTexts('orders', {
     'subtotal.ride': 'Distance fare',
     'subtotal.errand': 'Purchase maximum',
     'subtotal.cash': 'Cash amount',
+    removedLines: "Sold out and removed: {{items}}. You don't pay for it.",
     receiptAmount: 'Receipt amount',
     deliveryFee: 'Delivery fee',
     baseFare: 'Base fare',
@@ -29,6 +30,7 @@ export const useOrderTexts = defineTexts('orders', {
     completed: 'Completed',
   },
   es: {
+    removedLines: 'Se agotó y lo quitamos: {{items}}. No te lo cobramos.',
     'subtotal.delivery': 'Subtotal',
     'subtotal.shop': 'Subtotal',
     'subtotal.ride': 'Tarifa por distancia',

@@ -17,6 +17,7 @@ import { Text } from '../../ui/text.tsx';
 import { countUnits } from '../cart/cart-line.ts';
 import { OrderLines } from '../orders/order-lines.tsx';
 import { isRatingAllowed } from '../orders/rating-rules.ts';
+import { RemovedLines } from '../orders/removed-lines.tsx';
 import { CancelButton } from './cancel-button.tsx';
 import { CancellationSummary } from './cancellation-summary.tsx';
 import { CourierRow } from './courier-row.tsx';
@@ -91,6 +92,7 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
       {hasActiveCourier(order) && <LocationDelayWarning order={order} />}
       {order.status === 'payment_pending' && <Notice tone="highlight" message={translate('paymentPending')} />}
       <CancellationSummary order={order} />
+      <RemovedLines order={order} />
       <ProgressSteps order={order} />
       <CourierRow courier={order.courier} />
       <DeliveryCode order={order} />

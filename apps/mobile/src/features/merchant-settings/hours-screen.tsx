@@ -1,0 +1,79 @@
+import { ALL_DAY, DAYS_FROM_MONDAY, replaceIntervals } from '@superapp/domain/opening-hours.ts';
+import type { ReactNode } from 'react';
+import { showTab, useAppNavigation } from '../../navigation/routes.ts';
+import { useDraft } from '../../state/drafts.ts';
+import { Button } from '../../ui/button.tsx';
+import { DraftNotice } from '../../ui/draft-notice.tsx';
+import { Stack } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { QueryPlaceholder } from '../../ui/states.tsx';
+import { useShowToast } from '../../ui/toast.tsx';
+import { useHoursTexts } from '../opening-hours/texts.ts';
+import { useOwnMerchant, useUpdateMerchant } from '../own-merchant/own-merchant.tsx';
+import { DayHours } from './day-hours.tsx';
+import { useSettingsTexts } from './texts.ts';
+
+const DRAFT_KEY = 'openingHours';
+
+export function HoursScreen(): ReactNode {
+  const translate = useSettingsTexts();
+  const translateHours = useHoursTexts();
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
+  const merchantQuery = useOwnMerchant();
+  const [hours, setHours] = useDraft(DRAFT_KEY, merchantQuery.data?.hours);
+  const updateMerchant = useUpdateMerchant(translateHours('hours'), () => {
+    setHours(undefined);
+    showToast(translate('hoursSaved'));
+    showTab(navigation, 'Settings');
+  });
+
+  return (
+    <Screen
+      title={translateHours('hours')}
+      headerActions={
+        hours && (
+          <Button
+            variant="secondary"
+            size="small"
+            label={translate('alwaysOpen')}
+            onPress={() => setHours(replaceIntervals([], DAYS_FROM_MONDAY, [ALL_DAY]))}
+          />
+        )
+      }
+      footer={
+        hours && (
+          <>
+            <DraftNotice draftKey={DRAFT_KEY} />
+            <Button
+              label={translate('saveHours')}
+              isLoading={updateMerchant.isPending}
+              onPress={() => updateMerchant.mutate({ body: { hours } })}
+            />
+          </>
+        )
+      }
+    >
+      {hours ? (
+        <Stack gap={8}>
+          {hours.length === 0 ? (
+            <Notice tone="highlight" message={translate('noHours')} />
+          ) : (
+            <Notice message={translate('hoursHint')} />
+          )}
+          {DAYS_FROM_MONDAY.map((day) => (
+            <DayHours
+              key={day}
+              day={day}
+              intervals={hours.filter((interval) => interval.day === day)}
+              onChange={(days, intervals) => setHours(replaceIntervals(hours, days, intervals))}
+            />
+          ))}
+        </Stack>
+      ) : (
+        <QueryPlaceholder query={merchantQuery} />
+      )}
+    </Screen>
+  );
+}

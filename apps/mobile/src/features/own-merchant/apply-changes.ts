@@ -1,0 +1,7 @@
+/** Predicts a record after a PATCH request with the body `changes`. */
+export function applyChanges<Target extends { imageUrl: string | null }>(
+  record: Target,
+  { imageId, ...changes }: NoInfer<Partial<Target>> & { imageId?: string | null } = {},
+): Target {
+  return { ...record, ...changes, ...(imageId !== undefined && { imageUrl: imageId && `/images/${imageId}` }) };
+}

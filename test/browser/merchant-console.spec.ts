@@ -1,0 +1,104 @@
+import { expect } from '@playwright/test';
+import { getDemoEmail } from '@superapp/dev-server/demo/demo-accounts.ts';
+import { TEST_CARD_NUMBERS } from '@superapp/dev-server/fakes/fake-payment-gateway.ts';
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { expectAccessible } from './support/accessibility.ts';
+import { expectText, fillField, pressButton } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
+
+const STAFF_EMAIL = getDemoEmail('merchant', 'HN');
+
+async function chooseFile(page, buttonName, name, content) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
+  const mimeType = name.endsWith('.png') ? 'image/png' : 'text/csv';
+  await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
+async function downloadFile(page, buttonName) {
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
+  return readFile(await download.path());
+}
+
+test('a merchant imports, edits and exports its catalogue on a desktop', async ({ openPage, server }) => {
+  const page = await openPage(STAFF_EMAIL, { path: '/catalogue', viewport: { width: 1280, height: 800 } });
+  await expect(page.getByRole('switch').first()).toBeVisible();
+  await expectAccessible(page);
+
+  await pressButton(page, 'Import');
+  await expectAccessible(page);
+  await chooseFile(page, 'Choose file', 'menu.csv', 'Menú\nCategoría;Producto;Precio\nSopas;Sopa marinera;caro');
+  await expectText(page, 'Row 3 · Precio');
+  await expectAccessible(page);
+  await chooseFile(page, 'Choose another file', 'menu.csv', 'Categoría;Producto;Precio\nSopas;Sopa marinera;L 180,50');
+  await expectText(page, 'L 180.50');
+  await expectAccessible(page);
+  await pressButton(page, 'Import 1 item');
+  await pressButton(page, 'View catalogue');
+
+  await page.getByRole('searchbox').fill('marinera');
+  await pressButton(page, /^Sopa marinera/);
+  const photo = sharp({ create: { width: 64, height: 48, channels: 3, background: 'coral' } }).png();
+  await chooseFile(page, 'Choose photo', 'sopa.png', await photo.toBuffer());
+  await pressButton(page, 'Add option group');
+  await fillField(page, 'Group name', 'Tamaño');
+  await fillField(page, 'Option 1', 'Taza');
+  await pressButton(page, 'Add option');
+  await fillField(page, 'Option 2', 'Tazón');
+  await fillField(page, 'Extra price 2', '40');
+  await pressButton(page, 'More: Minimum to choose');
+  await expectAccessible(page);
+  await pressButton(page, 'Done');
+  await expect(page.getByRole('button', { name: 'Remove: Photo' })).toBeVisible();
+  await page.reload();
+  await expectText(page, 'Choose 1 · Taza, Tazón');
+  await expectAccessible(page);
+  await pressButton(page, 'Save item');
+
+  await pressButton(page, 'Sections');
+  await pressButton(page, /^Sopas/);
+  await fillField(page, /^Position/, '1');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectAccessible(page);
+  const { client } = await server.signIn(STAFF_EMAIL);
+  expect((await client.request('GET /merchant/items')).items[0]).toMatchObject({
+    price: 18_050,
+    imageUrl: expect.stringContaining('/images/'),
+    optionGroups: [{ name: 'Tamaño', minSelections: 1, maxSelections: 1 }],
+    options: [{ priceDelta: 0 }, { name: 'Tazón', priceDelta: 4000 }],
+  });
+
+  await page.goto('/catalogue/import');
+  await chooseFile(page, 'Choose file', 'catalogue.csv', await downloadFile(page, 'Export catalogue'));
+  await expectText(page, 'Your catalogue already matches this file.');
+});
+
+test('a merchant reads its sales and opens its settings on a phone', async ({ openPage, server }) => {
+  const { payCode } = await (await server.signIn(STAFF_EMAIL)).client.request('GET /merchant/pay-code');
+  const { client } = await server.signIn(getDemoEmail('customer', 'HN'));
+  await client.request('POST /cards', { body: { number: TEST_CARD_NUMBERS.approves, expiry: '12/39', cvc: '123' } });
+  await client.request('POST /merchant-payments', { body: { payCode, amount: 12_345, paymentMethod: 'card' } });
+
+  const page = await openPage(STAFF_EMAIL, { path: '/sales' });
+  await expectText(page, 'L 123.45 · 1 sale');
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Dates' }).click();
+  await expectAccessible(page);
+  await pressButton(page, /^Apply/);
+  await pressButton(page, 'View transactions');
+  await expectText(page, /^QR payment$/);
+  await expectAccessible(page);
+  expect(String(await downloadFile(page, 'Export CSV'))).toContain('QR payment,,123.45,0.00,123.45,123.45');
+
+  await page.goto('/settings');
+  await expectText(page, 'Cover photo');
+  await expectAccessible(page);
+  await pressButton(page, 'Edit hours');
+  await pressButton(page, 'Always open');
+  await page.getByRole('checkbox', { name: '24 hours' }).first().click();
+  await pressButton(page, 'Add hours');
+  await expectAccessible(page);
+  await pressButton(page, /^Closes 10:00/);
+  await expectAccessible(page);
+});
