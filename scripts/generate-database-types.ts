@@ -13,6 +13,8 @@ import { readFile } from 'node:fs/promises';
 const DATABASE_DIRECTORY = `${import.meta.dirname}/../apps/server/src/db`;
 
 const COLUMN_TYPES = {
+  'audit_entries.action': 'AuditAction',
+  'audit_entries.changes': 'AuditChange[]',
   'courier_states.vehicle': 'Vehicle',
   'items.option_groups': 'OptionGroup[]',
   'items.options': 'ItemOption[]',

@@ -17,6 +17,8 @@ const GENEROUS_LIMIT = 1_000_000;
 export interface DevServerOptions {
   databaseUrl: string;
   simulator: SimulatorOptions;
+  /** Defaults to true. */
+  hasDemoData?: boolean;
   host?: string;
   /** Defaults to a free port. */
   port?: number;
@@ -70,7 +72,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ).unref();
   };
   await restoreHolds(paymentGateway, context.db);
-  await seedDemoData(context);
+  if (options.hasDemoData ?? true) await seedDemoData(context);
 
   app.get<{ Querystring: { to?: string } }>('/dev/messages', { schema: { hide: true } }, ({ query }) => ({
     items: messaging.readMessages(query.to),

@@ -19,7 +19,7 @@ const ALLOWED_CALLERS = [
   ],
   [/^\w+ \/(me|wallet)(\/[\w-]+)?$|^POST \/auth\/sign-out$/, SIGNED_IN],
   [/^\w+ \/(addresses|cards|photos|orders|orders\/quote|pay-codes\/resolve|merchant-payments)$/, SIGNED_IN],
-  [/^GET \/(merchants(\/\{merchantId\}(\/items)?)?|items|promotions|service-area)$/, SIGNED_IN],
+  [/^GET \/(merchants(\/\{merchantId\}(\/items)?)?|items|promotions|service-area|places(\/nearest)?)$/, SIGNED_IN],
   [/^\w+ \/(addresses|cards|payments)\/\{\w+\}(\/make-default)?$/, ['customer']],
   [/^\w+ \/orders\/\{orderId\}\/messages/, ['courier', 'customer']],
   [/^\w+ \/orders\/\{orderId\}\/share-links$/, ['customer']],

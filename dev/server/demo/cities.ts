@@ -1,5 +1,6 @@
 import { COUNTRIES, type CountryCode, type Language } from '@superapp/domain/countries.ts';
 import { offsetPoint, type Point } from '@superapp/domain/geo.ts';
+import { estimateLocalAmount } from '@superapp/domain/zones.ts';
 import { createHash } from 'node:crypto';
 
 const GOLDEN_RATIO_CONJUGATE = (Math.sqrt(5) - 1) / 2;
@@ -14,24 +15,17 @@ export interface DemoCity {
 
 interface Market {
   language: Language;
-  /** An approximate exchange rate, in major units. */
-  unitsPerUsd: number;
   /** Prices are multiples of this many minor units. */
   priceStep: number;
-  /** Fees are multiples of this many minor units. */
-  feeStep: number;
-  /** The banknote of cash requests, in minor units. */
-  cashStep: number;
-  roadFactor: number;
 }
 
 export const MARKETS: Record<CountryCode, Market> = {
-  SV: { language: 'es', unitsPerUsd: 1, priceStep: 5, feeStep: 5, cashStep: 1000, roadFactor: 1.36 },
-  HN: { language: 'es', unitsPerUsd: 26, priceStep: 500, feeStep: 100, cashStep: 10_000, roadFactor: 1.4 },
-  GT: { language: 'es', unitsPerUsd: 7.7, priceStep: 100, feeStep: 100, cashStep: 5000, roadFactor: 1.59 },
-  NI: { language: 'es', unitsPerUsd: 36.6, priceStep: 500, feeStep: 100, cashStep: 10_000, roadFactor: 1.24 },
-  DO: { language: 'es', unitsPerUsd: 62, priceStep: 500, feeStep: 500, cashStep: 50_000, roadFactor: 1.32 },
-  JM: { language: 'en', unitsPerUsd: 158, priceStep: 1000, feeStep: 1000, cashStep: 100_000, roadFactor: 1.51 },
+  SV: { language: 'es', priceStep: 5 },
+  HN: { language: 'es', priceStep: 500 },
+  GT: { language: 'es', priceStep: 100 },
+  NI: { language: 'es', priceStep: 500 },
+  DO: { language: 'es', priceStep: 500 },
+  JM: { language: 'en', priceStep: 1000 },
 };
 
 export const DEMO_CITIES: readonly DemoCity[] = [
@@ -46,7 +40,7 @@ export const DEMO_CITIES: readonly DemoCity[] = [
 
 /** Returns minor units of the country's currency, rounded to a multiple of `step`. */
 export function convertUsd(usd: number, country: CountryCode, step = MARKETS[country].priceStep): number {
-  return Math.round((usd * MARKETS[country].unitsPerUsd * 100) / step) * step;
+  return estimateLocalAmount(usd, country, step);
 }
 
 /** Spreads successive `index` values over the bearings north of the centre, which are on land in every demo city. */

@@ -1,5 +1,6 @@
 import { getCountry } from '@superapp/domain/countries.ts';
 import type { UserRole } from '@superapp/domain/enums.ts';
+import { getDefaultZoneSettings } from '@superapp/domain/zones.ts';
 import { encodeJson, type Database } from '@superapp/server/db/database.ts';
 import { postLedgerTransaction } from '@superapp/server/modules/ledger/post-ledger-transaction.ts';
 import type { Transaction } from '@superapp/server/context.ts';
@@ -20,7 +21,7 @@ interface Account {
   merchantId?: string;
 }
 
-async function insertUsers(db: Database, { country }: DemoCity, accounts: Account[]): Promise<void> {
+export async function insertUsers(db: Database, { country }: DemoCity, accounts: Account[]): Promise<void> {
   const { language } = MARKETS[country];
   const userRows = accounts.map((account) => ({
     ...account,
@@ -47,7 +48,7 @@ async function seedCouriers(transaction: Transaction, city: DemoCity): Promise<v
       .values({ courierId, country: city.country, vehicle: encodeJson(vehicle), ratingSum: 588, ratingCount: 120 })
       .execute();
     const floatUsd = CASH_FLOAT_USD[isSimulatedEmail(email) ? 'simulated' : 'person'];
-    const amount = convertUsd(floatUsd, city.country, 10 * MARKETS[city.country].cashStep);
+    const amount = convertUsd(floatUsd, city.country, 10 * getDefaultZoneSettings(city.country).cashLimits.step);
     await postLedgerTransaction(transaction, {
       kind: 'float_issue',
       referenceId: courierId,

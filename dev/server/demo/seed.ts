@@ -5,6 +5,7 @@ import { DEMO_CITIES } from './cities.ts';
 import { seedImages } from './images.ts';
 import { listDemoMerchants } from './roster.ts';
 import { seedAccounts } from './seed-accounts.ts';
+import { seedApplications } from './seed-applications.ts';
 import { getZoneId, seedPromotions, seedZone } from './seed-markets.ts';
 import { seedMerchants } from './seed-merchants.ts';
 
@@ -22,6 +23,7 @@ export async function seedDemoData(context: ServerContext): Promise<void> {
       await seedZone(db, city);
       await seedMerchants(db, city, merchants);
       await seedAccounts(transaction, city, merchants);
+      if (city.isCapital) await seedApplications(db, city);
     }
   });
 }

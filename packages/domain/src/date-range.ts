@@ -1,7 +1,9 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import type { CountryCode } from './countries.ts';
 import { DomainError } from './errors.ts';
 import { LIMITS } from './limits.ts';
+import { convertWallClockToDate } from './local-time.ts';
 
 dayjs.extend(utc);
 
@@ -17,6 +19,11 @@ export function parseDate(date: string): Dayjs {
 
 export function addToDate(date: string, count: number, unit: 'day' | 'month' = 'day'): string {
   return parseDate(date).add(count, unit).format('YYYY-MM-DD');
+}
+
+/** The instants between which the range lies in the country's time zone. `end` is exclusive. */
+export function getRangeBounds({ from, to }: DateRange, country: CountryCode): { start: Date; end: Date } {
+  return { start: convertWallClockToDate(from, country), end: convertWallClockToDate(addToDate(to, 1), country) };
 }
 
 /** Throws `invalid_input` if the range is reversed or longer than a report may be. */

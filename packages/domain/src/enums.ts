@@ -86,6 +86,9 @@ export const ATTENTION_REASONS = [
   'code_locked',
   'capture_failed',
   'delivery_failed',
+  'courier_suspended',
+  // Derived from the order's offers, and never stored.
+  'no_eligible_courier',
 ] as const;
 export type AttentionReason = (typeof ATTENTION_REASONS)[number];
 
@@ -125,8 +128,20 @@ export type DeclineReason = (typeof DECLINE_REASONS)[number];
 export const WALLET_TRANSACTION_TYPES = ['topup', 'payment', 'cashback', 'refund'] as const;
 export type WalletTransactionType = (typeof WALLET_TRANSACTION_TYPES)[number];
 
+export const PLACE_KINDS = ['city', 'town', 'village', 'neighbourhood', 'landmark'] as const;
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+export const PROMOTION_ORDER_TYPES = ['delivery', 'shop', 'ride', 'errand'] as const;
+
 export const PROMOTION_KINDS = ['percent', 'fixed', 'free_delivery'] as const;
 export type PromotionKind = (typeof PROMOTION_KINDS)[number];
+
+export const REFUND_BEARERS = ['platform', 'merchant', 'courier'] as const;
+export type RefundBearer = (typeof REFUND_BEARERS)[number];
+
+/** Money that moves between the platform and a merchant or courier outside the app. */
+export const SETTLEMENT_KINDS = ['payout', 'debt_collection', 'float_issue', 'cash_remittance'] as const;
+export type SettlementKind = (typeof SETTLEMENT_KINDS)[number];
 
 export const LEDGER_KINDS = [
   'hold',
@@ -138,9 +153,8 @@ export const LEDGER_KINDS = [
   'refund',
   'refund_result',
   'account_closure',
-  'float_issue',
-  'cash_remittance',
-  'payout',
+  'failed_delivery_charge',
+  ...SETTLEMENT_KINDS,
 ] as const;
 export type LedgerKind = (typeof LEDGER_KINDS)[number];
 

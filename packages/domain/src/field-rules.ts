@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { findAmountError, type AmountRange } from './amount-rules.ts';
 import type { Currency } from './countries.ts';
 import { LIMITS } from './limits.ts';
-import { parseMoney } from './money.ts';
+import { BASIS_POINTS_PER_PERCENT, convertBpsToPercent, parseMoney } from './money.ts';
 
 /** Joi rules for typed input. Each converts its value to the form that the API stores. */
 
@@ -29,6 +29,26 @@ export function createMoneyRule(currency: Currency, range: AmountRange): Joi.Str
       const rangeError = findAmountError('amount', amount, range, currency);
       return rangeError ? helpers.error(`money.${rangeError.code}`, { details: rangeError.details }) : amount;
     });
+}
+
+/** Converts a number with at most two decimals, after a point or a comma. */
+export function createDecimalRule(minimum: number, maximum: number): Joi.StringSchema {
+  return Joi.string()
+    .trim()
+    .required()
+    .custom((text: string, helpers) => {
+      if (!/^\d*[.,]?\d{1,2}$/.test(text)) return helpers.error('number.decimal');
+      const value = Number(text.replace(',', '.'));
+      if (value < minimum) return helpers.error('number.min', { limit: minimum });
+      return value > maximum ? helpers.error('number.max', { limit: maximum }) : value;
+    });
+}
+
+/** Converts a typed percentage, such as `4,3 %`, to basis points. */
+export function createPercentRule(minimumBps: number, maximumBps: number): Joi.StringSchema {
+  return createDecimalRule(convertBpsToPercent(minimumBps), convertBpsToPercent(maximumBps))
+    .replace(/\s*%$/, '')
+    .custom((percent: number) => Math.round(percent * BASIS_POINTS_PER_PERCENT));
 }
 
 export const EMAIL_RULE = Joi.string().trim().lowercase().max(LIMITS.emailLength).email({ tlds: false }).required();

@@ -4,7 +4,7 @@ import { calculateDistanceKm, KM_PER_DEGREE, type Point } from './geo.ts';
 import { normalizeText } from './text.ts';
 
 const MAX_SEARCH_RESULTS = 12;
-const MAX_NEAREST_DISTANCE_KM = 8;
+export const MAX_NEAREST_DISTANCE_KM = 8;
 
 export interface GazetteerPlace extends Point {
   /** "Liguanea, Kingston" for a neighbourhood, "San Pedro Sula, Honduras" for a town. */

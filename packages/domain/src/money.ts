@@ -3,6 +3,7 @@ import { getCurrencySymbol, type Currency } from './countries.ts';
 /** All six currencies have ISO 4217 exponent 2. */
 export const MINOR_UNITS_PER_MAJOR = 100;
 export const BASIS_POINTS_PER_UNIT = 10_000;
+export const BASIS_POINTS_PER_PERCENT = 100;
 
 const GROUPED_DECIMAL_FORMAT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
@@ -13,6 +14,15 @@ export function calculateProportion(amount: number, numerator: number, denominat
 
 export function applyRate(amount: number, rateBps: number): number {
   return calculateProportion(amount, rateBps, BASIS_POINTS_PER_UNIT);
+}
+
+/** 430 becomes 4.3. */
+export function convertBpsToPercent(rateBps: number): number {
+  return rateBps / BASIS_POINTS_PER_PERCENT;
+}
+
+export function formatRate(rateBps: number): string {
+  return `${convertBpsToPercent(rateBps)}%`;
 }
 
 export function sumAmounts(amounts: readonly number[]): number {

@@ -25,7 +25,7 @@ const ORDER_TRANSITIONS = {
   reject: { from: { placed: ['merchant', 'system'] }, to: 'rejected' },
   mark_ready: { from: { accepted: ['merchant'], courier_assigned: ['merchant'] } },
   remove_line: { from: { placed: ['merchant'], accepted: ['merchant'], courier_assigned: ['merchant'] } },
-  assign_courier: { from: { [DISPATCHABLE]: ['courier'] }, to: 'courier_assigned' },
+  assign_courier: { from: { [DISPATCHABLE]: ['courier', 'admin'] }, to: 'courier_assigned' },
   release_courier: { from: { courier_assigned: ['courier', 'admin', 'system'] }, to: DISPATCHABLE },
   arrive: { from: { courier_assigned: ['courier'], picked_up: ['courier'] } },
   pickup: { from: { courier_assigned: ['courier'] }, to: 'picked_up' },

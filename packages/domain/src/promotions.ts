@@ -29,6 +29,8 @@ export interface PromotionUse {
   totalUseCount: number;
 }
 
+export const PROMO_CODE_PATTERN = /^[A-Za-zÑñ0-9-]+$/;
+
 export function normalizePromoCode(code: string): string {
   return code.trim().toUpperCase();
 }

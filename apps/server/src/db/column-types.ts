@@ -1,5 +1,6 @@
 /** Types of `jsonb` and open-ended `text` columns. `scripts/generate-database-types.ts` assigns them to columns. */
 export type { Business, Vehicle } from '@superapp/domain/contract/accounts.ts';
+export type { AuditAction, AuditChange } from '@superapp/domain/contract/audit.ts';
 export type { OrderLine } from '@superapp/domain/contract/order-schemas.ts';
 export type { Place } from '@superapp/domain/contract/primitives.ts';
 export type {

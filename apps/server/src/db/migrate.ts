@@ -5,6 +5,7 @@ import { ORDERS_SQL } from './migrations/0002-orders.ts';
 import { MONEY_SQL } from './migrations/0003-money.ts';
 import { ROUTING_SQL } from './migrations/0004-routing.ts';
 import { MERCHANT_CONSOLE_SQL } from './migrations/0005-merchant-console.ts';
+import { OPERATIONS_SQL } from './migrations/0006-operations.ts';
 import { CONTACT_SQL } from './migrations/0007-contact.ts';
 import { CATALOGUE_VERSIONS_SQL } from './migrations/0008-catalogue-versions.ts';
 
@@ -15,6 +16,7 @@ const MIGRATION_SQL_BY_NAME: Record<string, string> = {
   '0003-money': MONEY_SQL,
   '0004-routing': ROUTING_SQL,
   '0005-merchant-console': MERCHANT_CONSOLE_SQL,
+  '0006-operations': OPERATIONS_SQL,
   '0007-contact': CONTACT_SQL,
   '0008-catalogue-versions': CATALOGUE_VERSIONS_SQL,
 };

@@ -6,6 +6,7 @@ import type { JobHandlers } from '../jobs/job-queue.ts';
 import type { PeriodicTask } from '../jobs/periodic-task.ts';
 import { ACCOUNT_DELETION_HANDLERS } from './account-deletion/routes.ts';
 import { ADDRESS_HANDLERS } from './addresses/routes.ts';
+import { ADMIN_HANDLERS } from './admin/routes.ts';
 import { CATALOGUE_HANDLERS } from './catalogue/routes.ts';
 import { CATALOGUE_FILE_HANDLERS } from './catalogue-files/routes.ts';
 import { CHAT_HANDLERS } from './chat/routes.ts';
@@ -27,6 +28,7 @@ import { reconcilePayment, voidOrphanedHold } from './payments/authorise-payment
 import { sendRefund } from './payments/refund-payment.ts';
 import { PAYMENT_HANDLERS } from './payments/routes.ts';
 import { sendSettlement } from './payments/settle-payment.ts';
+import { PLACE_HANDLERS } from './places/routes.ts';
 import { PROMOTION_HANDLERS } from './promotions/routes.ts';
 import { SHARE_LINK_HANDLERS } from './share-links/routes.ts';
 import { deleteExpiredRows } from './system/delete-expired-rows.ts';
@@ -38,6 +40,7 @@ import { WALLET_HANDLERS } from './wallet/routes.ts';
 export const ROUTE_HANDLERS: RouteHandlers = {
   ...ACCOUNT_DELETION_HANDLERS,
   ...ADDRESS_HANDLERS,
+  ...ADMIN_HANDLERS,
   ...CATALOGUE_HANDLERS,
   ...CATALOGUE_FILE_HANDLERS,
   ...CHAT_HANDLERS,
@@ -50,6 +53,7 @@ export const ROUTE_HANDLERS: RouteHandlers = {
   ...MERCHANT_PAYMENT_HANDLERS,
   ...ORDER_HANDLERS,
   ...PAYMENT_HANDLERS,
+  ...PLACE_HANDLERS,
   ...PROMOTION_HANDLERS,
   ...PUSH_TOKEN_HANDLERS,
   ...SHARE_LINK_HANDLERS,

@@ -15,10 +15,14 @@ const PARSER_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
 };
 
+/** A byte order mark takes precedence. Excel's plain CSV format is Windows-1252 in this region. */
+export function decodeText(file: Buffer): string {
+  return legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252');
+}
+
 /** Returns the rows of delimited text. The delimiter is the one that yields the best header. */
 export function readCsv(file: Buffer, definitions: ColumnDefinitions<string>): string[][] {
-  // A byte order mark takes precedence. Excel's plain CSV format is Windows-1252 in this region.
-  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252');
+  const text = decodeText(file);
   if (text.includes('\0')) throw new Error('The file is binary');
   const [bestCandidate] = DELIMITERS.map((delimiter) => {
     const rows = parse(text, { ...PARSER_OPTIONS, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true });

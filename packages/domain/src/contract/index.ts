@@ -1,5 +1,10 @@
 import type { Static, TSchema } from 'typebox';
 import { ACCOUNT_ROUTES } from './accounts.ts';
+import { ADMIN_CITY_ROUTES } from './admin-city.ts';
+import { ADMIN_MONEY_ROUTES } from './admin-money.ts';
+import { ADMIN_ORDER_ROUTES } from './admin-orders.ts';
+import { ADMIN_PARTNER_ROUTES } from './admin-partners.ts';
+import { AUDIT_ROUTES } from './audit.ts';
 import { CATALOGUE_ROUTES } from './catalogue.ts';
 import { CONTACT_ROUTES } from './contact.ts';
 import { COURIER_ROUTES } from './couriers.ts';
@@ -8,6 +13,7 @@ import { MERCHANT_COUNTER_ROUTES } from './merchant-counter.ts';
 import { MERCHANT_SALES_ROUTES } from './merchant-sales.ts';
 import { ORDER_ROUTES } from './orders.ts';
 import { PAYMENT_ROUTES } from './payments.ts';
+import { PLACE_ROUTES } from './places.ts';
 import { SYSTEM_ROUTES } from './system.ts';
 
 /** Every route of the REST API. The app imports only types from `contract/`, so TypeBox stays out of its bundle. */
@@ -22,6 +28,12 @@ export const CONTRACT = {
   ...MERCHANT_CATALOGUE_ROUTES,
   ...MERCHANT_SALES_ROUTES,
   ...SYSTEM_ROUTES,
+  ...PLACE_ROUTES,
+  ...ADMIN_PARTNER_ROUTES,
+  ...ADMIN_CITY_ROUTES,
+  ...ADMIN_ORDER_ROUTES,
+  ...ADMIN_MONEY_ROUTES,
+  ...AUDIT_ROUTES,
 };
 
 export type Contract = typeof CONTRACT;

@@ -50,6 +50,8 @@ export async function erasePersonalData({ context, db, now }: Transaction, user:
     .execute();
   await db.updateTable('payments').set({ card: null }).where('userId', '=', userId).execute();
   await db.updateTable('refunds').set({ reason: '' }).where('paymentId', 'in', ownPaymentIds).execute();
+  await db.updateTable('auditEntries').set({ note: null }).where('userId', '=', userId).execute();
+  await db.updateTable('auditEntries').set({ note: null }).where('orderId', 'in', ownOrderIds).execute();
   await db
     .updateTable('users')
     .set({

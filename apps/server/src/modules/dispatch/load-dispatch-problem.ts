@@ -63,7 +63,11 @@ async function loadWaitingOrders({ db, now }: Transaction, zone: Zone): Promise<
   return [...ordersById.values()];
 }
 
-async function loadCashBalances({ db }: Transaction, zone: Zone, courierIds: string[]): Promise<Map<string, number>> {
+export async function loadCashBalances(
+  { db }: Pick<Transaction, 'db'>,
+  zone: Zone,
+  courierIds: string[],
+): Promise<Map<string, number>> {
   const { currency } = getCountry(zone.country);
   const rows = await db
     .selectFrom('users')
@@ -111,6 +115,17 @@ async function loadCouriers(
   });
 }
 
+export function isCourierEligible(
+  { row, requiredCash }: Pick<DispatchOrder, 'row' | 'requiredCash'>,
+  courier: Pick<DispatchCourier, 'id' | 'vehicleClass' | 'cashBalance'>,
+): boolean {
+  return (
+    courier.id !== row.customerId &&
+    requiredCash <= Math.max(0, courier.cashBalance) &&
+    ORDER_TYPE_POLICIES[row.type].isVehicleSuitable(row, courier.vehicleClass)
+  );
+}
+
 export async function loadDispatchProblem(
   transaction: Transaction,
   zone: Zone,
@@ -125,9 +140,6 @@ export async function loadDispatchProblem(
       orders.some((order) => order.requiredCash > 0),
     ),
     estimateTravelMs: (from, to) => estimateTravelMs(from, to, zone.roadFactor),
-    isEligible: ({ row, requiredCash }, courier) =>
-      courier.id !== row.customerId &&
-      requiredCash <= Math.max(0, courier.cashBalance) &&
-      ORDER_TYPE_POLICIES[row.type].isVehicleSuitable(row, courier.vehicleClass),
+    isEligible: isCourierEligible,
   };
 }

@@ -7,12 +7,12 @@ import { sql, type NotNull } from 'kysely';
 import { estimateRoadDistanceMeters } from '../../adapters/route-estimator.ts';
 import { runCommand, type Command } from '../../command.ts';
 import type { ServerContext } from '../../context.ts';
-import { isUniqueViolation } from '../../db/database.ts';
-import { getAreaName } from '../addresses/places.ts';
+import { isUniqueViolation, type Database } from '../../db/database.ts';
 import { selectCourierCashBalance } from '../ledger/balances.ts';
 import { calculateCashToCollect, calculateCourierEarnings } from '../orders/order-amounts.ts';
 import { ORDER_TYPE_POLICIES } from '../orders/policies/index.ts';
 import { lockOrder, transitionOrder } from '../orders/transition-order.ts';
+import { listAreaNames } from '../places/place-queries.ts';
 import { buildPlannedOrder } from './load-dispatch-problem.ts';
 
 /** About 550 m. An offer reveals a private address only to this precision. */
@@ -52,8 +52,15 @@ export async function listOffers({ db, clock }: ServerContext, courierId: string
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .execute();
 
+  const privateOrders = rows.filter(({ merchantName }) => merchantName === null);
+  const areaNames = await listAreaNames(
+    db,
+    privateOrders.map((order) => ({ point: buildPlannedOrder(order).pickup, country: order.country })),
+  );
+  const pickupAreasByOrderId = new Map(privateOrders.map(({ id }, index) => [id, areaNames[index]]));
+
   return rows.map(({ offeredAt, expiresAt, lat, lng, merchantName, zoneName, ...order }) => {
-    const { type, roadFactor, country } = order;
+    const { type, roadFactor } = order;
     const { pickup, dropoff, readyAtMs } = buildPlannedOrder(order);
     const courierPosition = { lat, lng };
     const nowMs = now.getTime();
@@ -68,7 +75,7 @@ export async function listOffers({ db, clock }: ServerContext, courierId: string
       cashRequired: ORDER_TYPE_POLICIES[type].getCourierCashOutlay(order),
       pickup:
         merchantName === null
-          ? { ...approximatePoint(pickup), text: getAreaName(pickup, { name: zoneName, country }) }
+          ? { ...approximatePoint(pickup), text: pickupAreasByOrderId.get(order.id) ?? zoneName }
           : { lat: pickup.lat, lng: pickup.lng, text: merchantName },
       dropoff: { ...approximatePoint(dropoff), text: order.dropoffArea },
       pickupDistanceKm: estimateRoadDistanceMeters(courierPosition, pickup, roadFactor) / 1000,
@@ -83,6 +90,15 @@ export async function listOffers({ db, clock }: ServerContext, courierId: string
 
 function createOfferUnavailableError(orderId: string): DomainError {
   return new DomainError('offer_unavailable', `The caller has no open offer for orderId=${orderId}`);
+}
+
+export async function expireOpenOffers(db: Database, courierId: string): Promise<void> {
+  await db
+    .updateTable('offers')
+    .set({ status: 'expired' })
+    .where('courierId', '=', courierId)
+    .where('status', '=', OPEN_STATUS)
+    .execute();
 }
 
 export async function acceptOffer(command: Command, orderId: string): Promise<void> {
@@ -110,12 +126,7 @@ export async function acceptOffer(command: Command, orderId: string): Promise<vo
         { role: 'courier', userId: courierId },
         { courierId },
       );
-      await db
-        .updateTable('offers')
-        .set({ status: 'expired' })
-        .where('courierId', '=', courierId)
-        .where('status', '=', OPEN_STATUS)
-        .execute();
+      await expireOpenOffers(db, courierId);
     });
   } catch (error) {
     if (isUniqueViolation(error, 'orders_one_job_per_courier'))

@@ -170,6 +170,7 @@ export async function releaseCourier({
       createdAt: now,
       expiresAt: now,
     })
+    .onConflict((conflict) => conflict.columns(['orderId', 'courierId']).doUpdateSet({ status: 'skipped' }))
     .execute();
   await transitionOrder(transaction, order, 'release_courier', actor, {
     courierId: null,

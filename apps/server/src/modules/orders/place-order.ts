@@ -9,7 +9,8 @@ import type { Actor, Transaction } from '../../context.ts';
 import type { Orders } from '../../db/generated/schema.ts';
 import { defineStatementPerColumnSet } from '../../db/statements.ts';
 import { generateAlphanumericCode, generateNumericCode } from '../../random-codes.ts';
-import { getAreaName, normalizePlace } from '../addresses/places.ts';
+import { normalizePlace } from '../addresses/places.ts';
+import { listAreaNames } from '../places/place-queries.ts';
 import { attachPhoto } from '../media/attach-photo.ts';
 import { createPayment, requestAuthorisation } from '../payments/authorise-payment.ts';
 import { createDeclineError } from '../payments/payment-view.ts';
@@ -66,6 +67,7 @@ async function buildOrder(
   const { quote, promotion } = await priceDraft(transaction, actor, draft);
   assertRequestMatchesQuote(request, quote);
   const { zone } = draft;
+  const [areaName] = await listAreaNames(transaction.db, [{ point: request.dropoff, country: zone.country }]);
   return {
     id,
     number: generateAlphanumericCode(ORDER_NUMBER_LENGTH),
@@ -80,7 +82,7 @@ async function buildOrder(
     items: quote.items,
     pickup: normalizePlace(draft.pickup),
     dropoff: normalizePlace(request.dropoff),
-    dropoffArea: getAreaName(request.dropoff, zone),
+    dropoffArea: areaName ?? zone.name,
     distanceMeters: draft.route.distanceMeters,
     roadFactor: draft.route.roadFactor,
     route: draft.route.path,

@@ -1,6 +1,7 @@
 import type { Promotion } from '@superapp/domain/contract/catalogue.ts';
 import { getCountry } from '@superapp/domain/countries.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
+import { convertBpsToPercent } from '@superapp/domain/money.ts';
 import { findPromotionError, normalizePromoCode, type PromotionUse } from '@superapp/domain/promotions.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context.ts';
@@ -9,7 +10,6 @@ import type { DB } from '../../db/generated/schema.ts';
 import { acquireNamedLock } from '../../transaction.ts';
 import { getActorCountry } from '../auth/sessions.ts';
 
-const BASIS_POINTS_PER_PERCENT = 100;
 const MAX_LISTED_PROMOTIONS = 20;
 
 type PromotionWithUses = Row<'promotions'> & Pick<PromotionUse, 'userUseCount' | 'totalUseCount'>;
@@ -31,7 +31,7 @@ export function buildPromotionView(promotion: Row<'promotions'>): Promotion {
   return {
     ...promotion,
     currency: getCountry(promotion.country).currency,
-    value: promotion.kind === 'percent' ? promotion.value / BASIS_POINTS_PER_PERCENT : promotion.value,
+    value: promotion.kind === 'percent' ? convertBpsToPercent(promotion.value) : promotion.value,
     startsAt: promotion.startsAt.toISOString(),
     endsAt: promotion.endsAt.toISOString(),
   };
@@ -66,6 +66,8 @@ export async function getApplicablePromotion(
   const fetchPromotion = (): Promise<PromotionWithUses> =>
     selectPromotions(db, actor)
       .where('code', '=', code)
+      // An admin who lowers a limit waits for this use, and then counts it.
+      .$if(db.isTransaction, (query) => query.forKeyShare())
       .executeTakeFirstOrThrow(
         () => new DomainError('promotion_not_found', `promoCode=${code} does not exist`, { field: 'promoCode' }),
       );

@@ -1,0 +1,42 @@
+import type { AuditEntry } from '@superapp/domain/contract/audit.ts';
+import type { RouteQuery } from '@superapp/domain/contract/index.ts';
+import type { Page } from '@superapp/domain/contract/primitives.ts';
+import { SETTLEMENT_KINDS } from '@superapp/domain/enums.ts';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database, Row } from '../../db/database.ts';
+import type { DB } from '../../db/generated/schema.ts';
+import { fetchPageBySequence } from '../../db/pagination.ts';
+import { buildSearchCondition } from '../../db/text-search.ts';
+import { selectUserName } from './contacts.ts';
+
+type AuditRow = Row<'auditEntries'> & Pick<AuditEntry, 'adminName' | 'userName'>;
+
+const ADMIN_NAME = selectUserName('auditEntries.adminId');
+const USER_NAME = selectUserName('auditEntries.userId');
+const SEARCH_TEXT = sql`normalize_search_text(concat_ws(' ', label, note, ${ADMIN_NAME}, ${USER_NAME}))`;
+
+export function selectAuditRows(db: Database): SelectQueryBuilder<DB, 'auditEntries', AuditRow> {
+  return db
+    .selectFrom('auditEntries')
+    .selectAll()
+    .select([ADMIN_NAME.$notNull().as('adminName'), USER_NAME.as('userName')]);
+}
+
+function buildAuditEntry(row: AuditRow): AuditEntry {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+export async function getAuditEntry(db: Database, entryId: string): Promise<AuditEntry> {
+  return buildAuditEntry(await selectAuditRows(db).where('id', '=', entryId).executeTakeFirstOrThrow());
+}
+
+export function listAuditEntries(
+  db: Database,
+  query: RouteQuery<'GET /admin/audit-entries'>,
+): Promise<Page<AuditEntry>> {
+  const entries = selectAuditRows(db)
+    .where('country', '=', query.country)
+    .where(buildSearchCondition(SEARCH_TEXT, query.search))
+    .$if(query.isSettlement === true, (builder) => builder.where('action', 'in', SETTLEMENT_KINDS));
+  return fetchPageBySequence(entries, 'sequence', query, buildAuditEntry);
+}

@@ -1,0 +1,29 @@
+import type { DailyReport, ReportTotals } from '@superapp/domain/contract/admin-money.ts';
+import type { RouteQuery } from '@superapp/domain/contract/index.ts';
+import { getRangeBounds, listDates } from '@superapp/domain/date-range.ts';
+import { sql } from 'kysely';
+import { selectLocalDate, type Database } from '../../../db/database.ts';
+
+const EMPTY_TOTALS: ReportTotals = { deliveredCount: 0, cancelledCount: 0, sales: 0, averageDeliveryMinutes: null };
+
+/** An order counts on the day on which it ended. One whose payment was never confirmed does not count. */
+export async function getDailyReport(db: Database, query: RouteQuery<'GET /admin/daily-report'>): Promise<DailyReport> {
+  const { country } = query;
+  const { start, end } = getRangeBounds(query, country);
+  const { rows } = await sql<ReportTotals & { date: string | null }>`
+    SELECT ${selectLocalDate('endedAt', country)} AS date,
+      count(*) FILTER (WHERE status = 'delivered') AS delivered_count,
+      count(*) FILTER (WHERE status <> 'delivered') AS cancelled_count,
+      coalesce(sum(total - CASE WHEN type IN ('cash', 'errand') THEN subtotal ELSE 0 END)
+        FILTER (WHERE status = 'delivered'), 0) AS sales,
+      round(avg(extract(epoch FROM ended_at - placed_at) / 60)
+        FILTER (WHERE status = 'delivered' AND type <> 'ride'), 1) AS average_delivery_minutes
+    FROM orders
+    WHERE country = ${country} AND ended_at >= ${start} AND ended_at < ${end} AND placed_at IS NOT NULL
+    GROUP BY ROLLUP (1)`.execute(db);
+  const totalsByDate = new Map(rows.map(({ date, ...totals }) => [date, totals]));
+  return {
+    totals: totalsByDate.get(null) ?? EMPTY_TOTALS,
+    days: listDates(query).map((date) => ({ date, ...(totalsByDate.get(date) ?? EMPTY_TOTALS) })),
+  };
+}

@@ -1,0 +1,80 @@
+import type { RouteQuery } from '@superapp/domain/contract/index.ts';
+import type { ImportedPlace } from '@superapp/domain/contract/places.ts';
+import type { CountryCode } from '@superapp/domain/countries.ts';
+import { findNearestPlace, MAX_NEAREST_DISTANCE_KM } from '@superapp/domain/gazetteer.ts';
+import { calculateDistanceKm, KM_PER_DEGREE, type Point } from '@superapp/domain/geo.ts';
+import { sql } from 'kysely';
+import { encodeJson, type Database } from '../../db/database.ts';
+import { buildSearchCondition } from '../../db/text-search.ts';
+
+const MAX_SEARCH_RESULTS = 8;
+/** A landmark names only the points beside it. */
+const LANDMARK_RADIUS_KM = 0.1;
+/** Matches the expression of the index `places_location`. */
+const LONGITUDE_SCALE = 0.96;
+const PLACE_LOCATION = sql`point(lng * ${sql.lit(LONGITUDE_SCALE)}, lat)`;
+
+interface LookupTarget {
+  point: Point;
+  country: CountryCode;
+}
+
+/** Ranks the whole name first, then names with a word that starts with the text, then by population and proximity. */
+export function searchImportedPlaces(
+  db: Database,
+  { country, search, lat, lng }: RouteQuery<'GET /places'>,
+): Promise<ImportedPlace[]> {
+  const name = sql`split_part(search_text, ',', 1)`;
+  const searchText = sql`normalize_search_text(${search.trim()})`;
+  const distanceKm = sql`(${PLACE_LOCATION} <-> point(${lng * LONGITUDE_SCALE}, ${lat})) * ${KM_PER_DEGREE}`;
+  return db
+    .selectFrom('places')
+    .selectAll()
+    .where('country', '=', country)
+    .where(buildSearchCondition('searchText', search.replace(/[.,]/g, ' ')))
+    .orderBy(sql`(${name} = ${searchText})::int + (strpos(' ' || ${name}, ' ' || ${searchText}) > 0)::int`, 'desc')
+    .orderBy(sql`(population + 1000) / (${distanceKm} + 5)`, 'desc')
+    .limit(MAX_SEARCH_RESULTS)
+    .execute();
+}
+
+/** For each target, the nearest imported place that is nearer than any bundled one. It runs one indexed query. */
+async function findNearerPlaces(
+  db: Database,
+  targets: LookupTarget[],
+  landmarkRadiusKm: number,
+): Promise<(ImportedPlace | null)[]> {
+  if (targets.length === 0) return [];
+  const circles = targets.map(({ point, country }, index) => {
+    const bundledPlace = findNearestPlace(point, country);
+    const radiusKm = bundledPlace ? calculateDistanceKm(point, bundledPlace) : MAX_NEAREST_DISTANCE_KM;
+    return {
+      index,
+      country,
+      center: `(${point.lng * LONGITUDE_SCALE},${point.lat})`,
+      radius: radiusKm / KM_PER_DEGREE,
+    };
+  });
+  const { rows } = await sql<{ place: ImportedPlace | null }>`
+    SELECT (
+      SELECT to_json(places) FROM places
+      WHERE places.country = target.country AND ${PLACE_LOCATION} <@ circle(center, radius)
+        AND (kind <> 'landmark' OR ${PLACE_LOCATION} <-> center < ${landmarkRadiusKm / KM_PER_DEGREE})
+      ORDER BY ${PLACE_LOCATION} <-> center LIMIT 1
+    ) AS place
+    FROM jsonb_to_recordset(${encodeJson(circles)}) AS target(index integer, country country_code, center point, radius float8)
+    ORDER BY index`.execute(db);
+  return rows.map(({ place }) => place);
+}
+
+export async function findNearestImportedPlace(db: Database, target: LookupTarget): Promise<ImportedPlace | null> {
+  return (await findNearerPlaces(db, [target], LANDMARK_RADIUS_KM))[0] ?? null;
+}
+
+/** The neighbourhood or town of each point. It never reveals a landmark or the address that the customer typed. */
+export async function listAreaNames(db: Database, targets: LookupTarget[]): Promise<(string | undefined)[]> {
+  const importedPlaces = await findNearerPlaces(db, targets, 0);
+  return targets.map(
+    ({ point, country }, index) => (importedPlaces[index] ?? findNearestPlace(point, country))?.text.split(',')[0],
+  );
+}
