@@ -1,7 +1,8 @@
 import type { ZoneInput } from './contract/admin-city.ts';
 import type { CountryCode } from './countries.ts';
 import { ORDER_TYPES } from './enums.ts';
-import { calculatePolygonAreaKm2, type Point } from './geo.ts';
+import { calculatePolygonAreaKm2, listRemainingVertices, type Point } from './geo.ts';
+import { LIMITS } from './limits.ts';
 import { MINOR_UNITS_PER_MAJOR } from './money.ts';
 import type { Tariff } from './pricing.ts';
 
@@ -80,4 +81,12 @@ export function isSimplePolygon(vertices: readonly Point[]): boolean {
       .some((otherEdge) => separatesEndpoints(edge, otherEdge) && separatesEndpoints(otherEdge, edge)),
   );
   return !hasIntersection && calculatePolygonAreaKm2(vertices) >= MIN_AREA_KM2;
+}
+
+/** Inserts `point` into the edge that it lengthens least. A polygon with the maximum vertex count stays unchanged. */
+export function insertVertex(vertices: Point[], point: Point): Point[] {
+  if (vertices.length >= LIMITS.zoneVertices) return vertices;
+  const closedRing = [...vertices, ...vertices.slice(0, 1)];
+  const insertionIndex = closedRing.length - listRemainingVertices(closedRing, point).length;
+  return [...vertices.slice(0, insertionIndex), point, ...vertices.slice(insertionIndex)];
 }

@@ -38,8 +38,8 @@ const useRangeTexts = defineTexts('dateRange', {
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
 const DATE_FORMATS = {
-  en: { short: 'MMM D', long: 'MMMM D, YYYY', month: 'MMMM YYYY', weekday: 'dd' },
-  es: { short: 'D MMM', long: 'D [de] MMMM [de] YYYY', month: 'MMMM [de] YYYY', weekday: 'dd' },
+  en: { short: 'MMM D', withYear: 'MMM D, YYYY', long: 'MMMM D, YYYY', month: 'MMMM YYYY', weekday: 'dd' },
+  es: { short: 'D MMM', withYear: 'D MMM YYYY', long: 'D [de] MMMM [de] YYYY', month: 'MMMM [de] YYYY', weekday: 'dd' },
 };
 const DAY_CELL_STYLE = { width: '14.28%' } as const;
 
@@ -64,9 +64,9 @@ export function useDateRange(country: CountryCode, dayCount = 7): [DateRange, (r
   return [range ?? getRecentRange(today, dayCount), setRange];
 }
 
-function useFormatRange(): (range: DateRange) => string {
+export function useFormatRange(format?: 'withYear'): (range: DateRange) => string {
   const formatDate = useFormatDate();
-  return ({ from, to }) => (from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`);
+  return ({ from, to }) => [...new Set([from, to])].map((date) => formatDate(date, format)).join(' – ');
 }
 
 interface RangeProps {
@@ -74,12 +74,13 @@ interface RangeProps {
   onChange: (range: DateRange) => void;
 }
 
-function CalendarSheet({
+/** Without `maxDate`, future days can be chosen. */
+export function CalendarSheet({
   value,
   onChange,
-  today,
+  maxDate = '2999-12-31',
   onClose,
-}: RangeProps & { today: string; onClose: () => void }): ReactNode {
+}: RangeProps & { maxDate?: string; onClose: () => void }): ReactNode {
   const translate = useRangeTexts();
   const formatDate = useFormatDate();
   const formatRange = useFormatRange();
@@ -107,13 +108,13 @@ function CalendarSheet({
         role="checkbox"
         aria-checked={isInRange}
         aria-label={formatDate(date, 'long')}
-        disabled={date > today}
+        disabled={date > maxDate}
         onPress={() => selectDate(date)}
         align="center"
         justify="center"
         radius="control"
         background={isEndpoint ? 'primary' : isInRange ? 'primaryTint' : undefined}
-        style={[DAY_CELL_STYLE, { minHeight: TOUCH_TARGET_SIZE, opacity: date > today ? 0.35 : 1 }]}
+        style={[DAY_CELL_STYLE, { minHeight: TOUCH_TARGET_SIZE, opacity: date > maxDate ? 0.35 : 1 }]}
       >
         <Text color={isEndpoint ? 'onPrimary' : 'text'} isNumeric>
           {parseDate(date).date()}
@@ -140,7 +141,7 @@ function CalendarSheet({
         <IconButton
           icon={ChevronRight}
           label={formatDate(nextMonth, 'month')}
-          isDisabled={nextMonth > today}
+          isDisabled={nextMonth > maxDate}
           onPress={() => setFirstDate(nextMonth)}
         />
       </Row>
@@ -186,7 +187,7 @@ export function DateRangePicker({ country, value, onChange }: RangeProps & { cou
       {isCalendarOpen && (
         <CalendarSheet
           value={value}
-          today={today}
+          maxDate={today}
           onClose={() => setIsCalendarOpen(false)}
           onChange={(range) => {
             setIsCalendarOpen(false);

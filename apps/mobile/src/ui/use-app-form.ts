@@ -33,6 +33,7 @@ const TEXT_KEY_BY_RULE: Record<string, Parameters<TranslateError>[0]> = {
   'number.integer': 'field.integer',
   'number.min': 'field.minimum',
   'number.max': 'field.maximum',
+  'polygon.simple': 'area_self_intersects',
   'card.expiry': 'field.cardExpiry',
   'card.expired': 'decline.card_expired',
   'money.invalid': 'field.amount',

@@ -107,21 +107,23 @@ export function OnboardingScreen(): ReactNode {
       <Field label={translate('country')} error={country.fieldState.error?.message}>
         <CountryGrid label={translate('country')} value={country.field.value} onChange={country.field.onChange} />
       </Field>
-      <Field label={translate('roleQuestion')}>
-        <Stack role="radiogroup" aria-label={translate('roleQuestion')}>
-          {ROLES.map((value) => (
-            <ChoiceRow
-              key={value}
-              role="radio"
-              leading={<Illustration name={ROLE_ILLUSTRATIONS[value]} size={36} />}
-              title={translate(`role.${value}`)}
-              subtitle={translate(`roleHint.${value}`)}
-              isSelected={value === role}
-              onPress={() => setRole(value)}
-            />
-          ))}
-        </Stack>
-      </Field>
+      {user.role === 'customer' && (
+        <Field label={translate('roleQuestion')}>
+          <Stack role="radiogroup" aria-label={translate('roleQuestion')}>
+            {ROLES.map((value) => (
+              <ChoiceRow
+                key={value}
+                role="radio"
+                leading={<Illustration name={ROLE_ILLUSTRATIONS[value]} size={36} />}
+                title={translate(`role.${value}`)}
+                subtitle={translate(`roleHint.${value}`)}
+                isSelected={value === role}
+                onPress={() => setRole(value)}
+              />
+            ))}
+          </Stack>
+        </Field>
+      )}
     </WelcomeFrame>
   );
 }

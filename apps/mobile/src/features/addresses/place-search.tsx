@@ -1,7 +1,6 @@
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -9,8 +8,7 @@ import { SearchField } from '../../ui/text-field.tsx';
 import { useOpenSettingsAction } from '../../ui/use-open-settings-action.ts';
 import { useAddressTexts } from './texts.ts';
 import type { MapPin } from './use-map-pin.ts';
-
-const MAX_RESULT_COUNT = 6;
+import { usePlaceResults } from './use-place-results.ts';
 
 function LocationNotice({ status }: { status: MapPin['locationStatus'] }): ReactNode {
   const translate = useAddressTexts();
@@ -23,15 +21,14 @@ function LocationNotice({ status }: { status: MapPin['locationStatus'] }): React
 export function PlaceSearch({ pin, children }: { pin: MapPin; children: ReactNode }): ReactNode {
   const translate = useAddressTexts();
   const [searchText, setSearchText] = useState('');
-  const results = searchText.trim()
-    ? getGazetteer().searchPlaces(pin.country, searchText, pin.place).slice(0, MAX_RESULT_COUNT)
-    : null;
+  const { results, isLoading } = usePlaceResults(pin, searchText.trim());
   return (
     <>
       <SearchField label={translate('search')} value={searchText} onChangeText={setSearchText} />
-      {results ? (
+      {searchText.trim() ? (
         <Stack style={{ minHeight: 220 }}>
-          {results.length === 0 && <Notice message={translate('noResults')} />}
+          {results.length === 0 &&
+            (isLoading ? <SkeletonRows rowCount={2} /> : <Notice message={translate('noResults')} />)}
           {results.map((result) => (
             <ListRow
               key={`${result.text}:${result.lat}:${result.lng}`}

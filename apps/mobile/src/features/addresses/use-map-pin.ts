@@ -4,7 +4,8 @@ import { createOptionalTextRule, createTextRule } from '@superapp/domain/field-r
 import type { Point } from '@superapp/domain/geo.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import type { StringSchema } from 'joi';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import { useApiQuery } from '../../api/queries.ts';
 import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
 import { useServices } from '../../platform/services.ts';
 
@@ -38,17 +39,24 @@ export function resolvePlace(target: Point | Place, country: CountryCode): Place
   return { lat: target.lat, lng: target.lng, text: text ?? formatCoordinates(target) };
 }
 
+/** Like `resolvePlace`, until the server names a nearer imported place. */
+function useResolvedPlace(target: Point | Place, country: CountryCode): Place {
+  const input = 'text' in target ? null : { query: { country, lat: target.lat, lng: target.lng } };
+  const text = useApiQuery('GET /places/nearest', input).data?.place?.text;
+  return useMemo(() => resolvePlace(text ? { ...target, text } : target, country), [target, text, country]);
+}
+
 export function useMapPin(initialTarget: Point | Place, country: CountryCode): MapPin {
   const { location } = useServices();
-  const [initialPlace] = useState(() => resolvePlace(initialTarget, country));
-  const [place, setPlace] = useState(initialPlace);
+  const [pin, setPin] = useState({ target: initialTarget, hasMoved: false });
+  const place = useResolvedPlace(pin.target, country);
   const [camera, setCamera] = useState<MapPin['camera']>({ point: place, resetCount: 0 });
   const [locationStatus, setLocationStatus] = useState<LocationStatus>('idle');
   const moveCountRef = useRef(0);
 
   function followCenter(target: Point | Place): void {
     moveCountRef.current += 1;
-    setPlace(resolvePlace(target, country));
+    setPin({ target, hasMoved: true });
   }
 
   function moveTo(target: Point | Place): void {
@@ -78,7 +86,7 @@ export function useMapPin(initialTarget: Point | Place, country: CountryCode): M
   return {
     country,
     place,
-    hasMoved: place !== initialPlace,
+    hasMoved: pin.hasMoved,
     isUnnamed,
     noteRule,
     camera,

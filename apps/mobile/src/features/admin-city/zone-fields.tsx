@@ -1,0 +1,160 @@
+import type { CountryCode, Currency } from '@superapp/domain/countries.ts';
+import { ORDER_TYPES, RIDE_CLASSES, type OrderType } from '@superapp/domain/enums.ts';
+import type { Point } from '@superapp/domain/geo.ts';
+import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
+import type { TariffName } from '@superapp/domain/pricing.ts';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
+import { FormMoneyField, FormTextField } from '../../ui/form-fields.tsx';
+import { Divider, Row, Stack } from '../../ui/layout.tsx';
+import { ChoiceRow, ListRow } from '../../ui/list-row.tsx';
+import { SearchField } from '../../ui/text-field.tsx';
+import { Heading, Text } from '../../ui/text.tsx';
+import { FieldUnit } from '../admin/console-parts.tsx';
+import { useFieldTexts } from '../admin/field-texts.ts';
+import { toggleOrderType } from './toggle-order-type.ts';
+import { TARIFF_PARTS, type ZoneControl } from './zone-form.ts';
+import { useZoneTexts } from './zone-texts.ts';
+
+const MAX_TOWN_RESULTS = 4;
+const CASH_LIMIT_ROWS = [
+  ['minimum', 'maximum'],
+  ['step', 'dailyMaximum'],
+] as const;
+
+export function TownSearch({
+  country,
+  onSelect,
+}: {
+  country: CountryCode;
+  onSelect: (center: Point, townName: string) => void;
+}): ReactNode {
+  const translate = useZoneTexts();
+  const [searchText, setSearchText] = useState('');
+  return (
+    <Stack>
+      <SearchField label={translate('searchTown')} value={searchText} onChangeText={setSearchText} />
+      {getGazetteer()
+        .searchPlaces(country, searchText)
+        .slice(0, MAX_TOWN_RESULTS)
+        .map((town) => (
+          <ListRow
+            key={[town.text, town.lat].join()}
+            icon={MapPin}
+            title={town.text}
+            onPress={() => {
+              setSearchText('');
+              onSelect(town, town.text.replace(/,.*/, ''));
+            }}
+          />
+        ))}
+    </Stack>
+  );
+}
+
+interface ZoneFieldProps {
+  control: ZoneControl;
+  currency: Currency;
+}
+
+function ServiceFields({ control, currency, service }: ZoneFieldProps & { service: OrderType }): ReactNode {
+  const translate = useZoneTexts();
+  const translateCommon = useCommonTexts();
+  const translateField = useFieldTexts();
+  const { field: services } = useController({ control, name: 'services' });
+  const serviceName = translateCommon(`orderType.${service}`);
+  const parts = TARIFF_PARTS.filter((part) => part !== 'perKm' || ORDER_TYPE_TRAITS[service].hasPickupLeg);
+  const renderTariff = (tariff: TariffName, tariffLabel: string): ReactNode => (
+    <Row gap={8} align="flex-start">
+      {parts.map((part) => (
+        <FormTextField
+          key={part}
+          control={control}
+          name={`${tariff}_${part}`}
+          flex={1}
+          inputMode="decimal"
+          label={translate(part)}
+          aria-label={`${tariffLabel}: ${translate(part)}`}
+        />
+      ))}
+    </Row>
+  );
+  return (
+    <Stack gap={8}>
+      <Divider />
+      <ChoiceRow
+        role="switch"
+        title={serviceName}
+        isSelected={services.value.includes(service)}
+        onPress={() => services.onChange(toggleOrderType(services.value, service))}
+      />
+      {service === 'ride'
+        ? RIDE_CLASSES.map((rideClass) => (
+            <Stack key={rideClass} gap={4}>
+              <Text variant="caption">{translateCommon(`vehicleClass.${rideClass}`)}</Text>
+              {renderTariff(rideClass, translateCommon(`vehicleClass.${rideClass}`))}
+            </Stack>
+          ))
+        : renderTariff(service, serviceName)}
+      {service === 'errand' && (
+        <FormMoneyField
+          control={control}
+          name="maxErrandPurchase"
+          currency={currency}
+          label={translateField('maxErrandPurchase')}
+        />
+      )}
+      {service === 'cash' &&
+        CASH_LIMIT_ROWS.map((names) => (
+          <Row key={names[0]} gap={8} align="flex-start">
+            {names.map((name) => (
+              <FormMoneyField
+                key={name}
+                control={control}
+                name={name}
+                flex={1}
+                currency={currency}
+                label={translate(`cash.${name}`)}
+              />
+            ))}
+          </Row>
+        ))}
+    </Stack>
+  );
+}
+
+export function ZoneSettingFields({ control, currency }: ZoneFieldProps): ReactNode {
+  const translate = useZoneTexts();
+  const translateField = useFieldTexts();
+  const describeField = <Name extends 'courierShareBps' | 'roadFactor' | 'roundingStep'>(
+    name: Name,
+  ): { name: Name; label: string; hint: string } => ({
+    name,
+    label: translateField(name),
+    hint: translate(`hint.${name}`),
+  });
+  return (
+    <>
+      <Stack>
+        <Heading>{translate('servicesAndTariffs')}</Heading>
+        <Text variant="caption">{translate('tariffHint', { currency })}</Text>
+      </Stack>
+      {ORDER_TYPES.map((service) => (
+        <ServiceFields key={service} control={control} currency={currency} service={service} />
+      ))}
+      <Divider />
+      <Heading>{translate('allServices')}</Heading>
+      <FormTextField
+        control={control}
+        {...describeField('courierShareBps')}
+        inputMode="decimal"
+        trailing={<FieldUnit unit="%" />}
+      />
+      <FormTextField control={control} {...describeField('roadFactor')} inputMode="decimal" />
+      <FormMoneyField control={control} {...describeField('roundingStep')} currency={currency} />
+    </>
+  );
+}

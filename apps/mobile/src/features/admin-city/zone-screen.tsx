@@ -1,0 +1,185 @@
+import type { AdminZone } from '@superapp/domain/contract/admin-city.ts';
+import { createCircle, type Point } from '@superapp/domain/geo.ts';
+import { getDefaultZoneSettings, insertVertex, isSimplePolygon } from '@superapp/domain/zones.ts';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useApiQuery } from '../../api/queries.ts';
+import { useErrorTexts } from '../../i18n/error-texts.ts';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
+import type { MapMarker } from '../../platform/map.ts';
+import { useServices } from '../../platform/services.ts';
+import { Button, IconButton } from '../../ui/button.tsx';
+import { useRequestConfirmation } from '../../ui/dialog.tsx';
+import { DraftNotice } from '../../ui/draft-notice.tsx';
+import { FormTextField } from '../../ui/form-fields.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { MapScreen } from '../../ui/map-screen.tsx';
+import { Notice } from '../../ui/notice.tsx';
+import { BackButton, Screen } from '../../ui/screen.tsx';
+import { EmptyState, QueryContent } from '../../ui/states.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
+import { Heading, Text } from '../../ui/text.tsx';
+import { useShowErrorToast } from '../../ui/toast.tsx';
+import { useAppForm } from '../../ui/use-app-form.ts';
+import { useAdminAction, useConsoleCountry } from '../admin/admin-queries.ts';
+import { NEW_ZONE_PARAMS } from '../admin/routes.ts';
+import { TownSearch, ZoneSettingFields } from './zone-fields.tsx';
+import { convertFieldsToZone, convertZoneToFields, createZoneSchema, formatArea } from './zone-form.ts';
+import { useZoneTexts } from './zone-texts.ts';
+
+const INITIAL_VIEW_RADIUS_KM = 10;
+const SUGGESTED_RADIUS_KM = 6;
+const SUGGESTED_VERTEX_COUNT = 8;
+
+function DeleteZoneButton({ zone }: { zone: AdminZone }): ReactNode {
+  const translate = useZoneTexts();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useRequestConfirmation();
+  const deleteZone = useAdminAction('DELETE /admin/zones/{zoneId}', {
+    onSuccess: () => navigation.goBack(),
+    onError: useShowErrorToast(),
+  });
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: translate('deleteTitle', { name: zone.name }),
+      message: translate('deleteMessage'),
+      confirmLabel: translate('delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteZone.mutate({ params: { zoneId: zone.id } });
+  }
+  return (
+    <Button
+      variant="dangerLink"
+      label={translate('delete')}
+      isLoading={deleteZone.isPending}
+      onPress={() => void confirmDeletion()}
+    />
+  );
+}
+
+function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZones: AdminZone[] }): ReactNode {
+  const translate = useZoneTexts();
+  const translateError = useErrorTexts();
+  const navigation = useAppNavigation();
+  const { MapView } = useServices();
+  const [{ code: country, currency, capital }] = useConsoleCountry();
+  const createZone = useAdminAction('POST /admin/zones', { onSuccess: () => navigation.goBack() });
+  const updateZone = useAdminAction('PUT /admin/zones/{zoneId}', { onSuccess: () => navigation.goBack() });
+  const draftKey = `zone.${zone?.id ?? country}`;
+  const savedFields = convertZoneToFields(zone ?? { name: '', area: [], ...getDefaultZoneSettings(country) });
+  const form = useAppForm({
+    schema: createZoneSchema(currency),
+    defaultValues: savedFields,
+    draftKey,
+    onSubmit: (fields) =>
+      zone
+        ? updateZone.mutateAsync({ params: { zoneId: zone.id }, body: convertFieldsToZone(fields) })
+        : createZone.mutateAsync({ body: { ...convertFieldsToZone(fields), country } }),
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'area' });
+  const area = field.value;
+  const [previousAreas, setPreviousAreas] = useState<Point[][]>([]);
+  const [framedPoints, setFramedPoints] = useState(
+    area.length >= 3 ? area : createCircle(capital, INITIAL_VIEW_RADIUS_KM, 4),
+  );
+
+  function changeArea(vertices: Point[]): void {
+    setPreviousAreas([area, ...previousAreas]);
+    field.onChange(vertices);
+  }
+  function undoAreaChange(): void {
+    field.onChange(previousAreas[0]);
+    setPreviousAreas(previousAreas.slice(1));
+  }
+  function suggestArea(center: Point, townName: string): void {
+    changeArea(createCircle(center, SUGGESTED_RADIUS_KM, SUGGESTED_VERTEX_COUNT));
+    setFramedPoints(createCircle(center, INITIAL_VIEW_RADIUS_KM, 4));
+    if (!form.getValues('name')) form.setValue('name', townName);
+  }
+
+  const markers = area.map((point, index): MapMarker => ({
+    id: [index, point.lat, point.lng].join(),
+    kind: 'vertex',
+    point,
+    label: translate('removeCorner', { number: index + 1 }),
+    onPress: () => changeArea(area.filter((vertex) => vertex !== point)),
+    onDragEnd: (target) => changeArea(area.map((vertex) => (vertex === point ? target : vertex))),
+  }));
+  const isSelfIntersecting = area.length >= 3 && !isSimplePolygon(area);
+  return (
+    <MapScreen
+      title={zone?.name ?? translate('newZone')}
+      map={
+        <MapView
+          accessibilityLabel={translate('editorMap')}
+          framedPoints={framedPoints}
+          polygons={[
+            ...otherZones.map(({ id, area: vertices }) => ({ id, vertices, isHighlighted: false })),
+            { id: draftKey, vertices: area, isHighlighted: true },
+          ]}
+          markers={markers}
+          onPress={(point) => changeArea(insertVertex(area, point))}
+        />
+      }
+      mapControls={
+        <>
+          <BackButton variant="floating" />
+          <Row gap={8}>
+            <IconButton
+              variant="floating"
+              icon={Undo2}
+              label={translate('undo')}
+              isDisabled={previousAreas.length === 0}
+              onPress={undoAreaChange}
+            />
+            <IconButton
+              variant="floating"
+              icon={Trash2}
+              label={translate('clearArea')}
+              isDisabled={area.length === 0}
+              onPress={() => changeArea([])}
+            />
+          </Row>
+        </>
+      }
+      footer={
+        <>
+          {isSelfIntersecting && <Notice tone="danger" message={translateError('area_self_intersects')} />}
+          {fieldState.error && area.length < 3 && <Notice tone="danger" message={translate('tooFewCorners')} />}
+          <SubmitButton form={form} label={translate('save')} />
+        </>
+      }
+    >
+      <Row gap={8}>
+        <Heading variant="title" flex={1}>
+          {zone?.name ?? translate('newZone')}
+        </Heading>
+        {area.length >= 3 && !isSelfIntersecting && <Text color="mutedText">{formatArea(area)}</Text>}
+      </Row>
+      <DraftNotice draftKey={draftKey} onDiscard={() => form.reset(savedFields)} />
+      <Notice tone="primary" message={translate('drawingHint')} />
+      {!zone && <TownSearch country={country} onSelect={suggestArea} />}
+      <FormTextField control={form.control} name="name" label={translate('name')} autoCapitalize="words" />
+      <ZoneSettingFields control={form.control} currency={currency} />
+      {zone && <DeleteZoneButton zone={zone} />}
+    </MapScreen>
+  );
+}
+
+export function ZoneScreen({ route: { params } }: ScreenProps<'AdminZone'>): ReactNode {
+  const translate = useZoneTexts();
+  const [{ code: country }] = useConsoleCountry();
+  const query = useApiQuery('GET /admin/zones', { query: { country } });
+  const zones = query.data?.items;
+  const zone = zones?.find(({ id }) => id === params.zoneId);
+  if (zones && (zone || params.zoneId === NEW_ZONE_PARAMS.zoneId))
+    return <ZoneEditor zone={zone} otherZones={zones.filter((otherZone) => otherZone !== zone)} />;
+  return (
+    <Screen title={translate('zone')}>
+      <QueryContent query={query}>{() => <EmptyState illustration="map" title={translate('notFound')} />}</QueryContent>
+    </Screen>
+  );
+}

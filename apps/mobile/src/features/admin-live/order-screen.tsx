@@ -1,0 +1,187 @@
+import type { OrderDetail } from '@superapp/domain/contract/admin-orders.ts';
+import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import { hasActiveCourier } from '@superapp/domain/order-transitions.ts';
+import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
+import Bike from 'lucide-react-native/icons/bike';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useLiveCourierState } from '../../api/orders.ts';
+import { useApiQuery } from '../../api/queries.ts';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
+import type { MapMarker } from '../../platform/map.ts';
+import { useServices } from '../../platform/services.ts';
+import { Columns } from '../../ui/columns.tsx';
+import { OrderPhoto } from '../../ui/images.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { QueryContent } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
+import { usePollingOptions } from '../admin/admin-queries.ts';
+import { formatContactDetails, TitleCell, TitledCard, useFormatContactName } from '../admin/console-parts.tsx';
+import { useAdminTexts } from '../admin/texts.ts';
+import { OrderAmounts } from '../orders/order-amounts.tsx';
+import { OrderLines } from '../orders/order-lines.tsx';
+import { OrderActions } from './order-actions.tsx';
+import { OrderPayments } from './order-payments.tsx';
+import { OrderStatusBadge } from './order-status-badge.tsx';
+import { useAdminOrderTexts } from './order-texts.ts';
+import { useLiveTexts } from './texts.ts';
+
+function RouteCard({ order }: { order: Order }): ReactNode {
+  const translate = useAdminOrderTexts();
+  const { MapView } = useServices();
+  const courierState = useLiveCourierState(hasActiveCourier(order) ? order.courierId : null);
+  const stopKinds = ORDER_TYPE_TRAITS[order.type].hasPickupLeg
+    ? (['pickup', 'dropoff'] as const)
+    : (['dropoff'] as const);
+  const stops = stopKinds.flatMap((kind) =>
+    order[kind] ? { id: kind, kind, point: order[kind], label: translate(kind) } : [],
+  );
+  if (stops.length === 0) return null;
+
+  const markers: MapMarker[] = [...stops];
+  if (order.courier && courierState && courierState.lat !== null && courierState.lng !== null) {
+    const kind = order.courier.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';
+    markers.push({
+      id: courierState.courierId,
+      kind,
+      point: { lat: courierState.lat, lng: courierState.lng },
+      label: order.courier.name,
+    });
+  }
+  return (
+    <TitledCard title={translate('route')}>
+      <Stack radius="control" style={{ height: 240, overflow: 'hidden' }}>
+        <MapView
+          accessibilityLabel={translate('route')}
+          framedPoints={stops.map(({ point }) => point)}
+          markers={markers}
+          route={order.route ?? undefined}
+        />
+      </Stack>
+      <Stack>
+        {stops.map(({ id, point, label }) => (
+          <ListRow key={id} icon={MapPin} title={point.text} subtitle={joinDetails(label, point.note)} />
+        ))}
+      </Stack>
+    </TitledCard>
+  );
+}
+
+function PeopleCard({ detail: { order, customer, courier } }: { detail: OrderDetail }): ReactNode {
+  const translate = useAdminTexts();
+  const translateOrder = useAdminOrderTexts();
+  const formatContactName = useFormatContactName();
+  const navigation = useAppNavigation();
+  const { merchant, merchantId } = order;
+  return (
+    <TitledCard title={translateOrder('people')}>
+      <Stack>
+        <ListRow
+          icon={User}
+          title={formatContactName(customer)}
+          subtitle={joinDetails(translate('customer'), formatContactDetails(customer))}
+        />
+        {merchant && merchantId ? (
+          <ListRow
+            icon={Store}
+            title={merchant.name}
+            subtitle={translate('merchant')}
+            onPress={() => navigation.navigate('AdminMerchant', { merchantId })}
+          />
+        ) : null}
+        {courier && (
+          <ListRow
+            icon={Bike}
+            title={formatContactName(courier)}
+            subtitle={joinDetails(translate('courier'), order.courier?.vehicle.plate, formatContactDetails(courier))}
+          />
+        )}
+      </Stack>
+    </TitledCard>
+  );
+}
+
+function TimelineCard({ detail: { order, timeline } }: { detail: OrderDetail }): ReactNode {
+  const translate = useAdminOrderTexts();
+  const translateAdmin = useAdminTexts();
+  const { formatDayAndTime } = useTimeFormatters(order.country);
+  return (
+    <TitledCard title={translate('timeline')}>
+      {timeline.map(({ type, actorRole, actorName, createdAt }, index) => (
+        <Row key={index} gap={12} align="flex-start">
+          <Stack
+            background={index === timeline.length - 1 ? 'primary' : 'outline'}
+            radius="pill"
+            style={{ width: 8, height: 8, marginTop: 7 }}
+          />
+          <TitleCell title={translate(`event.${type}`)} detail={joinDetails(translateAdmin(actorRole), actorName)} />
+          <Text variant="caption" isNumeric>
+            {formatDayAndTime(createdAt)}
+          </Text>
+        </Row>
+      ))}
+    </TitledCard>
+  );
+}
+
+function ContentsCard({ order }: { order: Order }): ReactNode {
+  const translate = useAdminOrderTexts();
+  return (
+    <TitledCard title={translate('contents')}>
+      {order.description ? <Text>{order.description}</Text> : null}
+      <OrderLines order={order} />
+      {order.note ? <Text variant="caption">{translate('note', { note: order.note })}</Text> : null}
+      <OrderAmounts order={order} />
+      {order.rating && (
+        <Text variant="caption">
+          {joinDetails(translate('rating', { stars: order.rating.stars }), order.rating.comment)}
+        </Text>
+      )}
+      {(['photoUrl', 'receiptPhotoUrl', 'proofPhotoUrl'] as const).map((key) =>
+        order[key] ? <OrderPhoto key={key} photoUrl={order[key]} label={translate(key)} /> : null,
+      )}
+    </TitledCard>
+  );
+}
+
+export function OrderScreen({ route: { params } }: ScreenProps<'AdminOrder'>): ReactNode {
+  const translate = useLiveTexts();
+  const translateCommon = useCommonTexts();
+  const query = useApiQuery('GET /admin/orders/{orderId}', { params }, { ...usePollingOptions(), staleTime: 0 });
+  const order = query.data?.order;
+  return (
+    <Screen
+      title={order ? translate('orderTitle', { number: order.number }) : translate('orders')}
+      subtitle={
+        order && joinDetails(translateCommon(`orderType.${order.type}`), translateCommon(`country.${order.country}`))
+      }
+      headerActions={order && <OrderStatusBadge order={order} />}
+      width="wide"
+    >
+      <QueryContent query={query}>
+        {(detail) => (
+          <>
+            <OrderActions detail={detail} />
+            <Columns weights={[3, 2]}>
+              <>
+                <OrderPayments detail={detail} />
+                <ContentsCard order={detail.order} />
+                <RouteCard order={detail.order} />
+              </>
+              <>
+                <PeopleCard detail={detail} />
+                <TimelineCard detail={detail} />
+              </>
+            </Columns>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

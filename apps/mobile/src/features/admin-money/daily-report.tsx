@@ -1,0 +1,74 @@
+import type { DailyReport as Report, ReportTotals } from '@superapp/domain/contract/admin-money.ts';
+import type { Currency } from '@superapp/domain/countries.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useApiQuery } from '../../api/queries.ts';
+import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { BarChart, type Bar } from '../../ui/bar-chart.tsx';
+import { Columns } from '../../ui/columns.tsx';
+import { DateRangePicker, useDateRange, useFormatDate } from '../../ui/date-range-picker.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { EmptyState, QueryContent } from '../../ui/states.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SCREEN_MARGIN } from '../../ui/theme.ts';
+import { useConsoleCountry } from '../admin/admin-queries.ts';
+import { FigureRow } from '../admin/console-parts.tsx';
+import { useMoneyTexts } from './texts.ts';
+
+function ReportCharts({ report: { totals, days }, currency }: { report: Report; currency: Currency }): ReactNode {
+  const translate = useMoneyTexts();
+  const translateCommon = useCommonTexts();
+  const formatDate = useFormatDate();
+  if (totals.deliveredCount + totals.cancelledCount === 0)
+    return <EmptyState illustration="chart" title={translate('noOrders')} message={translate('noOrdersHint')} />;
+
+  const formatAmount = (amount: number): string => formatMoney(amount, currency);
+  const formatMinutes = (minutes: number | null): string =>
+    minutes === null ? '–' : translateCommon('minutes', { minutes: Math.round(minutes) });
+  const listBars = (describeDay: (day: ReportTotals) => Omit<Bar, 'label'>): Bar[] =>
+    days.map((day) => ({ label: formatDate(day.date), ...describeDay(day) }));
+  const orderBars = listBars((day) => ({
+    value: day.deliveredCount,
+    detail: translate('cancelledCount', { count: day.cancelledCount }),
+  }));
+  const timeBars = listBars(({ averageDeliveryMinutes: minutes }) =>
+    minutes === null ? { value: 0, detail: translate('noDeliveries') } : { value: Math.round(minutes) },
+  );
+  return (
+    <>
+      <FigureRow
+        figures={[
+          { label: translate('sales'), value: formatAmount(totals.sales), isEmphasized: true },
+          { label: translate('completed'), value: totals.deliveredCount.toLocaleString('en-US') },
+          { label: translate('cancelled'), value: totals.cancelledCount.toLocaleString('en-US') },
+          { label: translate('deliveryTime'), value: formatMinutes(totals.averageDeliveryMinutes) },
+        ]}
+      />
+      <BarChart
+        title={translate('dailySales')}
+        bars={listBars(({ sales }) => ({ value: sales }))}
+        formatValue={formatAmount}
+      />
+      <Columns>
+        <BarChart title={translate('dailyOrders')} bars={orderBars} formatValue={String} />
+        <BarChart title={translate('deliveryTime')} bars={timeBars} formatValue={formatMinutes} />
+      </Columns>
+      <Text variant="caption">{translate('reportNote')}</Text>
+    </>
+  );
+}
+
+export function DailyReport(): ReactNode {
+  const [{ code: country, currency }] = useConsoleCountry();
+  const [range, setRange] = useDateRange(country);
+  const query = useApiQuery('GET /admin/daily-report', { query: { country, ...range } }, { staleTime: 0 });
+  return (
+    <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 16, padding: SCREEN_MARGIN, paddingTop: 0 }}>
+      <Row>
+        <DateRangePicker country={country} value={range} onChange={setRange} />
+      </Row>
+      <QueryContent query={query}>{(report) => <ReportCharts report={report} currency={currency} />}</QueryContent>
+    </ScrollView>
+  );
+}

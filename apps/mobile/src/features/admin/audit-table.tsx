@@ -1,0 +1,80 @@
+import type { AuditEntry } from '@superapp/domain/contract/audit.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
+import type { ReactNode } from 'react';
+import { usePagedQuery } from '../../api/queries.ts';
+import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
+import { DataTable, FilterBar, type TableColumn } from '../../ui/data-table.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useConsoleCountry, useListSearch } from './admin-queries.ts';
+import { useAuditTexts } from './audit-texts.ts';
+import { ListEmptyState, TitleCell } from './console-parts.tsx';
+import { useFieldTexts } from './field-texts.ts';
+import { useAdminTexts } from './texts.ts';
+
+/** `children` are controls beside the search field. */
+export function AuditTable({ isSettlement, children }: { isSettlement?: boolean; children?: ReactNode }): ReactNode {
+  const translate = useAuditTexts();
+  const translateAdmin = useAdminTexts();
+  const translateField = useFieldTexts();
+  const [{ code, currency }] = useConsoleCountry();
+  const { formatDayAndTime } = useTimeFormatters(code);
+  const { searchField, query } = useListSearch(translate('search'));
+  const entries = usePagedQuery(
+    'GET /admin/audit-entries',
+    { query: { ...query, isSettlement } },
+    { keepsPreviousData: true },
+  );
+
+  const formatName = (name: string | null): string | null => (name === '' ? translate('anonymousUser') : name);
+  function renderDetails({ changes, rowCount, note }: AuditEntry): ReactNode {
+    const details = joinDetails(
+      ...changes.map(({ field, description }) => translateField(field) + (description ? `: ${description}` : '')),
+      rowCount !== null &&
+        translate('placeCount', { count: rowCount, formattedCount: rowCount.toLocaleString('en-US') }),
+      note,
+    );
+    return (
+      details && (
+        <Text variant="caption" flex={1}>
+          {details}
+        </Text>
+      )
+    );
+  }
+  const columns: TableColumn<AuditEntry>[] = [
+    {
+      title: translate('action'),
+      flex: 2.2,
+      renderCell: (entry) => (
+        <TitleCell title={translate(entry.action)} detail={joinDetails(entry.label, formatName(entry.userName))} />
+      ),
+    },
+    { title: translate('details'), flex: 2.2, renderCell: renderDetails },
+    { title: translate('admin'), renderCell: ({ adminName }) => formatName(adminName) },
+    { title: translateAdmin('date'), flex: 1.4, renderCell: ({ createdAt }) => formatDayAndTime(createdAt) },
+    {
+      title: translateAdmin('amount'),
+      isNumeric: true,
+      compactPosition: 'trailing',
+      renderCell: ({ amount }) => (amount === null ? null : formatMoney(amount, currency)),
+    },
+  ];
+  return (
+    <>
+      <FilterBar search={searchField}>{children}</FilterBar>
+      <DataTable
+        query={entries}
+        columns={columns}
+        getRowKey={({ id }) => id}
+        emptyState={
+          <ListEmptyState
+            search={query.search}
+            illustration="clipboard"
+            title={translate('empty')}
+            message={translate(isSettlement ? 'emptySettlementsHint' : 'emptyHint')}
+          />
+        }
+      />
+    </>
+  );
+}

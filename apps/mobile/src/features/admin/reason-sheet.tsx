@@ -1,0 +1,46 @@
+import { createTextRule } from '@superapp/domain/field-rules.ts';
+import { LIMITS } from '@superapp/domain/limits.ts';
+import Joi from 'joi';
+import type { ReactNode } from 'react';
+import { FormTextField } from '../../ui/form-fields.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useAppForm } from '../../ui/use-app-form.ts';
+import { useAdminTexts } from './texts.ts';
+
+const REASON_SCHEMA = Joi.object<{ reason: string }>({ reason: createTextRule(LIMITS.noteLength) });
+
+interface ReasonSheetProps {
+  title: string;
+  /** The consequences of the action, and who sees the reason. */
+  message: string;
+  confirmLabel: string;
+  draftKey: string;
+  onSubmit: (body: { reason: string }) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Confirms a destructive action and asks for its reason. It closes after a success. */
+export function ReasonSheet({
+  title,
+  message,
+  confirmLabel,
+  draftKey,
+  onSubmit,
+  onClose,
+}: ReasonSheetProps): ReactNode {
+  const translate = useAdminTexts();
+  const form = useAppForm({
+    schema: REASON_SCHEMA,
+    defaultValues: { reason: '' },
+    draftKey,
+    onSubmit: (body) => onSubmit(body).then(onClose),
+  });
+  return (
+    <Sheet title={title} onClose={onClose} footer={<SubmitButton form={form} variant="danger" label={confirmLabel} />}>
+      <Text color="mutedText">{message}</Text>
+      <FormTextField control={form.control} name="reason" label={translate('reason')} multiline />
+    </Sheet>
+  );
+}
