@@ -2,6 +2,7 @@ import { DevClient } from '@superapp/dev-server/dev-client.ts';
 import { dropDatabase } from '@superapp/dev-server/local-database.ts';
 import { startDevServer } from '@superapp/dev-server/start-dev-server.ts';
 import { findInvariantViolations } from '@superapp/server/modules/ledger/invariants.ts';
+import { createAdmin } from '@superapp/server/modules/users/create-admin.ts';
 import { deepStrictEqual } from 'node:assert';
 import { createTemporaryDatabase } from './template-database.ts';
 
@@ -9,9 +10,13 @@ import { createTemporaryDatabase } from './template-database.ts';
 const TICK_INTERVAL_MS = 25;
 
 /** The dev server, with its demo data and a sped-up simulator, on a temporary database. */
-export async function startDemoServer({ isSimulatorEnabled }) {
-  const databaseUrl = await createTemporaryDatabase();
-  const options = { databaseUrl, simulator: { isEnabled: isSimulatorEnabled, tickIntervalMs: TICK_INTERVAL_MS } };
+export async function startDemoServer({ isSimulatorEnabled, hasDemoData = true }) {
+  const databaseUrl = await createTemporaryDatabase(hasDemoData ? undefined : '');
+  const options = {
+    databaseUrl,
+    hasDemoData,
+    simulator: { isEnabled: isSimulatorEnabled, tickIntervalMs: TICK_INTERVAL_MS },
+  };
   let server = await startDevServer(options);
   const { apiUrl } = server;
 
@@ -19,6 +24,8 @@ export async function startDemoServer({ isSimulatorEnabled }) {
     apiUrl,
     /** Signed out. */
     client: new DevClient(apiUrl),
+
+    createAdmin: (email) => createAdmin(server.context.db, email),
 
     /** Creates the account if it is new. `client` is signed in as `user`. */
     async signIn(email) {

@@ -22,12 +22,14 @@ async function monitorContext(context, problems) {
 
 export const test = baseTest.extend({
   isSimulatorEnabled: [false, { option: true }],
+  /** If false, the server starts on an empty database. */
+  hasDemoData: [true, { option: true }],
   /** Matches the console errors that a test provokes. Chromium logs one for each 4xx response. */
   expectedConsoleError: [null, { option: true }],
 
   /** A dev server with its own copy of the demo data. */
-  async server({ isSimulatorEnabled }, use) {
-    const server = await startDemoServer({ isSimulatorEnabled });
+  async server({ isSimulatorEnabled, hasDemoData }, use) {
+    const server = await startDemoServer({ isSimulatorEnabled, hasDemoData });
     await use(server);
     await server.close();
   },

@@ -1,0 +1,178 @@
+import { expect } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { expectAccessible } from './support/accessibility.ts';
+import { expectText, fillField, pressButton } from './support/actions.ts';
+import { test } from './support/fixtures.ts';
+
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
+
+test.use({ hasDemoData: false });
+
+async function openTabs(page, ...names) {
+  for (const name of names) await page.getByRole('tab', { name }).click();
+}
+
+async function completeProfile(page, name, role = 'Order and pay') {
+  await fillField(page, 'Name', name);
+  await page.getByRole('radio', { name: 'Honduras' }).click();
+  if (role) await page.getByRole('radio', { name: role }).click();
+  await pressButton(page, 'Continue');
+}
+
+async function uploadCsv(page, text) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose file')]);
+  await chooser.setFiles({ name: 'datos.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+async function submitDialog(page, buttonName) {
+  await expectAccessible(page);
+  await pressButton(page.getByRole('dialog'), buttonName);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+// The server fixture fails the test if the final database violates a ledger invariant.
+test('an operator launches a city from an empty database and settles its first order', async ({ openPage, server }) => {
+  await server.createAdmin('elena@example.com');
+  const admin = await openPage('elena@example.com', DESKTOP);
+  const merchant = await openPage('rosa@example.com', DESKTOP);
+  const courier = await openPage('carlos@example.com');
+  const customer = await openPage('ana@example.com');
+
+  await test.step('the admin draws a zone and imports places', async () => {
+    await completeProfile(admin, 'Elena Flores', null);
+    await pressButton(admin, 'Draw the first zone');
+    for (const [x, y] of [
+      [250, 200],
+      [650, 200],
+      [650, 600],
+      [250, 600],
+    ])
+      await admin.getByLabel('Outline of the zone').click({ position: { x, y } });
+    await expect(admin.getByRole('button', { name: 'Remove corner' })).toHaveCount(4);
+    await fillField(admin, 'Zone name', 'Tegucigalpa');
+    await fillField(admin, 'Delivery: Base', '30');
+    await expectAccessible(admin);
+    await pressButton(admin, 'Save zone');
+    await openTabs(admin, 'City', 'Places');
+    await pressButton(admin, 'Import places');
+    await uploadCsv(admin, 'nombre;latitud;longitud\nResidencial Añil, Tegucigalpa;14,09;-87,2068');
+    await expectText(admin, '1 place added or updated');
+    await submitDialog(admin, 'Done');
+  });
+
+  await test.step('a merchant and a courier apply, and are approved', async () => {
+    await completeProfile(merchant, 'Rosa Martínez', 'Sell with my business');
+    await fillField(merchant, 'Business name', 'Comedor Rosa');
+    await pressButton(merchant, /^Business address/);
+    await pressButton(merchant, 'Confirm location');
+    await pressButton(merchant, 'Send application');
+    await completeProfile(courier, 'Carlos Mejía', 'Deliver or drive');
+    await fillField(courier, 'Make and model', 'Honda Cargo');
+    await fillField(courier, 'Plate', 'BAK 2041');
+    await pressButton(courier, 'Send application');
+
+    await openTabs(admin, 'Partners');
+    await pressButton(admin, /Comedor Rosa/);
+    await submitDialog(admin, 'Approve');
+    await fillField(admin, 'Commission', '12,5');
+    await pressButton(admin, 'Save terms');
+    await expectText(admin, 'Terms saved');
+    await expectAccessible(admin);
+    await pressButton(admin, 'Back');
+    await pressButton(admin, /Carlos Mejía/);
+    await submitDialog(admin, 'Approve');
+    await pressButton(courier, 'Go online');
+  });
+
+  await test.step('the merchant imports a catalogue and opens', async () => {
+    await openTabs(merchant, 'Catalogue');
+    await pressButton(merchant, 'Import');
+    await uploadCsv(merchant, 'Sección;Nombre;Precio\nPlatos;Plato típico;200\nBebidas;Horchata;35,50');
+    await pressButton(merchant, 'Import 2 items');
+    await pressButton(merchant, 'View catalogue');
+    await openTabs(merchant, 'Settings');
+    await pressButton(merchant, 'Edit hours');
+    await pressButton(merchant, 'Always open');
+    await pressButton(merchant, 'Save hours');
+    await openTabs(merchant, 'Orders');
+  });
+
+  await test.step('the admin creates a promotion', async () => {
+    await openTabs(admin, 'City', 'Promotions');
+    await pressButton(admin, 'New promotion');
+    await fillField(admin, 'Code', 'hola');
+    await fillField(admin, 'Title in Spanish', '20% de bienvenida');
+    await fillField(admin, 'Title in English', '20% welcome');
+    await fillField(admin, 'Discount', '20');
+    await submitDialog(admin, 'Save promotion');
+  });
+
+  await test.step('a customer orders with the code and pays in cash', async () => {
+    await completeProfile(customer, 'Ana López');
+    await pressButton(customer, /Set your address/);
+    await customer.getByRole('searchbox').fill('anil');
+    await pressButton(customer, 'Residencial Añil, Tegucigalpa');
+    await pressButton(customer, 'Confirm address');
+    await pressButton(customer, /Comedor Rosa/);
+    await pressButton(customer, 'Add Plato típico');
+    await pressButton(customer, /^View cart/);
+    await pressButton(customer, /Add a promo code/);
+    await fillField(customer, 'Promo code', 'Hola');
+    await pressButton(customer, 'Apply');
+    // 200 for the food, 40 for 1.3 km, 7 of service fee and 40 of discount.
+    await pressButton(customer, /^Place order.*207\.00/);
+
+    await pressButton(merchant, /^Accept/);
+    await pressButton(merchant, 'Mark ready');
+    for (const name of ['Accept', "I've arrived", 'Picked up']) await pressButton(courier, name);
+    await expectText(customer, 'Your order is on its way');
+    await openTabs(admin, 'Live');
+    await expectText(admin, 'Comedor Rosa · Residencial Añil');
+    await expectAccessible(admin);
+    await pressButton(admin, /Comedor Rosa/);
+    const codeLabel = await customer.getByRole('group', { name: /^Delivery code/ }).getAttribute('aria-label');
+    for (const name of ["I've arrived", 'Delivered']) await pressButton(courier, name);
+    await fillField(courier, "Customer's code", codeLabel.match(/\d{4}/)[0]);
+    await pressButton(courier, /^Confirm delivery/);
+    await expectText(courier, 'Order delivered');
+  });
+
+  await test.step("the admin refunds part of it at the merchant's cost", async () => {
+    await pressButton(admin, 'Refund');
+    await fillField(admin, 'Amount', '25');
+    await admin.getByRole('radio', { name: 'Merchant' }).click();
+    await fillField(admin, 'Reason', 'Faltaron las tortillas');
+    await submitDialog(admin, /^Refund.*25\.00/);
+    await expectText(admin, 'Refunded to the wallet');
+    await expectAccessible(admin);
+    await pressButton(admin, 'Back');
+    await customer.goto('/wallet');
+    await expectText(customer, 'L 25.00');
+  });
+
+  await test.step('the admin settles both parties to zero', async () => {
+    await openTabs(admin, 'Money');
+    await expect(admin.getByRole('group', { name: /^Sales: L.207\.00/ })).toBeVisible();
+    await expectAccessible(admin);
+    await openTabs(admin, 'Merchants');
+    await pressButton(admin, /Comedor Rosa.*L.150\.00/);
+    await submitDialog(admin, /^Record payout.*150\.00/);
+    await expect(admin.getByRole('button', { name: /Comedor Rosa.*L.0\.00$/ })).toBeVisible();
+    await openTabs(admin, 'Couriers');
+    await pressButton(admin, /Carlos Mejía.*L.207\.00 L.32\.00/);
+    await submitDialog(admin, /^Record payout.*32\.00/);
+    await pressButton(admin, /Carlos Mejía.*L.207\.00 L.0\.00/);
+    await admin.getByRole('radio', { name: 'Receive cash' }).click();
+    await submitDialog(admin, /^Record cash received.*207\.00/);
+    await expect(admin.getByRole('button', { name: /Carlos Mejía.*L.0\.00 L.0\.00/ })).toBeVisible();
+
+    await openTabs(admin, 'History');
+    await pressButton(admin, 'Export history');
+    const [download] = await Promise.all([admin.waitForEvent('download'), pressButton(admin, 'Export CSV')]);
+    expect(await readFile(await download.path(), 'utf8')).toContain('Cash remitted,Courier,Carlos Mejía,HNL,207.00');
+    await submitDialog(admin, 'Close');
+    await openTabs(admin, 'City', 'Audit log');
+    await expectText(admin, 'Commission: 15% → 12.5%');
+    await expectAccessible(admin);
+  });
+});
