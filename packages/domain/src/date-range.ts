@@ -21,9 +21,9 @@ export function addToDate(date: string, count: number, unit: 'day' | 'month' = '
   return parseDate(date).add(count, unit).format('YYYY-MM-DD');
 }
 
-/** The instants between which the range lies in the country's time zone. `end` is exclusive. */
-export function getRangeBounds({ from, to }: DateRange, country: CountryCode): { start: Date; end: Date } {
-  return { start: convertWallClockToDate(from, country), end: convertWallClockToDate(addToDate(to, 1), country) };
+/** The instants between which the range lies in the country's time zone. `endsAt` is exclusive. */
+export function getRangeBounds({ from, to }: DateRange, country: CountryCode): { startsAt: Date; endsAt: Date } {
+  return { startsAt: convertWallClockToDate(from, country), endsAt: convertWallClockToDate(addToDate(to, 1), country) };
 }
 
 /** Throws `invalid_input` if the range is reversed or longer than a report may be. */

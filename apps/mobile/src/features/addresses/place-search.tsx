@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { SkeletonRows } from '../../ui/states.tsx';
 import { SearchField } from '../../ui/text-field.tsx';
 import { useOpenSettingsAction } from '../../ui/use-open-settings-action.ts';
 import { useAddressTexts } from './texts.ts';

@@ -1,6 +1,5 @@
 import { getCountry } from '@superapp/domain/countries.ts';
-import { addToDate, listDates, type DateRange } from '@superapp/domain/date-range.ts';
-import { convertWallClockToDate } from '@superapp/domain/local-time.ts';
+import { getRangeBounds, listDates, type DateRange } from '@superapp/domain/date-range.ts';
 import type { StatementLineType } from '@superapp/domain/statement-lines.ts';
 import { sql, type AliasedRawBuilder } from 'kysely';
 import { sumColumn, type Database, type Row } from '../../db/database.ts';
@@ -26,12 +25,7 @@ interface LineRow {
 }
 
 export function createStatementPeriod(merchant: StatementMerchant, range: DateRange): StatementPeriod {
-  return {
-    merchant,
-    dates: listDates(range),
-    startsAt: convertWallClockToDate(range.from, merchant.country),
-    endsAt: convertWallClockToDate(addToDate(range.to, 1), merchant.country),
-  };
+  return { merchant, dates: listDates(range), ...getRangeBounds(range, merchant.country) };
 }
 
 /** The merchant's ledger entries in the period. An order's entry is its subtotal less the commission. */

@@ -4,7 +4,8 @@ import type { CountryCode } from '@superapp/domain/countries.ts';
 import { findNearestPlace, MAX_NEAREST_DISTANCE_KM } from '@superapp/domain/gazetteer.ts';
 import { calculateDistanceKm, KM_PER_DEGREE, type Point } from '@superapp/domain/geo.ts';
 import { sql } from 'kysely';
-import { encodeJson, type Database } from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
+import { defineStatement } from '../../db/statements.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
 
 const MAX_SEARCH_RESULTS = 8;
@@ -38,6 +39,22 @@ export function searchImportedPlaces(
     .execute();
 }
 
+/** Radii are in degrees. */
+const selectNearestPlaces = defineStatement<
+  { circlesJson: string; landmarkRadius: number },
+  { place: ImportedPlace | null }
+>(
+  (_db, { circlesJson, landmarkRadius }) => sql`
+    SELECT (
+      SELECT to_json(places) FROM places
+      WHERE places.country = target.country AND ${PLACE_LOCATION} <@ circle(center, radius)
+        AND (kind <> 'landmark' OR ${PLACE_LOCATION} <-> center < ${landmarkRadius})
+      ORDER BY ${PLACE_LOCATION} <-> center LIMIT 1
+    ) AS place
+    FROM jsonb_to_recordset(${circlesJson}::jsonb) AS target(index integer, country country_code, center point, radius float8)
+    ORDER BY index`,
+);
+
 /** For each target, the nearest imported place that is nearer than any bundled one. It runs one indexed query. */
 async function findNearerPlaces(
   db: Database,
@@ -55,15 +72,10 @@ async function findNearerPlaces(
       radius: radiusKm / KM_PER_DEGREE,
     };
   });
-  const { rows } = await sql<{ place: ImportedPlace | null }>`
-    SELECT (
-      SELECT to_json(places) FROM places
-      WHERE places.country = target.country AND ${PLACE_LOCATION} <@ circle(center, radius)
-        AND (kind <> 'landmark' OR ${PLACE_LOCATION} <-> center < ${landmarkRadiusKm / KM_PER_DEGREE})
-      ORDER BY ${PLACE_LOCATION} <-> center LIMIT 1
-    ) AS place
-    FROM jsonb_to_recordset(${encodeJson(circles)}) AS target(index integer, country country_code, center point, radius float8)
-    ORDER BY index`.execute(db);
+  const rows = await selectNearestPlaces(db, {
+    circlesJson: JSON.stringify(circles),
+    landmarkRadius: landmarkRadiusKm / KM_PER_DEGREE,
+  });
   return rows.map(({ place }) => place);
 }
 

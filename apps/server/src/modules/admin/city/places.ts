@@ -29,6 +29,8 @@ export const PLACE_ACTIONS = {
       SELECT country, text, kind, lat, lng, population FROM jsonb_populate_recordset(NULL::places, ${encodeJson(places)})
       ON CONFLICT (lat, lng, country, text) DO UPDATE SET kind = excluded.kind, population = excluded.population
         WHERE (places.kind, places.population) <> (excluded.kind, excluded.population)`.execute(db);
+    // Prepared lookups that were planned for a smaller table are planned again.
+    if (numAffectedRows) await sql`ANALYZE places`.execute(db);
     return { action: 'places_imported', country, rowCount: Number(numAffectedRows) };
   },
 

@@ -42,14 +42,12 @@ function convertInputToColumns({ startsOn, endsOn, ...terms }: PromotionInput, c
     });
   if (endsOn < startsOn)
     throw new DomainError('end_before_start', `endsOn=${endsOn} is before startsOn=${startsOn}`, { field: 'endsOn' });
-  const { start, end } = getRangeBounds({ from: startsOn, to: endsOn }, country);
   return {
     ...terms,
     country,
     code: normalizePromoCode(terms.code),
     title: { es: title.es.trim(), en: title.en.trim() },
-    startsAt: start,
-    endsAt: end,
+    ...getRangeBounds({ from: startsOn, to: endsOn }, country),
   };
 }
 

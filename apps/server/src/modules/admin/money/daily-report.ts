@@ -9,7 +9,7 @@ const EMPTY_TOTALS: ReportTotals = { deliveredCount: 0, cancelledCount: 0, sales
 /** An order counts on the day on which it ended. One whose payment was never confirmed does not count. */
 export async function getDailyReport(db: Database, query: RouteQuery<'GET /admin/daily-report'>): Promise<DailyReport> {
   const { country } = query;
-  const { start, end } = getRangeBounds(query, country);
+  const { startsAt, endsAt } = getRangeBounds(query, country);
   const { rows } = await sql<ReportTotals & { date: string | null }>`
     SELECT ${selectLocalDate('endedAt', country)} AS date,
       count(*) FILTER (WHERE status = 'delivered') AS delivered_count,
@@ -19,7 +19,7 @@ export async function getDailyReport(db: Database, query: RouteQuery<'GET /admin
       round(avg(extract(epoch FROM ended_at - placed_at) / 60)
         FILTER (WHERE status = 'delivered' AND type <> 'ride'), 1) AS average_delivery_minutes
     FROM orders
-    WHERE country = ${country} AND ended_at >= ${start} AND ended_at < ${end} AND placed_at IS NOT NULL
+    WHERE country = ${country} AND ended_at >= ${startsAt} AND ended_at < ${endsAt} AND placed_at IS NOT NULL
     GROUP BY ROLLUP (1)`.execute(db);
   const totalsByDate = new Map(rows.map(({ date, ...totals }) => [date, totals]));
   return {

@@ -90,12 +90,12 @@ export async function exportSettlements(
 ): Promise<RawResponse> {
   const { country } = query;
   const texts = TEXTS[query.language];
-  const { start, end } = getRangeBounds(query, country);
+  const { startsAt, endsAt } = getRangeBounds(query, country);
   const entries = await selectAuditRows(db)
     .where('country', '=', country)
     .where('action', 'in', SETTLEMENT_KINDS)
-    .where('createdAt', '>=', start)
-    .where('createdAt', '<', end)
+    .where('createdAt', '>=', startsAt)
+    .where('createdAt', '<', endsAt)
     .orderBy('sequence')
     .$narrowType<{ action: SettlementKind }>()
     .execute();
