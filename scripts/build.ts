@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { bundleServer, ROOT_DIRECTORY, writeServerManifest } from './build-server.ts';
+import { generateServiceWorker } from './generate-service-worker.ts';
 
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'dist');
 const WEB_DIRECTORY = join(OUTPUT_DIRECTORY, 'web');
@@ -25,6 +26,7 @@ execFileSync('npx', ['expo', 'export', '--platform', 'web', '--clear', '--output
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   stdio: ['ignore', 'ignore', 'inherit'],
 });
+await generateServiceWorker(WEB_DIRECTORY);
 const webFiles = await readdir(WEB_DIRECTORY, { recursive: true });
 await Promise.all(
   webFiles

@@ -1,4 +1,4 @@
-/** Writes the app icon and the alert sound. */
+/** Writes the app's icons and the alert sound. */
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp from 'sharp';
@@ -15,11 +15,20 @@ const NOTES = [
   { frequencyHz: 1175, startSeconds: 0.28 },
 ];
 
-const ICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 64 64">
-  <rect width="64" height="64" fill="#006B54"/>
-  <path d="M32 54C22 44 16 36 16 27a16 16 0 0 1 32 0c0 9-6 17-16 27Z" fill="#FFFFFF"/>
-  <path d="M24.5 27a7.5 7.5 0 0 0 15 0" fill="none" stroke="#006B54" stroke-width="3.5" stroke-linecap="round"/>
-</svg>`;
+const BACKGROUND_SVG = '<rect width="64" height="64" fill="#006B54"/>';
+/** The smile is cut out, because Android draws notification and themed icons from the alpha channel alone. */
+const LOGO_SVG = `<mask id="smile">
+    <rect width="64" height="64" fill="#FFFFFF"/>
+    <path d="M24.5 27a7.5 7.5 0 0 0 15 0" fill="none" stroke="#000000" stroke-width="3.5" stroke-linecap="round"/>
+  </mask>
+  <path d="M32 54C22 44 16 36 16 27a16 16 0 0 1 32 0c0 9-6 17-16 27Z" fill="#FFFFFF" mask="url(#smile)"/>`;
+
+/** `margin` is added around the 64-unit canvas. */
+function renderIcon(content: string, sizePx: number, margin = 0): ReturnType<typeof sharp> {
+  const viewBox = [-margin, -margin, 64 + 2 * margin, 64 + 2 * margin].join(' ');
+  const attributes = `xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="${viewBox}"`;
+  return sharp(Buffer.from(`<svg ${attributes}>${content}</svg>`)).png();
+}
 
 function calculateAmplitude(timeSeconds: number): number {
   return NOTES.reduce((sum, { frequencyHz, startSeconds }) => {
@@ -58,5 +67,13 @@ async function writeAsset(relativePath: string, content: Buffer): Promise<void> 
   await writeFile(path, content);
 }
 
-await writeAsset('generated/icon.png', await sharp(Buffer.from(ICON_SVG)).removeAlpha().png().toBuffer());
+// The App Store refuses an icon with an alpha channel, and Android's launchers crop a third of an adaptive icon.
+await writeAsset(
+  'generated/icon.png',
+  await renderIcon(BACKGROUND_SVG + LOGO_SVG, 1024)
+    .removeAlpha()
+    .toBuffer(),
+);
+await writeAsset('generated/logo.png', await renderIcon(LOGO_SVG, 1024, 16).toBuffer());
+await writeAsset('generated/notification-icon.png', await renderIcon(LOGO_SVG, 96, -8).toBuffer());
 await writeAsset('src/platform/expo/generated/alert.wav', createAlertWav());

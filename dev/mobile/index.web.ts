@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@superapp/mobile/platform/services.ts';
 import { createWebServices } from '@superapp/mobile/platform/web/create-web-services.ts';
+import { registerServiceWorker } from '@superapp/mobile/platform/web/register-service-worker.ts';
 import { DEFAULT_API_URL, registerDevApp } from './src/register-dev-app.tsx';
 import { SwitchableMap } from './src/switchable-map.tsx';
 
@@ -18,4 +19,5 @@ registerDevApp({
   storage: tabStorage,
   secureStorage: tabStorage,
   MapView: SwitchableMap,
+  enableOfflineStart: () => registerServiceWorker(0),
 });

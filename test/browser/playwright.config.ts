@@ -12,6 +12,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     launchOptions: LAUNCH_OPTIONS,
+    // Requests that a service worker answers bypass `route`. Only the offline tests allow it.
+    serviceWorkers: 'block',
     locale: 'en-US',
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,

@@ -101,6 +101,8 @@ export function createOrderFixtures({ context, call, createCustomer, createMerch
     uploadPhoto,
     createOffer,
     createOrder,
+    listOrderEvents: (orderId) =>
+      context.db.selectFrom('orderEvents').selectAll().where('orderId', '=', orderId).orderBy('version').execute(),
     runDispatch: () => dispatchOrders(context),
   };
 }

@@ -31,6 +31,10 @@ export function createRecordFixtures({ context, call }) {
   }
 
   /** Returns the user's row with a session `token`. */
+  function createToken({ id, role }) {
+    return runTransaction(context, (transaction) => createSession(transaction, id, role));
+  }
+
   async function createUser(columns = {}) {
     const user = await insertRow('users', {
       name: 'Ana López',
@@ -39,10 +43,7 @@ export function createRecordFixtures({ context, call }) {
       language: 'en',
       ...columns,
     });
-    return {
-      ...user,
-      token: await runTransaction(context, (transaction) => createSession(transaction, user.id, user.role)),
-    };
+    return { ...user, token: await createToken(user) };
   }
 
   /** A user with a saved card, unless `cardNumber` is null, and a wallet topped up to `walletBalance`. */
@@ -169,6 +170,7 @@ export function createRecordFixtures({ context, call }) {
 
   return {
     createZone,
+    createToken,
     createUser,
     createCustomer,
     createMerchant,

@@ -32,6 +32,8 @@ export function registerDevApp(platformServices: AppServices): void {
   const services: AppServices = {
     ...platformServices,
     location: createSimulatedLocation(platformServices, store),
+    // The system's background updates would report the real position beside the simulated one.
+    backgroundLocation: null,
     async fetch(url, init) {
       const response = await platformServices.fetch(url, init);
       if (response.ok && url.endsWith('/auth/code'))

@@ -159,4 +159,5 @@ export const LEDGER_KINDS = [
 export type LedgerKind = (typeof LEDGER_KINDS)[number];
 
 /** Android notification channels. The app creates each one; Android drops a message for any other. */
-export type NotificationChannel = 'orders' | 'requests' | 'messages';
+export const NOTIFICATION_CHANNELS = ['orders', 'requests', 'messages'] as const;
+export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];

@@ -50,3 +50,19 @@ export const ORDER_TYPE_TRAITS: Record<OrderType, OrderTypeTraits> = {
 export function isPurchaseErrand(errandKind: ErrandKind | null | undefined): boolean {
   return errandKind === 'buy' || errandKind === 'pay';
 }
+
+/** True if the customer meets the courier at the pickup and travels along. */
+export function isPassengerOrder({ type }: { type: OrderType }): boolean {
+  return ORDER_TYPE_TRAITS[type].codeStep === 'pickup';
+}
+
+export type CourierStep = 'arrive' | 'pickup' | 'receipt' | 'deliver' | 'fail';
+
+/** True if the courier parts with cash right after the step, so that it cannot be queued offline. */
+export function requiresConnection(
+  order: { type: OrderType; errandKind: ErrandKind | null },
+  step: CourierStep,
+): boolean {
+  if (step === 'pickup') return isPurchaseErrand(order.errandKind);
+  return step === 'deliver' && ORDER_TYPE_TRAITS[order.type].requiresCaptureBeforeDelivery;
+}

@@ -37,6 +37,7 @@ export function createTestDevice(serviceOverrides = {}) {
     filesByName: files.valuesByKey,
     alertSoundCount: 0,
     openedUrls: [],
+    sharedTexts: [],
     capturedErrors: [],
 
     setOnline(value) {
@@ -56,7 +57,11 @@ export function createTestDevice(serviceOverrides = {}) {
     services: {
       apiUrl,
       basePath: '',
+      webAppUrl: 'https://app.example.com',
       linkPrefixes: [],
+      push: null,
+      backgroundLocation: null,
+      shareText: async (text) => void device.sharedTexts.push(text),
       deviceLanguage: 'en',
       deviceCountry: null,
       async fetch(url, init) {

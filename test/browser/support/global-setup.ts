@@ -5,6 +5,7 @@ import Fastify from 'fastify';
 import { execFile } from 'node:child_process';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
+import { generateServiceWorker } from '../../../scripts/generate-service-worker.ts';
 import { createTemporaryDatabase } from '../../support/template-database.ts';
 
 const APP_DIRECTORY = resolve(import.meta.dirname, '../../../dev/mobile');
@@ -22,6 +23,7 @@ async function exportWebApp() {
       EXPO_PUBLIC_MAP_STYLE_URL: '/map-style.json',
     },
   });
+  await generateServiceWorker(`${APP_DIRECTORY}/dist`);
 }
 
 /** Exports and serves the dev app, and seeds the database of which each test gets a copy. */

@@ -31,11 +31,15 @@ export function replaceItem<Item extends { id: string }>(items: Item[], id: stri
 /** Writes an order from a socket event or a command response to its detail query and to the active lists. */
 export function applyOrderUpdate(queryClient: QueryClient, order: Order): void {
   const detailKey = createQueryKey('GET /orders/{orderId}', { params: { orderId: order.id } });
-  const cachedVersion = queryClient.getQueryData(detailKey)?.version ?? 0;
+  const { version: cachedVersion = 0, courierId: cachedCourierId } = queryClient.getQueryData(detailKey) ?? {};
   if (order.version < cachedVersion) return;
   queryClient.setQueryData(detailKey, order);
   if (order.version === cachedVersion) return;
   if (cachedVersion > 0) restartFetch(queryClient, detailKey);
+  if (cachedCourierId && cachedCourierId !== order.courierId) {
+    const queryKey = createQueryKey('GET /orders/{orderId}/messages', { params: { orderId: order.id } });
+    void queryClient.resetQueries({ queryKey });
+  }
 
   for (const relation of order.relations) {
     const listKey = createQueryKey('GET /orders', { query: { relation, state: 'active' } });

@@ -1,5 +1,5 @@
 import type { ChannelDataByPrefix, ChannelPrefix } from '@superapp/domain/contract/realtime.ts';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { createRequiredContext } from '../platform/create-required-context.ts';
 import type { ApiClient } from './api-client.ts';
@@ -42,6 +42,10 @@ export function useConnectionStatus(): ConnectionStatus {
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }
 
 /** The server's time in epoch milliseconds. The caller re-renders every `intervalMs`, so use it in leaf components. */

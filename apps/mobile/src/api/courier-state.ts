@@ -6,8 +6,7 @@ import { useUser } from '../state/session.ts';
 import { useApiClient } from './connection.ts';
 import { createQueryKey, useApiQuery } from './queries.ts';
 
-/** Without `online`, the courier's current value is kept. */
-export type CourierStateUpdate = Partial<RouteBody<'PUT /courier/state'>>;
+type CourierStateUpdate = RouteBody<'PUT /courier/state'>;
 
 export function getCourierPoint(state: CourierState | undefined): Point | undefined {
   return state && state.lat !== null && state.lng !== null ? { lat: state.lat, lng: state.lng } : undefined;
@@ -17,7 +16,7 @@ export function useOwnCourierState(): UseQueryResult<CourierState> {
   return useApiQuery('GET /couriers/{courierId}/state', { params: { courierId: useUser().id } }, { isPersisted: true });
 }
 
-/** Updates are sent one at a time and read `online` when sent, so a position report never reverts going offline. */
+/** Updates are sent one at a time, so the last one wins. */
 export function useUpdateCourierState(): UseMutationResult<CourierState, Error, CourierStateUpdate> {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
@@ -26,10 +25,7 @@ export function useUpdateCourierState(): UseMutationResult<CourierState, Error, 
     scope: { id: 'courierState' },
     networkMode: 'always',
     gcTime: 0,
-    mutationFn: (update: CourierStateUpdate) => {
-      const online = queryClient.getQueryData(stateKey)?.online ?? true;
-      return apiClient.request('PUT /courier/state', { body: { online, ...update } });
-    },
+    mutationFn: (body: CourierStateUpdate) => apiClient.request('PUT /courier/state', { body }),
     onSuccess: async (state) => {
       await queryClient.cancelQueries({ queryKey: stateKey });
       queryClient.setQueryData(stateKey, state);

@@ -3,7 +3,7 @@ import type { RouteResponse } from '@superapp/domain/contract/index.ts';
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import type { Page } from '@superapp/domain/contract/primitives.ts';
 import type { OrderRelation } from '@superapp/domain/enums.ts';
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { hasErrorCode } from './api-error.ts';
 import { applyOrderUpdate } from './cache-updates.ts';
 import { useChannel, useConnectionStatus } from './connection.ts';
@@ -50,6 +50,12 @@ export function useLiveCourierState(courierId: string | null): CourierState | un
   return useApiQuery('GET /couriers/{courierId}/state', input, { refetchInterval: useLiveRefetchInterval() }).data;
 }
 
+/** These refusals mean that the cached order is out of date. */
+export function refetchAfterConflict(queryClient: QueryClient, error: Error): void {
+  if (hasErrorCode(error, 'invalid_transition', 'order_not_found'))
+    invalidateRoutes(queryClient, 'GET /orders', 'GET /orders/{orderId}');
+}
+
 type OrderCommandKey = {
   [Key in IdempotentRouteKey]: RouteResponse<Key> extends Order ? Key : never;
 }[IdempotentRouteKey];
@@ -67,8 +73,7 @@ export function useOrderCommand<Key extends OrderCommandKey>(
       options.onSuccess?.(order, input);
     },
     onError: (error) => {
-      if (hasErrorCode(error, 'invalid_transition', 'order_not_found'))
-        invalidateRoutes(queryClient, 'GET /orders', 'GET /orders/{orderId}');
+      refetchAfterConflict(queryClient, error);
       options.onError?.(error);
     },
   });

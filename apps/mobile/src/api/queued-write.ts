@@ -39,18 +39,34 @@ export type QueuedWrite<Key extends QueueableRouteKey = QueueableRouteKey> = {
 export type WriteOutcome<Result> =
   { isQueued: false; id: string; result: Result } | { isQueued: true; id: string; result?: undefined };
 
+export function usesId({ input }: QueuedWrite, id: string): boolean {
+  return JSON.stringify(input).includes(id);
+}
+
 /** Excludes refused writes and those that depend on one, through their group or a provisional id. */
 export function listSendableWrites(writes: readonly QueuedWrite[]): QueuedWrite[] {
   const blockedWrites: QueuedWrite[] = [];
   return writes.filter((write) => {
     const isBlocked =
       write.status === 'refused' ||
-      blockedWrites.some(
-        ({ id, group }) => (group !== undefined && group === write.group) || JSON.stringify(write.input).includes(id),
-      );
+      blockedWrites.some(({ id, group }) => (group !== undefined && group === write.group) || usesId(write, id));
     if (isBlocked) blockedWrites.push(write);
     return !isBlocked;
   });
+}
+
+/** Appends `write`, or puts it at the position of `replacedId`, behind the writes whose provisional ids it uses. */
+export function addWrite(writes: QueuedWrite[], write: QueuedWrite, replacedId: string | undefined): QueuedWrite[] {
+  const index = writes.findIndex(({ id }) => id === replacedId);
+  if (index === -1) return [...writes, { ...write, replacesRefused: false }];
+  const laterWrites = writes.slice(index + 1);
+  const isUsed = ({ id }: QueuedWrite): boolean => usesId(write, id);
+  return [
+    ...writes.slice(0, index),
+    ...laterWrites.filter(isUsed),
+    write,
+    ...laterWrites.filter((other) => !isUsed(other)),
+  ];
 }
 
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;

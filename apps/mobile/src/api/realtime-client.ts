@@ -1,3 +1,4 @@
+import type { PositionReport } from '@superapp/domain/contract/couriers.ts';
 import type {
   ChannelDataByPrefix,
   ChannelPrefix,
@@ -31,6 +32,7 @@ export class RealtimeClient {
   private isSocketOpen = false;
   private isAwaitingMessage = false;
   private status: ConnectionStatus = 'connecting';
+  private lastMessageAtMs = 0;
   private failureCount = 0;
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
@@ -97,6 +99,13 @@ export class RealtimeClient {
     };
   }
 
+  /** Returns false unless the socket was recently alive. Android suspends the heartbeat's timer in the background. */
+  trySendPosition(report: PositionReport): boolean {
+    const isAlive = this.isSocketOpen && Date.now() - this.lastMessageAtMs < 1.5 * HEARTBEAT_INTERVAL_MS;
+    if (isAlive) this.sendMessage({ type: 'position', ...report });
+    return isAlive;
+  }
+
   private sendMessage(message: ClientMessage): void {
     if (this.isSocketOpen) this.socket?.send(JSON.stringify(message));
   }
@@ -109,6 +118,7 @@ export class RealtimeClient {
 
   private handleMessage(message: ServerMessage): void {
     this.isAwaitingMessage = false;
+    this.lastMessageAtMs = Date.now();
     this.failureCount = 0;
     if (this.status === 'disconnected') this.options.onReconnected();
     this.setStatus('connected');

@@ -4,7 +4,14 @@ import type { AppServices } from '../platform/services.ts';
 import type { ApiClient } from './api-client.ts';
 import { ApiError } from './api-error.ts';
 import { calculateBackoffMs } from './backoff.ts';
-import { listSendableWrites, type QueuedWrite, type WriteDescription, type WriteOutcome } from './queued-write.ts';
+import {
+  addWrite,
+  listSendableWrites,
+  usesId,
+  type QueuedWrite,
+  type WriteDescription,
+  type WriteOutcome,
+} from './queued-write.ts';
 import { WriteStore } from './write-store.ts';
 
 /** On a network that is slower than this, the caller continues as if offline. */
@@ -92,8 +99,12 @@ export class WriteQueue {
     this.sendWrites();
   }
 
+  /** Also discards the writes that use the provisional id of a discarded one. */
   async discardWrites(writes: readonly QueuedWrite[]): Promise<void> {
-    await this.removeWrites(writes);
+    const discardedWrites = [...writes];
+    for (const write of this.store.getWrites())
+      if (discardedWrites.some(({ id }) => usesId(write, id))) discardedWrites.push(write);
+    await this.removeWrites(discardedWrites);
     this.sendWrites();
   }
 
@@ -115,10 +126,7 @@ export class WriteQueue {
       .getWrites()
       .find((other) => replacesRefused && other.refusal && other.routeKey === routeKey && other.group === group)?.id;
     return this.store.updateWrites(
-      (writes) =>
-        writes.some(({ id }) => id === replacedId)
-          ? writes.map((other) => (other.id === replacedId ? write : other))
-          : [...writes, { ...write, replacesRefused: false }],
+      (writes) => addWrite(writes, write, replacedId),
       replacedId === undefined ? undefined : [replacedId, write.id],
     );
   }

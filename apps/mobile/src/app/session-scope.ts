@@ -1,7 +1,4 @@
-import { DAY_MS } from '@superapp/domain/timeouts.ts';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/query-persist-client-core';
 import { atom } from 'jotai';
 import { createApiClient } from '../api/api-client.ts';
 import { ApiError } from '../api/api-error.ts';
@@ -9,15 +6,19 @@ import { applyUserChannelData } from '../api/cache-updates.ts';
 import type { Connection } from '../api/connection.ts';
 import { createIdempotentSender } from '../api/idempotent-sender.ts';
 import { RealtimeClient } from '../api/realtime-client.ts';
+import { sendPendingRevocation } from '../api/session-revocation.ts';
 import { WriteQueue } from '../api/write-queue.ts';
 import { applyWriteResult } from '../api/write-results.ts';
-import type { AppServices, KeyValueStorage } from '../platform/services.ts';
+import type { AppServices } from '../platform/services.ts';
 import { getUserStorageKey, persistUserState, type Store } from '../state/persistence.ts';
 import { sessionAtom, type Session } from '../state/session.ts';
+import { persistQueries } from './persist-queries.ts';
 
 const DEFAULT_STALE_TIME_MS = 15_000;
 const MAX_QUERY_RETRIES = 2;
-const QUERY_CACHE_MAX_AGE_MS = 7 * DAY_MS;
+
+/** Set while a scope is open, so that the background location task can use its socket. */
+export const connectionAtom = atom<Connection | null>(null);
 
 /** The caches, clients and persisted state of one session. Nothing in it is shared between users. */
 export interface SessionScope extends Connection {
@@ -25,32 +26,6 @@ export interface SessionScope extends Connection {
   userId: string | null;
   queryClient: QueryClient;
   close(): void;
-}
-
-/** Restores the queries marked `isPersisted`, then stores their changes. Resolves to the function that stops storing. */
-async function persistQueries(queryClient: QueryClient, services: AppServices, key: string): Promise<() => void> {
-  let isStopped = false;
-  // The persister throttles writes. A write that fires after a sign-out must not recreate the erased record.
-  const storage: KeyValueStorage = {
-    ...services.storage,
-    setItem: (itemKey, value) => (isStopped ? Promise.resolve() : services.storage.setItem(itemKey, value)),
-  };
-  const [unsubscribe, restoration] = persistQueryClient({
-    queryClient,
-    persister: createAsyncStoragePersister({ storage, key }),
-    maxAge: QUERY_CACHE_MAX_AGE_MS,
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
-      shouldDehydrateMutation: () => false,
-    },
-  });
-  await restoration.catch(services.monitoring.captureError);
-  await queryClient.invalidateQueries();
-  return () => {
-    isStopped = true;
-    unsubscribe();
-  };
 }
 
 /** The wallet, merchants and promotions all depend on the user's country. Returns the unsubscribe function. */
@@ -100,14 +75,19 @@ export async function openSessionScope(
     persistQueries(queryClient, services, getUserStorageKey(userId, 'queryCache')),
   ]);
   await writeQueue.restoreWrites().catch(services.monitoring.captureError);
-  writeQueue.sendWrites();
+  function sendStoredRequests(): void {
+    writeQueue.sendWrites();
+    sendPendingRevocation(services).catch(services.monitoring.captureError);
+  }
+  sendStoredRequests();
 
   if (userId) realtimeClient.subscribe('users', userId, (data) => applyUserChannelData(queryClient, store, data));
   realtimeClient.connect();
+  if (session) services.enableOfflineStart?.();
   const skipBackoff = (isAvailable: boolean): void => {
     if (!isAvailable) return;
     if (realtimeClient.getStatus() === 'disconnected') realtimeClient.connect();
-    writeQueue.sendWrites();
+    sendStoredRequests();
   };
   cleanupFunctions.push(
     onlineManager.subscribe(skipBackoff),
@@ -115,15 +95,15 @@ export async function openSessionScope(
     resetQueriesOnCountryChange(queryClient, store),
   );
 
+  const connection = { apiClient, realtimeClient, sendIdempotentRequest, writeQueue };
+  store.set(connectionAtom, connection);
   return {
+    ...connection,
     token,
     userId,
     queryClient,
-    apiClient,
-    realtimeClient,
-    sendIdempotentRequest,
-    writeQueue,
     close() {
+      store.set(connectionAtom, (current) => (current === connection ? null : current));
       writeQueue.close();
       cleanupFunctions.forEach((cleanUp) => cleanUp());
       realtimeClient.disconnect();

@@ -63,6 +63,9 @@ export const useCommonTexts = defineTexts('common', {
     'shopCategory.cosmetics': 'Cosmetics',
     'shopCategory.home': 'Home goods',
     'shopCategory.office': 'Office',
+    allowInBrowser: 'How to allow it',
+    allowInBrowserMessage:
+      "Tap the icon beside this page's address, open the site's permissions and allow access. Then come back here.",
   },
   es: {
     appName: 'Superapp',
@@ -125,5 +128,8 @@ export const useCommonTexts = defineTexts('common', {
     'shopCategory.cosmetics': 'Cosméticos',
     'shopCategory.home': 'Hogar',
     'shopCategory.office': 'Oficina',
+    allowInBrowser: 'Cómo permitirlo',
+    allowInBrowserMessage:
+      'Toca el ícono junto a la dirección de esta página, abre los permisos del sitio y permite el acceso. Luego vuelve aquí.',
   },
 });

@@ -1,4 +1,5 @@
 import type { CountryCode } from '@superapp/domain/countries.ts';
+import type { Point } from '@superapp/domain/geo.ts';
 import { getWallClock, type Instant } from '@superapp/domain/local-time.ts';
 import 'dayjs/locale/es.js';
 import { useMemo } from 'react';
@@ -65,4 +66,8 @@ export function formatCountdown(durationMs: number): string {
 /** Joins the non-empty parts of a caption: `25 min · L 35.00`. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function formatCoordinates({ lat, lng }: Point): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

@@ -3,6 +3,7 @@ import { ACCOUNT_SCREENS, PROFILE_TAB } from '../features/account/routes.ts';
 import { ADDRESS_SCREEN } from '../features/addresses/routes.ts';
 import { useDefaultAddress } from '../features/addresses/use-default-address.ts';
 import { CASH_SCREEN } from '../features/cash/routes.ts';
+import { CHAT_SCREEN } from '../features/chat/routes.ts';
 import { CHECKOUT_SCREEN } from '../features/checkout/routes.ts';
 import { ERRAND_SCREENS } from '../features/errands/routes.ts';
 import { HOME_TAB } from '../features/home/routes.ts';
@@ -28,6 +29,7 @@ const SCREENS = [
   ...ERRAND_SCREENS,
   CASH_SCREEN,
   TRACKING_SCREEN,
+  CHAT_SCREEN,
   RATING_SCREEN,
   ORDER_RECEIPT_SCREEN,
   ...PAY_AT_SHOP_SCREENS,

@@ -1,13 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { SHARED_ORDER_SCREEN } from '../features/shared-order/routes.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { joinDetails } from '../i18n/formatters.ts';
 import { useServices } from '../platform/services.ts';
 import { ScreenBoundary } from '../ui/screen-boundary.tsx';
 import { useColors, useIsWideLayout } from '../ui/theme.ts';
+import { RequestedScreenOpener } from './requested-screen-opener.ts';
 import type { ScreenDefinition, StackParamList, TabDefinition } from './routes.ts';
 import { TabBar } from './tab-bar.tsx';
 
@@ -49,12 +51,15 @@ function mapNamesToPaths(definitions: readonly { name: string; path: string }[])
 }
 
 /** Builds one role's navigation and URLs from the tabs and screens that its features define. */
-export function RoleNavigator({ tabs, screens, sidebarHeader, children }: RoleNavigatorProps): ReactNode {
+export function RoleNavigator({ tabs, screens: roleScreens, sidebarHeader, children }: RoleNavigatorProps): ReactNode {
   const { basePath, linkPrefixes } = useServices();
   const translate = useCommonTexts();
   const colors = useColors();
   const isDark = useColorScheme() === 'dark';
 
+  const [isReady, setIsReady] = useState(false);
+  // A share link opens for every role, and without a session.
+  const screens = useMemo(() => [...roleScreens, SHARED_ORDER_SCREEN], [roleScreens]);
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, ...colors, card: colors.background } }),
     [colors, isDark],
@@ -75,6 +80,7 @@ export function RoleNavigator({ tabs, screens, sidebarHeader, children }: RoleNa
     <NavigationContainer
       theme={theme}
       linking={linking}
+      onReady={() => setIsReady(true)}
       documentTitle={{
         formatter: (options) => joinDetails(options?.title as string | undefined, translate('appName')),
       }}
@@ -91,6 +97,7 @@ export function RoleNavigator({ tabs, screens, sidebarHeader, children }: RoleNa
         ))}
       </Stack.Navigator>
       {children}
+      {isReady && <RequestedScreenOpener />}
     </NavigationContainer>
   );
 }

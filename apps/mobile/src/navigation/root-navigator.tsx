@@ -1,11 +1,16 @@
 import type { UserRole } from '@superapp/domain/enums.ts';
 import type { ComponentType, ReactNode } from 'react';
 import { createLazyComponent } from '../platform/lazy-component.tsx';
+import { useServices } from '../platform/services.ts';
 import type { Session } from '../state/session.ts';
 import { SignInNavigator } from './sign-in-navigator.tsx';
 
 const OnboardingNavigator = createLazyComponent(
   async () => (await import('./onboarding-navigator.tsx')).OnboardingNavigator,
+);
+
+const PushListener = createLazyComponent(
+  async () => (await import('../features/notifications/push-listener.ts')).PushListener,
 );
 
 const NAVIGATOR_BY_ROLE: Record<UserRole, ComponentType> = {
@@ -16,9 +21,16 @@ const NAVIGATOR_BY_ROLE: Record<UserRole, ComponentType> = {
 };
 
 export function RootNavigator({ session }: { session: Session | null }): ReactNode {
+  const { push } = useServices();
   if (!session) return <SignInNavigator />;
   const { user, isCustomerMode } = session;
   if (!user.country || !user.name) return <OnboardingNavigator />;
-  const Navigator = NAVIGATOR_BY_ROLE[isCustomerMode ? 'customer' : user.role];
-  return <Navigator />;
+  const role = isCustomerMode ? 'customer' : user.role;
+  const Navigator = NAVIGATOR_BY_ROLE[role];
+  return (
+    <>
+      <Navigator />
+      {push && <PushListener push={push} displayedRole={role} />}
+    </>
+  );
 }

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useCommonTexts } from '../i18n/common-texts.ts';
+import { CountBadge } from '../ui/badge.tsx';
 import { Icon } from '../ui/icon.tsx';
 import { Illustration } from '../ui/images.tsx';
 import { Divider, Row, Stack, Touchable } from '../ui/layout.tsx';
@@ -13,27 +14,7 @@ const SIDEBAR_WIDTH = 232;
 const MIN_TAB_WIDTH = 68;
 
 function TabBadge({ useBadgeCount }: { useBadgeCount: () => number }): ReactNode {
-  const count = useBadgeCount();
-  if (count === 0) return null;
-  return (
-    <Stack
-      background="primary"
-      radius="pill"
-      paddingX={4}
-      style={{ position: 'absolute', top: -7, left: 13, minWidth: 18 }}
-    >
-      <Text
-        variant="captionStrong"
-        color="onPrimary"
-        align="center"
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={{ fontSize: 11 }}
-      >
-        {count}
-      </Text>
-    </Stack>
-  );
+  return <CountBadge count={useBadgeCount()} position={{ top: -7, left: 13 }} />;
 }
 
 function TabButton({

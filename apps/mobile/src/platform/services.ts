@@ -1,4 +1,6 @@
+import type { NotificationData } from '@superapp/domain/contract/contact.ts';
 import type { CountryCode, Language } from '@superapp/domain/countries.ts';
+import type { NotificationChannel } from '@superapp/domain/enums.ts';
 import type { Point } from '@superapp/domain/geo.ts';
 import type { HttpRequest } from '@superapp/domain/http-request.ts';
 import type { ComponentType } from 'react';
@@ -39,6 +41,28 @@ export interface LocationService {
   watchPosition(listener: (position: DevicePosition) => void): Promise<() => void>;
 }
 
+export interface BackgroundLocation {
+  /** Call it at the top level of the entry point, because the system can start the app without mounting it. */
+  defineTask(handlePosition: (position: DevicePosition) => Promise<void>): void;
+  /** Call it in the foreground. Android shows `notice` for as long as the updates run. */
+  startUpdates(notice: { title: string; body: string }): Promise<void>;
+  stopUpdates(): Promise<void>;
+}
+
+/** `denied`: the system no longer shows its prompt. */
+export type PushPermission = 'granted' | 'undetermined' | 'denied';
+export type PushData = NotificationData & { userId: string };
+
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+  requestPermission(): Promise<void>;
+  /** Creates or renames Android's notification channels. */
+  createChannels(getName: (channel: NotificationChannel) => string): Promise<void>;
+  getToken(): Promise<string>;
+  /** `onTap` also receives the tap that launched the app. Returns the unsubscribe function. */
+  subscribe(listeners: { onTap(data: PushData): void; shouldShowInForeground(data: PushData): boolean }): () => void;
+}
+
 export interface Photo {
   /** A local URI for previews. */
   uri: string;
@@ -74,6 +98,8 @@ export interface AppServices {
   apiUrl: string;
   /** The path under which the web app is served, such as `/app`. Empty at the root and on phones. */
   basePath: string;
+  /** The address of the web app, for links that other people open. Without a trailing slash. */
+  webAppUrl: string;
   /** URL prefixes that open the app. */
   linkPrefixes: string[];
   deviceLanguage: Language;
@@ -88,9 +114,13 @@ export interface AppServices {
   createWebSocket(url: string): WebSocket;
   createUuid(): string;
   loadFonts(): Promise<void>;
+  /** Web only: caches the app's files, so that it starts without a connection. */
+  enableOfflineStart?(): void;
   openUrl(url: string): Promise<void>;
   /** Null where the platform has no settings screen for the app. */
   openSettings: (() => Promise<void>) | null;
+  /** Opens the system's share sheet, or copies the text where there is none. */
+  shareText(text: string): Promise<'shared' | 'copied'>;
   playAlertSound(): void;
   /** Rejects with `spreadsheet_too_large`, as the server would, before reading an oversized file. */
   pickFile(): Promise<LocalFile | 'cancelled'>;
@@ -101,6 +131,10 @@ export interface AppServices {
   files: FileStorage;
   network: NetworkMonitor;
   location: LocationService;
+  /** Null in browsers and in Expo Go. */
+  backgroundLocation: BackgroundLocation | null;
+  /** Null in browsers, in Expo Go and in a build without an EAS project. */
+  push: PushService | null;
   photoPicker: PhotoPicker;
   monitoring: Monitoring;
   /** Fills its parent. */

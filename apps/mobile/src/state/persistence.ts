@@ -11,6 +11,7 @@ type PersistedAtom<Value> = PrimitiveAtom<Value> & { init: Value };
 /** The number is the storage format's version. A new version needs a migration from every released one. */
 const KEY_PREFIX = 'superapp.1';
 export const SESSION_STORAGE_KEY = `${KEY_PREFIX}.session`;
+export const SIGNED_OUT_TOKEN_STORAGE_KEY = `${KEY_PREFIX}.signedOutToken`;
 const USER_RECORD_NAMES = [
   'cart',
   'selectedAddress',

@@ -2,17 +2,19 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnectionStatus, useIsOnline } from '../api/connection.ts';
+import { useQueuedWrites } from '../api/queued-mutations.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { SCREEN_MARGIN } from './theme.ts';
+import { UnsentChangesBar } from './unsent-changes.tsx';
 import { useDebouncedValue } from './use-debounced-value.ts';
 
 /** A socket that reconnects within this time shows no banner. */
 const DISCONNECTION_GRACE_MS = 2000;
 
-/** Shows a banner above its children while the device is offline or the socket is disconnected. */
+/** Shows a banner above its children while the device is offline or disconnected, or has unsent changes. */
 export function ConnectionBanner({ children }: { children: ReactNode }): ReactNode {
   const translate = useCommonTexts();
   const insets = useSafeAreaInsets();
@@ -20,7 +22,9 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactNo
   const isDisconnected = useConnectionStatus() === 'disconnected';
   const hasGraceElapsed = useDebouncedValue(isDisconnected, DISCONNECTION_GRACE_MS);
   const isVisible = !isOnline || (isDisconnected && hasGraceElapsed);
-  const childInsets = useMemo(() => (isVisible ? { ...insets, top: 0 } : insets), [insets, isVisible]);
+  const unsentWrites = useQueuedWrites().filter(({ status }) => status !== 'sending');
+  const coversTop = isVisible || unsentWrites.length > 0;
+  const childInsets = useMemo(() => (coversTop ? { ...insets, top: 0 } : insets), [insets, coversTop]);
 
   return (
     <>
@@ -39,6 +43,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactNo
           </Text>
         </Row>
       )}
+      {unsentWrites.length > 0 && <UnsentChangesBar writes={unsentWrites} topInset={isVisible ? 0 : insets.top} />}
       <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
     </>
   );

@@ -54,13 +54,21 @@ export function CatalogueImage({ imageUrl, fallback, style }: CatalogueImageProp
   );
 }
 
-/** A private photo of an order, requested with the session token. */
-export function OrderPhoto({ photoUrl, label }: { photoUrl: string; label: string }): ReactNode {
+/** A private photo of an order, requested with the session token unless the device has it at `localUri`. */
+export function OrderPhoto({
+  photoUrl,
+  localUri,
+  label,
+}: {
+  photoUrl: string;
+  localUri?: string;
+  label: string;
+}): ReactNode {
   const { apiUrl } = useServices();
   const token = useSessionToken();
   return (
     <Image
-      source={{ uri: apiUrl + photoUrl, headers: { authorization: `Bearer ${token}` } }}
+      source={localUri ?? { uri: apiUrl + photoUrl, headers: { authorization: `Bearer ${token}` } }}
       accessibilityLabel={label}
       cachePolicy="memory"
       contentFit="contain"

@@ -4,12 +4,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useApiMutation } from '../api/mutations.ts';
+import { useQueuedMutation } from '../api/queued-mutations.ts';
 import { defineTexts } from '../i18n/i18n.ts';
 import { useServices, type Photo } from '../platform/services.ts';
 import { Button, IconButton, type ButtonProps } from './button.tsx';
 import type { FormFieldProps } from './form-fields.tsx';
 import { OrderPhoto } from './images.tsx';
-import { Row, Stack } from './layout.tsx';
+import { Card, Row, Stack } from './layout.tsx';
+import { ListRow } from './list-row.tsx';
 import { ErrorNotice, Notice } from './notice.tsx';
 import { Field } from './text-field.tsx';
 import { useShowErrorToast } from './toast.tsx';
@@ -21,6 +23,7 @@ const usePhotoTexts = defineTexts('photoField', {
     library: 'Choose photo',
     remove: 'Remove photo',
     denied: 'Allow access to the camera and photos to add one.',
+    attached: 'Photo attached',
     retry: 'Upload again',
   },
   es: {
@@ -28,6 +31,7 @@ const usePhotoTexts = defineTexts('photoField', {
     library: 'Elegir foto',
     remove: 'Quitar foto',
     denied: 'Permite el acceso a la cámara y a tus fotos para agregar una.',
+    attached: 'Foto adjunta',
     retry: 'Subir de nuevo',
   },
 });
@@ -45,8 +49,8 @@ export function PhotoSourceButtons({ sources, onPick, ...buttonProps }: PhotoSou
   const translate = usePhotoTexts();
   const { photoPicker } = useServices();
   const showErrorToast = useShowErrorToast();
-  const openSettingsAction = useOpenSettingsAction();
   const [isDenied, setIsDenied] = useState(false);
+  const openSettingsAction = useOpenSettingsAction(() => setIsDenied(false));
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
     const result = await photoPicker.pickPhoto(source);
@@ -79,21 +83,41 @@ interface PhotoFieldProps {
   hint?: string;
   error?: string;
   sources: readonly PhotoSource[];
+  /** If set, the upload is a queued write of this group, and `value` may only be used in another queued write. */
+  queueGroup?: string;
   /** The id of the uploaded photo. */
   value: string | null;
   onChange: (photoId: string | null) => void;
 }
 
 /** Picks a photo, uploads it at once and previews it. */
-export function PhotoField({ sources, value, onChange, ...fieldProps }: PhotoFieldProps): ReactNode {
+export function PhotoField({ sources, queueGroup, value, onChange, ...fieldProps }: PhotoFieldProps): ReactNode {
   const translate = usePhotoTexts();
-  const upload = useApiMutation('POST /photos', { onSuccess: ({ id }) => onChange(id) });
+  const [localUri, setLocalUri] = useState<string>();
+  const onSuccess = ({ id }: { id: string }): void => onChange(id);
+  const directUpload = useApiMutation('POST /photos', { onSuccess });
+  const queuedUpload = useQueuedMutation('POST /photos', {
+    describe: () => ({ label: fieldProps.label, group: queueGroup }),
+    onSuccess,
+  });
+  const upload = queueGroup ? queuedUpload : directUpload;
+
+  function uploadPhoto({ uri, bytes }: Photo): void {
+    setLocalUri(uri);
+    upload.mutate({ body: bytes });
+  }
 
   return (
     <Field {...fieldProps}>
       {value ? (
         <Stack>
-          <OrderPhoto photoUrl={`/photos/${value}`} label={fieldProps.label} />
+          {queueGroup && !localUri ? (
+            <Card>
+              <ListRow icon={Camera} title={translate('attached')} />
+            </Card>
+          ) : (
+            <OrderPhoto photoUrl={`/photos/${value}`} localUri={localUri} label={fieldProps.label} />
+          )}
           <Stack style={{ position: 'absolute', top: 8, right: 8 }}>
             <IconButton
               icon={Trash}
@@ -105,12 +129,7 @@ export function PhotoField({ sources, value, onChange, ...fieldProps }: PhotoFie
           </Stack>
         </Stack>
       ) : (
-        <PhotoSourceButtons
-          sources={sources}
-          size="large"
-          isLoading={upload.isPending}
-          onPick={({ bytes }) => upload.mutate({ body: bytes })}
-        />
+        <PhotoSourceButtons sources={sources} size="large" isLoading={upload.isPending} onPick={uploadPhoto} />
       )}
       {upload.isError && (
         <ErrorNotice
@@ -127,7 +146,7 @@ export function FormPhotoField<Input extends FieldValues, Output>({
   control,
   name,
   ...fieldProps
-}: FormFieldProps<Input, Output> & Pick<PhotoFieldProps, 'label' | 'hint' | 'sources'>): ReactNode {
+}: FormFieldProps<Input, Output> & Pick<PhotoFieldProps, 'label' | 'hint' | 'sources' | 'queueGroup'>): ReactNode {
   const {
     field: { value, onChange },
     fieldState: { error },

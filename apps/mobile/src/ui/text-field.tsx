@@ -18,7 +18,7 @@ interface InputBoxProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
-function InputBox({
+export function InputBox({
   label,
   hasError,
   leading,

@@ -1,9 +1,10 @@
-import { useAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 import { useUpdateCourierState } from '../../api/courier-state.ts';
 import { useActiveOrders } from '../../api/orders.ts';
 import { useErrorTexts } from '../../i18n/error-texts.ts';
+import { openScreenAtom } from '../../state/requested-screen.ts';
 import { sessionAtom } from '../../state/session.ts';
 import { Button, type ButtonProps } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
@@ -37,8 +38,8 @@ function LeaveCourierModeButton({ onPress, ...buttonProps }: ButtonProps): React
 /** Switches between a role's screens and the customer's. */
 export function ModeSwitchButton({ role }: { role: 'courier' | 'merchant_staff' }): ReactNode {
   const translate = useAccountTexts();
-  const [session, setSession] = useAtom(sessionAtom);
-  const isCustomerMode = session?.isCustomerMode ?? false;
+  const openScreen = useSetAtom(openScreenAtom);
+  const isCustomerMode = useAtomValue(sessionAtom)?.isCustomerMode ?? false;
   const SwitchButton = role === 'courier' && !isCustomerMode ? LeaveCourierModeButton : Button;
   return (
     <SwitchButton
@@ -46,7 +47,7 @@ export function ModeSwitchButton({ role }: { role: 'courier' | 'merchant_staff' 
       size="large"
       icon={ArrowLeftRight}
       label={translate(`switchTo.${isCustomerMode ? role : 'customer'}`)}
-      onPress={() => setSession((current) => current && { ...current, isCustomerMode: !isCustomerMode })}
+      onPress={() => openScreen('/', { isCustomerMode: !isCustomerMode })}
     />
   );
 }

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useQueuedWrites } from '../../api/queued-mutations.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { sessionAtom, useUser } from '../../state/session.ts';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
@@ -12,6 +13,7 @@ import { Card, Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
+import { NotificationNotice } from '../notifications/notification-notice.tsx';
 import { formatPhone } from '../sign-in/format-phone.ts';
 import { AccountDetails } from './account-details.tsx';
 import { ModeSwitchButton } from './mode-switch-button.tsx';
@@ -39,6 +41,7 @@ export function ProfileScreen(): ReactNode {
   const translateSummary = useAccountSummaryTexts();
   const navigation = useAppNavigation();
   const requestConfirmation = useRequestConfirmation();
+  const hasUnsentChanges = useQueuedWrites().length > 0;
   const signOut = useSignOut();
   const { name, phone, email, role, roleRequest } = useUser();
   const hasCustomerScreens = useAtomValue(sessionAtom)?.isCustomerMode || role === 'customer';
@@ -46,7 +49,7 @@ export function ProfileScreen(): ReactNode {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: translate('signOutTitle'),
-      message: translate('signOutMessage'),
+      message: translate(hasUnsentChanges ? 'signOutUnsentMessage' : 'signOutMessage'),
       confirmLabel: translate('signOut'),
     });
     if (isConfirmed) signOut();
@@ -61,6 +64,7 @@ export function ProfileScreen(): ReactNode {
           <Text color="mutedText">{email ?? formatPhone(phone ?? '')}</Text>
         </Stack>
       </Row>
+      <NotificationNotice />
       <RoleRequestNotice showsRejection />
       {(role === 'courier' || role === 'merchant_staff') && <ModeSwitchButton role={role} />}
       <Section title={translate('accountSection')}>

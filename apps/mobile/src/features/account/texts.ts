@@ -70,6 +70,7 @@ export const useAccountTexts = defineTexts('account', {
     deletionOutstanding: 'Pays your outstanding balance',
     deletionRefunded: 'Returns to your cards',
     deletionForfeited: 'Cashback and credit that you forfeit',
+    signOutUnsentMessage: 'You have unsent changes. They stay on this device and are sent when you sign in here again.',
   },
   es: {
     welcomeTitle: 'Cuéntanos de ti',
@@ -141,5 +142,7 @@ export const useAccountTexts = defineTexts('account', {
     deletionOutstanding: 'Cubre tu saldo pendiente',
     deletionRefunded: 'Vuelve a tus tarjetas',
     deletionForfeited: 'Cashback y crédito que pierdes',
+    signOutUnsentMessage:
+      'Tienes cambios sin enviar. Se quedan en este dispositivo y se envían cuando vuelvas a entrar aquí.',
   },
 });

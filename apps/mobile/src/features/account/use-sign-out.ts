@@ -1,13 +1,14 @@
-import { useSetAtom } from 'jotai';
-import { useApiMutation } from '../../api/mutations.ts';
+import { useAtom } from 'jotai';
+import { revokeSession } from '../../api/session-revocation.ts';
+import { useServices } from '../../platform/services.ts';
 import { sessionAtom } from '../../state/session.ts';
 
 /** The returned function ends the session on this device even if the server cannot be reached. */
 export function useSignOut(): () => void {
-  const setSession = useSetAtom(sessionAtom);
-  const revokeSession = useApiMutation('POST /auth/sign-out');
+  const services = useServices();
+  const [session, setSession] = useAtom(sessionAtom);
   return () => {
-    revokeSession.mutate({});
+    if (session) revokeSession(services, session.token).catch(services.monitoring.captureError);
     setSession(null);
   };
 }

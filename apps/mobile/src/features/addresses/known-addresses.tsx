@@ -4,7 +4,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { joinDetails } from '../../i18n/formatters.ts';
+import { formatCoordinates, joinDetails } from '../../i18n/formatters.ts';
 import { isSamePoint, recentAddressesAtom, type SelectedAddress } from '../../state/selected-address.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
@@ -12,7 +12,6 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Heading } from '../../ui/text.tsx';
 import { WriteStatusBadge } from '../../ui/write-status-badge.tsx';
 import { useAddressTexts } from './texts.ts';
-import { formatCoordinates } from './use-map-pin.ts';
 import { useSavedAddresses } from './use-saved-addresses.ts';
 
 interface KnownAddressesProps {

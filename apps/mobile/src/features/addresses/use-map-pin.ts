@@ -6,6 +6,7 @@ import { LIMITS } from '@superapp/domain/limits.ts';
 import type { StringSchema } from 'joi';
 import { useMemo, useRef, useState } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
+import { formatCoordinates } from '../../i18n/formatters.ts';
 import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
 import { useServices } from '../../platform/services.ts';
 
@@ -27,10 +28,6 @@ export interface MapPin {
   /** Moves the pin and the camera. A point without `text` is reverse-geocoded. */
   moveTo: (target: Point | Place) => void;
   moveToDevicePosition: () => Promise<void>;
-}
-
-export function formatCoordinates({ lat, lng }: Point): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 /** Names a point that has no `text` after the nearest gazetteer entry, or else by its coordinates. */

@@ -2,6 +2,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
 import { useApiClient } from '../../api/connection.ts';
 import { useUpdateCourierState } from '../../api/courier-state.ts';
+import { buildPositionReport } from '../../api/position-reports.ts';
 import { useServices } from '../../platform/services.ts';
 import { Touchable } from '../../ui/layout.tsx';
 import { SwitchIndicator } from '../../ui/list-row.tsx';
@@ -10,7 +11,7 @@ import { Text } from '../../ui/text.tsx';
 import { COURIER_TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useOpenSettingsAction } from '../../ui/use-open-settings-action.ts';
-import { buildPositionUpdate, readPosition, useLocationProblem } from './position-reporter.ts';
+import { readPosition, useLocationProblem } from './position-reporter.ts';
 import { useCourierTexts } from './texts.ts';
 
 interface AvailabilityControl {
@@ -30,7 +31,7 @@ export function useAvailabilityControl(): AvailabilityControl {
   async function goOnline(): Promise<void> {
     const sample = await readPosition(location);
     if (typeof sample === 'string') return setProblem(sample);
-    await updateState.mutateAsync({ online: true, ...buildPositionUpdate(apiClient, sample) });
+    await updateState.mutateAsync({ online: true, ...buildPositionReport(apiClient, sample) });
   }
 
   function setOnline(isOnline: boolean): void {

@@ -12,6 +12,7 @@ import { Row, Stack, Touchable } from '../../ui/layout.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { QueryPlaceholder, SkeletonRows } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
+import { NotificationNotice } from '../notifications/notification-notice.tsx';
 import { LocationNotice, MAP_PILL_LAYOUT, OnlineSwitch, useAvailabilityControl } from './availability.tsx';
 import { CourierMap } from './courier-map.tsx';
 import { useActiveJob, useEarnings, useOffers, useOpenJobId } from './courier-queries.ts';
@@ -68,7 +69,9 @@ export function CourierHomeScreen(): ReactNode {
   if (offer && offer.orderId !== selectedOrderId) setSelectedOrderId(offer.orderId);
 
   useEffect(() => {
-    if (jobId) navigation.navigate('Job', { orderId: jobId });
+    // A tapped notification may have opened the chat before the job loaded.
+    const isChatOpen = navigation.getParent()?.getState().routes.at(-1)?.name === 'Chat';
+    if (jobId && !isChatOpen) navigation.navigate('Job', { orderId: jobId });
   }, [navigation, jobId]);
 
   function renderContent(): ReactNode {
@@ -117,6 +120,7 @@ export function CourierHomeScreen(): ReactNode {
     >
       {renderContent()}
       <LocationNotice />
+      {!offer && <NotificationNotice />}
     </MapScreen>
   );
 }

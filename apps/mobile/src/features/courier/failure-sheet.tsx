@@ -9,7 +9,6 @@ import Joi from 'joi';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useServerTimeMs } from '../../api/connection.ts';
-import { useOrderCommand } from '../../api/orders.ts';
 import { formatCountdown } from '../../i18n/formatters.ts';
 import { FormTextField } from '../../ui/form-fields.tsx';
 import { Stack } from '../../ui/layout.tsx';
@@ -20,6 +19,7 @@ import { Field } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useJobTexts } from './job-texts.ts';
+import { useJobStep } from './use-job-step.ts';
 
 const FAILURE_SCHEMA = Joi.object<RouteBody<'POST /orders/{orderId}/fail'>>({
   reason: Joi.valid(...DELIVERY_FAILURE_REASONS),
@@ -69,12 +69,12 @@ function ReasonList({ order, value, onChange }: ReasonListProps): ReactNode {
 
 export function FailureSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
   const translate = useJobTexts();
-  const reportFailure = useOrderCommand('POST /orders/{orderId}/fail');
+  const reportFailure = useJobStep(order, 'fail', onClose);
   const form = useAppForm({
     schema: FAILURE_SCHEMA,
     defaultValues: { reason: '', note: '' },
     draftKey: `failure.${order.id}`,
-    onSubmit: (body) => reportFailure.mutateAsync({ params: { orderId: order.id }, body }),
+    onSubmit: (body) => reportFailure.mutateAsync(body),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'reason' });
   return (

@@ -4,19 +4,21 @@ import { isOrderActionAllowed } from '@superapp/domain/order-transitions.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { useApiClient } from '../../api/connection.ts';
 import { useIdempotentMutation } from '../../api/mutations.ts';
-import { useOrderCommand } from '../../api/orders.ts';
+import { getRefusalError } from '../../api/queued-mutations.ts';
+import { useDescribeError } from '../../i18n/describe-error.ts';
 import { Button } from '../../ui/button.tsx';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
+import { UnsentChange } from '../../ui/unsent-changes.tsx';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { FailureSheet } from './failure-sheet.tsx';
 import { getJobKind, getNextJobStep } from './job-steps.ts';
 import { useJobTexts } from './job-texts.ts';
 import { ProofSheet } from './proof-sheet.tsx';
 import { ReceiptSheet } from './receipt-sheet.tsx';
+import { useJobStep, useJobWrites } from './use-job-step.ts';
 
 /** Each step's button replaces the previous one, so it ignores presses for this long. Steps cannot be undone. */
 const DOUBLE_PRESS_WINDOW_MS = 500;
@@ -33,17 +35,16 @@ function DirectStepButton({
   label,
   isBlocked,
 }: StepButtonProps<'arrive' | 'pickup'> & { isBlocked: boolean }): ReactNode {
-  const recordStep = useOrderCommand(`POST /orders/{orderId}/${step}`);
-  const apiClient = useApiClient();
-  function sendStep(): void {
-    // `occurredAt` also distinguishes the two arrivals, which would otherwise share a stored idempotency key.
-    const body = recordStep.variables?.body ?? { occurredAt: new Date(apiClient.getServerTimeMs()).toISOString() };
-    recordStep.mutate({ params: { orderId: order.id }, body });
-  }
+  const recordStep = useJobStep(order, step);
   return (
     <>
       <ErrorNotice error={recordStep.error} />
-      <Button size="large" label={label} isLoading={isBlocked || recordStep.isPending} onPress={sendStep} />
+      <Button
+        size="large"
+        label={label}
+        isLoading={isBlocked || recordStep.isPending}
+        onPress={() => recordStep.mutate({})}
+      />
     </>
   );
 }
@@ -76,7 +77,7 @@ function ReceiptButton({ order }: { order: Order }): ReactNode {
   );
 }
 
-export function NextStepButton({ order }: { order: Order }): ReactNode {
+function NextStepButton({ order }: { order: Order }): ReactNode {
   const translate = useJobTexts();
   const step = getNextJobStep(order);
   const isBlocked = useDebouncedValue(step, DOUBLE_PRESS_WINDOW_MS) !== step;
@@ -87,6 +88,26 @@ export function NextStepButton({ order }: { order: Order }): ReactNode {
   if (step === 'deliver' || (step === 'pickup' && ORDER_TYPE_TRAITS[order.type].codeStep === step))
     return <ProofStepButton key={key} order={order} step={step} label={label} />;
   return <DirectStepButton key={key} order={order} step={step} label={label} isBlocked={isBlocked} />;
+}
+
+/** A refused step must be corrected, by taking it again, or discarded before the later steps are sent. */
+export function PrimaryJobAction({ order }: { order: Order }): ReactNode {
+  const translate = useJobTexts();
+  const describeError = useDescribeError();
+  const refusedWrite = useJobWrites(order.id).find(({ refusal }) => refusal);
+  if (refusedWrite && refusedWrite.routeKey !== `POST /orders/{orderId}/${getNextJobStep(order)}`)
+    return <UnsentChange write={refusedWrite} />;
+  return (
+    <>
+      {refusedWrite && (
+        <Notice
+          tone="danger"
+          message={translate('stepRefused', { reason: describeError(getRefusalError(refusedWrite)) })}
+        />
+      )}
+      <NextStepButton order={order} />
+    </>
+  );
 }
 
 function ReleaseButton({ orderId }: { orderId: string }): ReactNode {

@@ -13,6 +13,7 @@ import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
+import { EmergencyButton } from '../orders/emergency-button.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
 import { getJobKind, getNextJobStep, getRemainingStops, isBeforePickup } from './job-steps.ts';
 import { useJobTexts } from './job-texts.ts';
@@ -54,9 +55,12 @@ export function JobDetails({ order }: { order: Order }): ReactNode {
           <Badge label={`#${order.number}`} />
           {order.merchant && isBeforePickup(order) && <ReadinessBadge order={order} />}
         </Row>
-        <Heading variant="title" aria-live="polite">
-          {translate(getNextJobStep(order) === 'receipt' ? 'receiptTitle' : legTitleKey)}
-        </Heading>
+        <Row gap={8}>
+          <Heading variant="title" aria-live="polite" flex={1}>
+            {translate(getNextJobStep(order) === 'receipt' ? 'receiptTitle' : legTitleKey)}
+          </Heading>
+          <EmergencyButton order={order} size="large" />
+        </Row>
         {getNextJobStep(order) !== 'receipt' && <NextStop order={order} />}
       </Stack>
       {order.description ? <Text variant="label">{order.description}</Text> : null}

@@ -1,13 +1,16 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { DELIVERY_FAILURE_REASONS } from '@superapp/domain/enums.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
+import { isOrderActive } from '@superapp/domain/order-transitions.ts';
 import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { listSendableWrites, type QueuedWrite } from '../../api/queued-write.ts';
 import { Icon, type IconComponent } from '../../ui/icon.tsx';
 import { Card, Stack } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
@@ -18,6 +21,7 @@ import { useJobTexts } from './job-texts.ts';
 
 const OUTCOME_STYLES = {
   wait: { icon: Hourglass, tone: 'highlight' },
+  unconfirmed: { icon: CloudUpload, tone: 'highlight' },
   done: { icon: Check, tone: 'primary' },
   declined: { icon: Hand, tone: 'danger' },
   cancelled: { icon: X, tone: 'danger' },
@@ -26,10 +30,18 @@ const OUTCOME_STYLES = {
 } satisfies Record<string, { icon: IconComponent; tone: Tone }>;
 type JobOutcome = keyof typeof OUTCOME_STYLES;
 
+function isWaitingFinalStep({ routeKey, status }: QueuedWrite): boolean {
+  return (
+    status === 'waiting' &&
+    (routeKey === 'POST /orders/{orderId}/deliver' || routeKey === 'POST /orders/{orderId}/fail')
+  );
+}
+
 /** Undefined while the courier has a step to take. */
-export function findJobOutcome(order: Order, courierId: string): JobOutcome | undefined {
+export function findJobOutcome(order: Order, courierId: string, jobWrites: QueuedWrite[]): JobOutcome | undefined {
   if (order.courierId !== courierId) return 'reassigned';
   if (order.status === 'delivered') return 'done';
+  if (order.status !== 'cancelled' && listSendableWrites(jobWrites).some(isWaitingFinalStep)) return 'unconfirmed';
   if (order.status !== 'cancelled') return order.codeVerifiedAt ? 'wait' : undefined;
   if (order.cancelReason === 'capture_declined') return 'declined';
   return DELIVERY_FAILURE_REASONS.some((reason) => reason === order.cancelReason) ? 'failed' : 'cancelled';
@@ -88,7 +100,7 @@ export function JobOutcomeView({ outcome, order }: { outcome: JobOutcome; order:
           </Text>
         ) : null}
       </Stack>
-      {order && outcome !== 'wait' && outcome !== 'reassigned' && <JobAmounts order={order} />}
+      {order && !isOrderActive(order) && outcome !== 'reassigned' && <JobAmounts order={order} />}
     </>
   );
 }

@@ -1,7 +1,9 @@
 import { formatMoney } from '@superapp/domain/money.ts';
 import { useEffect, type ReactNode } from 'react';
 import { hasErrorCode } from '../../api/api-error.ts';
+import { useConnection } from '../../api/connection.ts';
 import { useLiveOrder } from '../../api/orders.ts';
+import { applyQueuedWrites } from '../../api/queued-order-writes.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { showTab, type ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../platform/services.ts';
@@ -9,17 +11,20 @@ import { useUser } from '../../state/session.ts';
 import { Button } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { BackButton, Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
+import { ChatButton } from '../chat/chat-button.tsx';
 import { LocationNotice, MAP_PILL_LAYOUT } from './availability.tsx';
 import { CourierMap } from './courier-map.tsx';
-import { useOpenJobId } from './courier-queries.ts';
-import { NextStepButton, SecondaryJobActions } from './job-actions.tsx';
+import { useActiveJob, useOpenJobId } from './courier-queries.ts';
+import { PrimaryJobAction, SecondaryJobActions } from './job-actions.tsx';
 import { JobDetails } from './job-details.tsx';
 import { findJobOutcome, JobOutcomeView } from './job-outcome.tsx';
 import { getRemainingStops } from './job-steps.ts';
 import { useJobTexts } from './job-texts.ts';
+import { useJobWrites } from './use-job-step.ts';
 
 export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode {
   const translate = useJobTexts();
@@ -29,9 +34,14 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode 
   const { orderId } = route.params;
   const query = useLiveOrder(orderId);
   const [, setOpenJobId] = useOpenJobId();
-  const order = query.data;
+  const { writeQueue } = useConnection();
+  const jobWrites = useJobWrites(orderId);
+  const activeJob = useActiveJob();
+  const confirmedOrder = query.data ?? (activeJob?.id === orderId ? activeJob : undefined);
+  const order = confirmedOrder && applyQueuedWrites(confirmedOrder, jobWrites);
   const isInaccessible = hasErrorCode(query.error, 'order_not_found', 'not_found', 'invalid_input');
-  const outcome = isInaccessible ? 'reassigned' : order && findJobOutcome(order, courierId);
+  const outcome = isInaccessible ? 'reassigned' : order && findJobOutcome(order, courierId, jobWrites);
+  const hasRefusedSteps = jobWrites.some(({ refusal }) => refusal);
 
   useEffect(() => setOpenJobId(orderId), [setOpenJobId, orderId]);
   useEffect(() => {
@@ -39,12 +49,13 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode 
   }, [services, outcome]);
 
   function closeJob(): void {
+    if (hasRefusedSteps) writeQueue.discardWrites(jobWrites).catch(services.monitoring.captureError);
     setOpenJobId(undefined);
     showTab(navigation, 'CourierHome');
   }
 
   if (outcome || !order) {
-    const hasEnded = outcome !== undefined && outcome !== 'wait';
+    const hasEnded = outcome !== undefined && outcome !== 'wait' && outcome !== 'unconfirmed';
     return (
       <Screen
         title={order ? `#${order.number}` : translate('job')}
@@ -52,6 +63,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode 
         footer={hasEnded && <Button size="large" label={translateCommon('done')} onPress={closeJob} />}
       >
         {outcome ? <JobOutcomeView outcome={outcome} order={order} /> : <QueryPlaceholder query={query} />}
+        {hasEnded && hasRefusedSteps && <Notice tone="danger" message={translate('stepsNotRecorded')} />}
       </Screen>
     );
   }
@@ -68,9 +80,10 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode 
               {translate('expectedEarnings', { amount: formatMoney(order.courierEarnings ?? 0, order.currency) })}
             </Text>
           </Stack>
+          <ChatButton order={order} variant="floating" size="large" />
         </>
       }
-      footer={<NextStepButton order={order} />}
+      footer={<PrimaryJobAction order={order} />}
     >
       <LocationNotice />
       <JobDetails order={order} />

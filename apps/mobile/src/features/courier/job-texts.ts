@@ -97,6 +97,17 @@ export const useJobTexts = defineTexts('courierJob', {
     unreachableCountdown: 'Available in {{countdown}}',
     reportNote: 'Details (optional)',
     sendReport: 'Report and cancel job',
+    'queued.arrive': 'Arrival, job #{{number}}',
+    'queued.pickup': 'Pickup, job #{{number}}',
+    'queued.receipt': 'Receipt, job #{{number}}',
+    'queued.deliver': 'Completion, job #{{number}}',
+    'queued.fail': 'Problem report, job #{{number}}',
+    unconfirmedTitle: 'Awaiting confirmation',
+    unconfirmedMessage:
+      "Your steps are saved on this phone. Keep the app open: they're sent as soon as you have signal.",
+    stepRefused: "This step wasn't accepted, so take it again. {{reason}}",
+    stepsNotRecorded:
+      "The steps you took without signal weren't recorded, because the job had already changed. If you hold anything of the customer's, contact operations.",
   },
   es: {
     job: 'Trabajo',
@@ -192,5 +203,16 @@ export const useJobTexts = defineTexts('courierJob', {
     unreachableCountdown: 'Disponible en {{countdown}}',
     reportNote: 'Detalles (opcional)',
     sendReport: 'Reportar y cancelar',
+    'queued.arrive': 'Llegada, trabajo #{{number}}',
+    'queued.pickup': 'Recogida, trabajo #{{number}}',
+    'queued.receipt': 'Recibo, trabajo #{{number}}',
+    'queued.deliver': 'Cierre, trabajo #{{number}}',
+    'queued.fail': 'Reporte de problema, trabajo #{{number}}',
+    unconfirmedTitle: 'Esperando confirmación',
+    unconfirmedMessage:
+      'Tus pasos están guardados en este teléfono. Deja la app abierta: se envían en cuanto tengas señal.',
+    stepRefused: 'Este paso no se aceptó; hazlo de nuevo. {{reason}}',
+    stepsNotRecorded:
+      'Los pasos que hiciste sin señal no se registraron porque el trabajo ya había cambiado. Si tienes algo del cliente, avisa a operaciones.',
   },
 });

@@ -1,13 +1,13 @@
 import { ACTIVE_POSITION_INTERVAL_MS, IDLE_POSITION_INTERVAL_MS } from '@superapp/domain/timeouts.ts';
 import { useEffect, useEffectEvent } from 'react';
-import type { ApiClient } from '../../api/api-client.ts';
-import { useApiClient, useIsOnline } from '../../api/connection.ts';
-import { useUpdateCourierState, type CourierStateUpdate } from '../../api/courier-state.ts';
-import { useLiveCourierState } from '../../api/orders.ts';
+import { useConnection, useIsInForeground, useIsOnline } from '../../api/connection.ts';
+import { useUpdateCourierState } from '../../api/courier-state.ts';
+import { useActiveOrders, useLiveCourierState } from '../../api/orders.ts';
+import { sendPosition } from '../../api/position-reports.ts';
 import { useServices, type DevicePosition, type LocationService } from '../../platform/services.ts';
 import { useDraft } from '../../state/drafts.ts';
 import { useUser } from '../../state/session.ts';
-import { useActiveJob } from './courier-queries.ts';
+import { useBackgroundLocation } from './use-background-location.ts';
 
 type LocationProblem = 'denied' | 'unavailable';
 
@@ -21,13 +21,6 @@ export async function readPosition(location: LocationService): Promise<DevicePos
   } catch {
     return 'unavailable';
   }
-}
-
-/** Converts the device's timestamp to server time, since the server ignores positions from a wrong clock. */
-export function buildPositionUpdate(apiClient: ApiClient, position: DevicePosition): CourierStateUpdate {
-  const { lat, lng, heading, timestampMs } = position;
-  const ageMs = Math.max(0, Date.now() - timestampMs);
-  return { lat, lng, heading, recordedAt: new Date(apiClient.getServerTimeMs() - ageMs).toISOString() };
 }
 
 /**
@@ -66,12 +59,15 @@ function samplePositions(
 
 /** Mounted beside the courier's screens. Reports the position while the courier is online or on a job. */
 export function PositionReporter(): null {
-  const { location } = useServices();
-  const apiClient = useApiClient();
+  const { location, backgroundLocation } = useServices();
+  const connection = useConnection();
+  const isInForeground = useIsInForeground();
   const updateState = useUpdateCourierState();
   const [problem, setProblem] = useLocationProblem();
   const state = useLiveCourierState(useUser().id);
-  const hasJob = useActiveJob() !== undefined;
+  const jobs = useActiveOrders('courier').data?.items;
+  const hasJob = Boolean(jobs?.length);
+  useBackgroundLocation(state && jobs && state.online && hasJob);
   const isReporting = useIsOnline() && state !== undefined && (state.online || hasJob);
 
   const handleSample = useEffectEvent((sample: DevicePosition | LocationProblem) => {
@@ -81,8 +77,8 @@ export function PositionReporter(): null {
       return;
     }
     if (problem) setProblem(undefined);
-    // A position that would queue behind a slow request is dropped, so that the next one sent is the newest.
-    if (!updateState.isPending) updateState.mutate(buildPositionUpdate(apiClient, sample));
+    // In the background, a phone reports through its location task.
+    if (isInForeground || !backgroundLocation) void sendPosition(connection, sample);
   });
   useEffect(() => {
     if (!isReporting) return undefined;

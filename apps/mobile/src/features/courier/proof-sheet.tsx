@@ -6,7 +6,6 @@ import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import Joi from 'joi';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useOrderCommand } from '../../api/orders.ts';
 import { useErrorTexts } from '../../i18n/error-texts.ts';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { Button } from '../../ui/button.tsx';
@@ -19,6 +18,7 @@ import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { CashNotice } from './job-details.tsx';
 import { useJobTexts } from './job-texts.ts';
+import { useJobStep } from './use-job-step.ts';
 
 type Proof = RouteBody<'POST /orders/{orderId}/deliver'>;
 type ProofKind = 'code' | 'photo' | 'none';
@@ -44,11 +44,11 @@ export function ProofSheet({ order, step, onClose }: ProofSheetProps): ReactNode
   const translateError = useErrorTexts();
   const { codeStep, allowsPhotoProof, requiresCaptureBeforeDelivery } = ORDER_TYPE_TRAITS[order.type];
   const [proofKind, setProofKind] = useState<ProofKind>(codeStep === step ? 'code' : 'none');
-  const recordStep = useOrderCommand(`POST /orders/{orderId}/${step}`, { onSuccess: onClose });
+  const recordStep = useJobStep(order, step, onClose);
   const form = useAppForm({
     schema: createProofSchema(proofKind, order.requiresAgeCheck),
     defaultValues: { deliveryCode: '', photoId: '', isAgeConfirmed: false },
-    onSubmit: (body) => recordStep.mutateAsync({ params: { orderId: order.id }, body }),
+    onSubmit: (body) => recordStep.mutateAsync(body),
   });
   const ageCheck = useController({ control: form.control, name: 'isAgeConfirmed' });
   const codeOnlyLabelKey = proofKind === 'none' ? 'confirmTripEnd' : 'confirmCode';
@@ -91,6 +91,7 @@ export function ProofSheet({ order, step, onClose }: ProofSheetProps): ReactNode
         <FormPhotoField
           control={form.control}
           name="photoId"
+          queueGroup={order.id}
           label={translate('proofPhoto')}
           hint={translate('proofPhotoHint')}
           sources={['camera']}

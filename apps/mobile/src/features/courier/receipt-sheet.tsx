@@ -3,19 +3,19 @@ import { createMoneyRule } from '@superapp/domain/field-rules.ts';
 import { formatDecimalAmount, formatMoney } from '@superapp/domain/money.ts';
 import Joi from 'joi';
 import type { ReactNode } from 'react';
-import { useOrderCommand } from '../../api/orders.ts';
 import { FormMoneyField } from '../../ui/form-fields.tsx';
 import { FormPhotoField } from '../../ui/photo-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useJobTexts } from './job-texts.ts';
+import { useJobStep } from './use-job-step.ts';
 
 export function ReceiptSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
   const translate = useJobTexts();
   const { currency, receiptAmount } = order;
   const maximum = order.maxPurchase ?? 0;
-  const recordReceipt = useOrderCommand('POST /orders/{orderId}/receipt', { onSuccess: onClose });
+  const recordReceipt = useJobStep(order, 'receipt', onClose);
   const form = useAppForm({
     schema: Joi.object<{ amount: number; photoId: string }>({
       amount: createMoneyRule(currency, { minimum: 0, maximum }),
@@ -23,7 +23,7 @@ export function ReceiptSheet({ order, onClose }: { order: Order; onClose: () => 
     }),
     defaultValues: { amount: receiptAmount === null ? '' : formatDecimalAmount(receiptAmount), photoId: '' },
     draftKey: `receipt.${order.id}`,
-    onSubmit: (body) => recordReceipt.mutateAsync({ params: { orderId: order.id }, body }),
+    onSubmit: (body) => recordReceipt.mutateAsync(body),
   });
   return (
     <Sheet
@@ -41,6 +41,7 @@ export function ReceiptSheet({ order, onClose }: { order: Order; onClose: () => 
       <FormPhotoField
         control={form.control}
         name="photoId"
+        queueGroup={order.id}
         label={translate('receiptPhoto')}
         sources={['camera', 'library']}
       />

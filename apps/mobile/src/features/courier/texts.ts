@@ -42,6 +42,8 @@ export const useCourierTexts = defineTexts('courier', {
     noEarnings: 'No earnings yet',
     noEarningsMessage: 'Each job you finish adds to that day, tips included.',
     findJobs: 'Find jobs',
+    backgroundTitle: 'Job in progress',
+    backgroundMessage: 'Your location is shared until the job ends.',
   },
   es: {
     home: 'Inicio',
@@ -84,5 +86,7 @@ export const useCourierTexts = defineTexts('courier', {
     noEarnings: 'Aún no tienes ganancias',
     noEarningsMessage: 'Cada trabajo que terminas suma a ese día, con sus propinas.',
     findJobs: 'Buscar trabajos',
+    backgroundTitle: 'Trabajo en curso',
+    backgroundMessage: 'Tu ubicación se comparte hasta que termine el trabajo.',
   },
 });

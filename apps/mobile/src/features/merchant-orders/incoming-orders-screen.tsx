@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { QueryContent } from '../../ui/states.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
+import { NotificationNotice } from '../notifications/notification-notice.tsx';
 import { AvailabilityControls, AvailabilityNotice } from './availability.tsx';
 import { CancellationNotices } from './cancellation-notices.tsx';
 import { OrderBoard } from './order-board.tsx';
@@ -54,6 +55,7 @@ export function IncomingOrdersScreen(): ReactNode {
       )}
       {merchant && <SetupChecklist merchant={merchant} />}
       {merchant && <AvailabilityNotice merchant={merchant} />}
+      <NotificationNotice />
       <QueryContent query={ordersQuery}>
         {({ items }) => (
           <>

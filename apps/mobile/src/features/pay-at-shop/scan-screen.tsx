@@ -42,9 +42,9 @@ function useOpenPayCode(): ApiMutation<'POST /pay-codes/resolve'> {
 function Viewfinder(): ReactNode {
   const translate = usePayAtShopTexts();
   const { QrScanner } = useServices();
-  const openSettingsAction = useOpenSettingsAction();
   const openPayCode = useOpenPayCode();
   const [isCameraAvailable, setIsCameraAvailable] = useState(true);
+  const openSettingsAction = useOpenSettingsAction(() => setIsCameraAvailable(true));
 
   if (!isCameraAvailable)
     return (

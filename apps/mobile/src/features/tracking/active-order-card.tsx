@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { Illustration } from '../../ui/images.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { UnreadMessagesBadge } from '../chat/chat-button.tsx';
 import { ORDER_TYPE_ILLUSTRATIONS, useOrderTitle } from './order-identity.ts';
 import { useOrderProgress } from './use-order-progress.ts';
 
@@ -18,6 +19,7 @@ export function ActiveOrderCard({ order }: { order: Order }): ReactNode {
         leading={<Illustration name={ORDER_TYPE_ILLUSTRATIONS[order.type]} size={32} />}
         title={phaseText}
         subtitle={joinDetails(title, eta?.text)}
+        trailing={<UnreadMessagesBadge order={order} />}
         onPress={() => navigation.navigate('Tracking', { orderId: order.id })}
       />
     </Stack>

@@ -1,10 +1,10 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { isOrderActive } from '@superapp/domain/order-transitions.ts';
+import { isPassengerOrder } from '@superapp/domain/order-types.ts';
 import type { ReactNode } from 'react';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
-import { isPassengerOrder } from './order-phase.ts';
 import { useTrackingTexts } from './texts.ts';
 
 /** Shown from placement until the step that consumes the code. */

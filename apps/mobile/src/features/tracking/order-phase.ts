@@ -1,7 +1,10 @@
-import type { Order } from '@superapp/domain/contract/order-schemas.ts';
+import type { SharedOrder } from '@superapp/domain/contract/contact.ts';
 import { estimateEta } from '@superapp/domain/eta.ts';
 import type { Point } from '@superapp/domain/geo.ts';
-import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
+import { isPassengerOrder, ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
+
+/** What the customer's view of an order and a share link's view have in common. */
+export type TrackedOrder = Omit<SharedOrder, 'merchantName' | 'position'>;
 
 /** An order's status, refined by its "ready" and "arrived" timestamps. */
 type OrderPhase =
@@ -20,7 +23,7 @@ type OrderPhase =
 
 const PHASES_WITH_ETA: readonly OrderPhase[] = ['preparing', 'ready', 'approaching', 'atPickup', 'inTransit'];
 
-export function getOrderPhase(order: Order): OrderPhase {
+export function getOrderPhase(order: TrackedOrder): OrderPhase {
   const { hasMerchantStep, hasPickupLeg } = ORDER_TYPE_TRAITS[order.type];
   switch (order.status) {
     case 'payment_pending':
@@ -38,13 +41,12 @@ export function getOrderPhase(order: Order): OrderPhase {
   }
 }
 
-/** True if the customer meets the courier at the pickup and travels along. */
-export function isPassengerOrder(order: Order): boolean {
-  return ORDER_TYPE_TRAITS[order.type].codeStep === 'pickup';
-}
-
 /** The time of the arrival that the customer is waiting for. Undefined in phases that have no estimate. */
-export function estimateArrivalMs(order: Order, nowMs: number, courierPosition: Point | undefined): number | undefined {
+export function estimateArrivalMs(
+  order: TrackedOrder,
+  nowMs: number,
+  courierPosition: Point | undefined,
+): number | undefined {
   const { status, pickup, dropoff, roadFactor } = order;
   const phase = getOrderPhase(order);
   if (!pickup || !dropoff || !PHASES_WITH_ETA.includes(phase)) return undefined;

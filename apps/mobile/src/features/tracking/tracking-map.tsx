@@ -1,25 +1,31 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { getCountry } from '@superapp/domain/countries.ts';
-import { listRemainingVertices } from '@superapp/domain/geo.ts';
+import { listRemainingVertices, type Point } from '@superapp/domain/geo.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import type { ReactNode } from 'react';
 import { getCourierPoint } from '../../api/courier-state.ts';
 import type { MapMarker } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
+import type { TrackedOrder } from './order-phase.ts';
 import { useTrackingTexts } from './texts.ts';
 import { useOrderCourierState } from './use-order-progress.ts';
 
+interface OrderMapProps {
+  order: TrackedOrder;
+  merchantName: string | null | undefined;
+  /** The courier's. */
+  position: Point | undefined;
+}
+
 /** Frames the courier and the rest of the route. */
-export function TrackingMap({ order }: { order: Order }): ReactNode {
+export function OrderMap({ order, merchantName, position }: OrderMapProps): ReactNode {
   const translate = useTrackingTexts();
   const { MapView } = useServices();
-  const position = getCourierPoint(useOrderCourierState(order));
   const { dropoff, courier } = order;
   const pickup = ORDER_TYPE_TRAITS[order.type].hasPickupLeg ? order.pickup : null;
 
   const markers: MapMarker[] = [];
-  if (pickup)
-    markers.push({ id: 'pickup', kind: 'pickup', point: pickup, label: order.merchant?.name ?? translate('pickup') });
+  if (pickup) markers.push({ id: 'pickup', kind: 'pickup', point: pickup, label: merchantName ?? translate('pickup') });
   if (dropoff) markers.push({ id: 'dropoff', kind: 'dropoff', point: dropoff, label: translate('dropoff') });
   if (position && courier) {
     const kind = courier.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';
@@ -37,4 +43,9 @@ export function TrackingMap({ order }: { order: Order }): ReactNode {
       route={route.length > 1 ? route : undefined}
     />
   );
+}
+
+export function TrackingMap({ order }: { order: Order }): ReactNode {
+  const position = getCourierPoint(useOrderCourierState(order));
+  return <OrderMap order={order} merchantName={order.merchant?.name} position={position} />;
 }

@@ -9,12 +9,15 @@ import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { Divider } from '../../ui/layout.tsx';
+import { Divider, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { countUnits } from '../cart/cart-line.ts';
+import { ChatButton } from '../chat/chat-button.tsx';
+import { NotificationNotice } from '../notifications/notification-notice.tsx';
+import { EmergencyButton } from '../orders/emergency-button.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
 import { isRatingAllowed } from '../orders/rating-rules.ts';
 import { RemovedLines } from '../orders/removed-lines.tsx';
@@ -25,6 +28,7 @@ import { DeliveryCode } from './delivery-code.tsx';
 import { useOrderTitle } from './order-identity.ts';
 import { OrderLoader } from './order-loader.tsx';
 import { OrderTimeline } from './order-timeline.tsx';
+import { ShareButton } from './share-button.tsx';
 import { useTrackingTexts } from './texts.ts';
 import { TrackingMap } from './tracking-map.tsx';
 import { LocationDelayWarning, ProgressSteps, TrackingHeadline } from './tracking-status.tsx';
@@ -88,13 +92,20 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
         )
       }
     >
-      <TrackingHeadline order={order} />
+      <Row gap={8}>
+        <TrackingHeadline order={order} />
+        <EmergencyButton order={order} />
+        {!order.courier && <ShareButton order={order} />}
+      </Row>
       {hasActiveCourier(order) && <LocationDelayWarning order={order} />}
       {order.status === 'payment_pending' && <Notice tone="highlight" message={translate('paymentPending')} />}
       <CancellationSummary order={order} />
       <RemovedLines order={order} />
       <ProgressSteps order={order} />
-      <CourierRow courier={order.courier} />
+      <CourierRow courier={order.courier}>
+        {hasActiveCourier(order) && <ChatButton order={order} />}
+        <ShareButton order={order} />
+      </CourierRow>
       <DeliveryCode order={order} />
       {cashDue > order.total && (
         <Notice
@@ -103,6 +114,7 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
           message={translate('cashDue', { amount: formatMoney(cashDue, order.currency) })}
         />
       )}
+      {isOrderActive(order) && <NotificationNotice />}
       <OrderSummaryRow order={order} />
       <OrderLines order={order} />
       <Divider />

@@ -23,7 +23,7 @@ export function TrackingHeadline({ order }: { order: Order }): ReactNode {
   const { formatTime } = useTimeFormatters(order.country);
   const { phaseText, eta } = useOrderProgress(order);
   return (
-    <Stack aria-live="polite">
+    <Stack aria-live="polite" flex={1}>
       <Heading variant="title">{eta?.text ?? phaseText}</Heading>
       {eta && <Text variant="caption">{joinDetails(phaseText, formatTime(eta.arrivalMs))}</Text>}
     </Stack>
@@ -31,11 +31,13 @@ export function TrackingHeadline({ order }: { order: Order }): ReactNode {
 }
 
 /** Driven by the clock, because a courier's silence produces no message. */
-export function LocationDelayWarning({ order }: { order: Order }): ReactNode {
+export function PositionDelayWarning({
+  country,
+  updatedAt,
+}: Pick<Order, 'country'> & { updatedAt?: string | null }): ReactNode {
   const translate = useTrackingTexts();
-  const { formatTime } = useTimeFormatters(order.country);
+  const { formatTime } = useTimeFormatters(country);
   const nowMs = useServerTimeMs();
-  const updatedAt = useOrderCourierState(order)?.updatedAt;
   if (!updatedAt || nowMs - Date.parse(updatedAt) <= POSITION_DELAYED_AGE_MS) return null;
   return (
     <Row role="status" aria-live="polite" gap={8} wrap>
@@ -45,7 +47,11 @@ export function LocationDelayWarning({ order }: { order: Order }): ReactNode {
   );
 }
 
-export function ProgressSteps({ order }: { order: Order }): ReactNode {
+export function LocationDelayWarning({ order }: { order: Order }): ReactNode {
+  return <PositionDelayWarning country={order.country} updatedAt={useOrderCourierState(order)?.updatedAt} />;
+}
+
+export function ProgressSteps({ order }: { order: Pick<Order, 'type' | 'status'> }): ReactNode {
   const translate = useTrackingTexts();
   const currentIndex = STEP_INDEX_BY_STATUS[order.status];
   if (currentIndex === undefined) return null;

@@ -2,11 +2,12 @@ import type { CourierState } from '@superapp/domain/contract/couriers.ts';
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { countMinutesUntil } from '@superapp/domain/eta.ts';
 import { hasActiveCourier } from '@superapp/domain/order-transitions.ts';
+import { isPassengerOrder } from '@superapp/domain/order-types.ts';
 import { SECOND_MS } from '@superapp/domain/timeouts.ts';
 import { useServerTimeMs } from '../../api/connection.ts';
 import { getCourierPoint } from '../../api/courier-state.ts';
 import { useLiveCourierState } from '../../api/orders.ts';
-import { estimateArrivalMs, getOrderPhase, isPassengerOrder } from './order-phase.ts';
+import { estimateArrivalMs, getOrderPhase } from './order-phase.ts';
 import { useProgressTexts } from './progress-texts.ts';
 
 const ETA_REFRESH_INTERVAL_MS = 10 * SECOND_MS;

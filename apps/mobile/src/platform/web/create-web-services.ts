@@ -6,6 +6,7 @@ import type { AppServices, Monitoring } from '../services.ts';
 import { BROWSER_FILES } from './browser-files.ts';
 import { BROWSER_LOCATION } from './browser-location.ts';
 import { LazyMap, LazyQrScanner } from './lazy-views.tsx';
+import { registerServiceWorker } from './register-service-worker.ts';
 
 /** Downloads the SDK in the background. Reports made meanwhile are sent in order once it has loaded. */
 function createLazyMonitoring(dsn: string): Monitoring {
@@ -20,8 +21,15 @@ function createLazyMonitoring(dsn: string): Monitoring {
   };
 }
 
+async function shareText(text: string): Promise<'shared' | 'copied'> {
+  const canShare = typeof navigator.share === 'function';
+  await (canShare ? navigator.share({ text }) : navigator.clipboard.writeText(text));
+  return canShare ? 'shared' : 'copied';
+}
+
 export function createWebServices(apiUrl: string): AppServices {
   const sharedServices = createSharedServices(apiUrl);
+  const basePath = process.env.EXPO_BASE_URL ?? '';
   const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   const monitoring = sentryDsn ? createLazyMonitoring(sentryDsn) : CONSOLE_MONITORING;
   // NetInfo ignores these events in browsers that have the Network Information API.
@@ -30,9 +38,14 @@ export function createWebServices(apiUrl: string): AppServices {
   return {
     ...sharedServices,
     ...BROWSER_FILES,
-    basePath: process.env.EXPO_BASE_URL ?? '',
+    basePath,
+    webAppUrl: window.location.origin + basePath,
     linkPrefixes: [],
     openSettings: null,
+    enableOfflineStart: registerServiceWorker,
+    shareText,
+    backgroundLocation: null,
+    push: null,
     playAlertSound() {
       // Browsers refuse to play audio before the first interaction with the page.
       if (navigator.userActivation?.hasBeenActive === false) return;

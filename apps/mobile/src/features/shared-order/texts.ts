@@ -1,0 +1,41 @@
+import { defineTexts } from '../../i18n/i18n.ts';
+
+/** The reader is not the customer, so the statuses are in the third person. `_ride` is an i18next context. */
+export const useSharedOrderTexts = defineTexts('sharedOrder', {
+  en: {
+    title: 'Live tracking',
+    sharedBy: 'Shared by {{name}}',
+    waiting: 'The order is being arranged',
+    waiting_ride: 'Finding a driver',
+    courier_assigned: 'The courier is picking it up',
+    courier_assigned_ride: 'The driver is picking up {{name}}',
+    picked_up: 'The order is on its way',
+    picked_up_ride: '{{name}} is on the way',
+    atDropoff: 'The courier has arrived',
+    delivered: 'The order was delivered',
+    delivered_ride: 'The trip has ended',
+    cancelled: 'The order was cancelled',
+    cancelled_ride: 'The trip was cancelled',
+    eta: 'Arrives in {{minutes}} min',
+    expiredTitle: 'This link is no longer active',
+    expiredMessage: 'It expired, or the person who sent it stopped sharing.',
+  },
+  es: {
+    title: 'Seguimiento en vivo',
+    sharedBy: 'Compartido por {{name}}',
+    waiting: 'El pedido está en proceso',
+    waiting_ride: 'Buscando conductor',
+    courier_assigned: 'El repartidor va a recogerlo',
+    courier_assigned_ride: 'El conductor va por {{name}}',
+    picked_up: 'El pedido va en camino',
+    picked_up_ride: '{{name}} va en camino',
+    atDropoff: 'El repartidor ya llegó',
+    delivered: 'El pedido fue entregado',
+    delivered_ride: 'El viaje terminó',
+    cancelled: 'El pedido se canceló',
+    cancelled_ride: 'El viaje se canceló',
+    eta: 'Llega en {{minutes}} min',
+    expiredTitle: 'Este enlace ya no está activo',
+    expiredMessage: 'Venció, o quien lo envió dejó de compartirlo.',
+  },
+});
