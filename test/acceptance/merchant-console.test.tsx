@@ -26,7 +26,7 @@ test('guides a new merchant to its first item and to split, overnight hours', as
   await pressControl(/Set your opening hours/);
   await pressControl(/Friday/, 'switch');
   await pressControl('Add hours');
-  await pressControl(/10:00/);
+  await pressControl(/^Closes\s*10:00/);
   await pressControl('2', 'radio');
   await screen.findByRole('radio', { name: '2', checked: true });
   await pressControl('AM', 'radio');

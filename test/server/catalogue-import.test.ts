@@ -41,6 +41,10 @@ test.each([
     'an inventory export',
     'Código,Descripción,Departamento,Precio costo,Precio venta\n1,Piña,Bebidas,9,12.50\n2,Paella,Platos,900,1234',
   ],
+  [
+    'scientific format and a total row',
+    'section,name,price\nBebidas,Piña,1.25E+01\nPlatos,Paella,1.234E+03\nTotal,,1246.50',
+  ],
   ['Windows-1252', Buffer.from(PLAIN_CSV, 'latin1')],
   ['UTF-16', Buffer.from(`\ufeff${PLAIN_CSV}`, 'utf16le')],
   ['decomposed accents after a byte order mark', `\ufeff${PLAIN_CSV.normalize('NFD')}`],
@@ -62,13 +66,13 @@ test.each([
 });
 
 test('a preview writes nothing, and concurrent imports of one file create each item once', async () => {
-  const staff = await createStaff([{ section: 'BEBIDAS', name: 'Piña', price: 1000 }]);
+  const staff = await createStaff([{ section: 'BEBIDAS.', name: 'Piña', price: 1000 }]);
   expect(await importFile(staff, PLAIN_CSV, { dryRun: true })).toMatchObject({
     createdCount: 1,
     updatedCount: 1,
     unchangedCount: 0,
     changes: [
-      { row: 2, section: 'BEBIDAS', price: 1250, previousPrice: 1000 },
+      { row: 2, section: 'BEBIDAS.', price: 1250, previousPrice: 1000 },
       { row: 3, name: 'Paella', previousPrice: null },
     ],
   });

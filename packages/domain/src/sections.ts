@@ -1,9 +1,16 @@
 import type { Section } from './contract/catalogue.ts';
 import { normalizeText } from './text.ts';
 
-/** An import finds a section by its name, so names must differ by more than case and accents. */
+/** Names of sections and items are compared without case, accents, repeated spaces and a final period. */
+export function normalizeCatalogueName(name: string): string {
+  return normalizeText(name.normalize('NFKC')).replace(/\.$/, '');
+}
+
+/** An import finds a section by its name, so names must be distinct. */
 export function isSectionNameTaken(sections: readonly Section[], { id, name }: Section): boolean {
-  return sections.some((section) => section.id !== id && normalizeText(section.name) === normalizeText(name));
+  return sections.some(
+    (section) => section.id !== id && normalizeCatalogueName(section.name) === normalizeCatalogueName(name),
+  );
 }
 
 /** Returns `sections` with the one that has `sectionId` at `index`, or last if `index` is beyond the end. */

@@ -32,6 +32,16 @@ function parseBoolean(text: string, column: 'inStock' | 'ageRestricted'): boolea
   );
 }
 
+/** A spreadsheet application saves a cell in scientific format as `3.55E+01`. */
+function expandExponent(text: string): string {
+  return /^\d+([.,]\d+)?e[+-]?\d+$/i.test(text) ? String(Number(text.replace(',', '.'))) : text;
+}
+
+/** True for a row such as `Total,,1536.50`, which sums the rows above it. */
+export function isTotalRow({ cells: { section = '', name = '' } }: SpreadsheetRow<CatalogueColumn>): boolean {
+  return !(section && name) && /^(sub|grand? )?total(es| general)?:?$/.test(normalizeText(section + name));
+}
+
 /** Applies a row to `currentValues`. An absent column, or an empty yes/no cell, keeps the current value. */
 export function parseItemRow(
   { cells, hasExtraCells }: SpreadsheetRow<CatalogueColumn>,
@@ -51,7 +61,7 @@ export function parseItemRow(
     if (countCharacters(cells[column] ?? '') > limit) errors.push({ column, code: 'too_long', limit });
   }
   if (cells.price) {
-    const { amount, error } = parseMoney(cells.price, currency);
+    const { amount, error } = parseMoney(expandExponent(cells.price.normalize('NFKC')), currency);
     if (error) errors.push({ column: 'price', code: `price_${error}` });
     else if (amount > LIMITS.amount) errors.push({ column: 'price', code: 'price_too_high' });
     else values.price = amount;

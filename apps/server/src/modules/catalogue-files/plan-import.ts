@@ -2,13 +2,13 @@ import type { Section } from '@superapp/domain/contract/catalogue.ts';
 import type { ImportResult } from '@superapp/domain/contract/merchant-catalogue.ts';
 import type { Currency } from '@superapp/domain/countries.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
-import { normalizeText } from '@superapp/domain/text.ts';
+import { normalizeCatalogueName } from '@superapp/domain/sections.ts';
 import { randomUUID } from 'node:crypto';
 import { cleanCellText, type Spreadsheet } from '../../spreadsheets/read-spreadsheet.ts';
 import { assertWithinLimit } from '../merchant-catalogue/catalogue-command.ts';
 import { DEFAULT_ITEM_VALUES, formatItemRow, type CatalogueColumn, type ItemValues } from './columns.ts';
 import type { Catalogue, CatalogueItem } from './load-catalogue.ts';
-import { parseItemRow } from './parse-item-row.ts';
+import { isTotalRow, parseItemRow } from './parse-item-row.ts';
 
 const REPORTED_VALUE_LENGTH = 60;
 
@@ -20,7 +20,7 @@ export interface ImportPlan {
 }
 
 function getNameKey(...names: string[]): string {
-  return names.map((name) => normalizeText(cleanCellText(name))).join('\n');
+  return names.map((name) => normalizeCatalogueName(cleanCellText(name))).join('\n');
 }
 
 /** Compares what a file can express, so that an export always counts as unchanged. */
@@ -66,6 +66,7 @@ export function planImport(
   }
 
   for (const spreadsheetRow of rows) {
+    if (isTotalRow(spreadsheetRow)) continue;
     const { rowNumber: row, cells } = spreadsheetRow;
     const { section: sectionName = '', name = '' } = cells;
     const key = getNameKey(sectionName, name);
