@@ -35,6 +35,10 @@ const DEVICE_LIBRARY_RESTRICTION = {
     '^(expo-(?!image$|status-bar$)|react-native-maps|maplibre-gl|@sentry/|@react-native-(async-storage|community)/)',
   message: 'Only src/platform imports device libraries. Use useServices().',
 };
+const COLOR_LITERAL_RESTRICTION = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+  message: 'Use a colour token from ui/theme.ts.',
+};
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/generated', '**/test-results']),
@@ -44,7 +48,7 @@ export default defineConfig(
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.base.json' } } },
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_BOUNDARIES }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
       // The type checker and the test runners report these, and the rules parse every dependency.
       'import/namespace': 'off',
       'import/default': 'off',
@@ -85,12 +89,22 @@ export default defineConfig(
         'error',
         { patterns: [...BUNDLE_RESTRICTIONS, DEVICE_LIBRARY_RESTRICTION] },
       ],
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use a colour token from ui/theme.ts.' },
-      ],
+      'no-restricted-syntax': ['error', COLOR_LITERAL_RESTRICTION],
     },
   },
   { files: ['bench/peer-vendure/**'], rules: { 'import/no-unresolved': 'off' } },
+  {
+    files: ['apps/mobile/src/features/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        COLOR_LITERAL_RESTRICTION,
+        {
+          selector: 'ImportExpression',
+          message: 'Another chunk enlarges the first download. Use createDeferredComponent.',
+        },
+      ],
+    },
+  },
   { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 );

@@ -1,7 +1,7 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
-// The first use of a lazily loaded screen compiles it, which takes long on a busy machine.
+// The first use of a React Native component compiles it, which takes long on a busy machine.
 configure({ asyncUtilTimeout: 45_000 });
 
 // Cache expiry timers must not keep the Jest worker alive.

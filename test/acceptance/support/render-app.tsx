@@ -1,4 +1,6 @@
 import { App } from '@superapp/mobile/app/app.tsx';
+// Compiles the deferred screens before any test's timeout starts.
+import '@superapp/mobile/navigation/deferred-components.ts';
 import { getUserStorageKey, SESSION_STORAGE_KEY } from '@superapp/mobile/state/persistence.ts';
 import { render } from '@testing-library/react-native';
 import { server } from './remote-server.ts';

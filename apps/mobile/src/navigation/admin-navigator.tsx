@@ -6,7 +6,6 @@ import { MONEY_TAB } from '../features/admin-money/routes.ts';
 import { ADMIN_MERCHANT_SCREEN, PARTNERS_TAB } from '../features/admin-partners/routes.ts';
 import { RoleNavigator } from './role-navigator.tsx';
 
-// The console is one chunk. The web export would move the code that several chunks share into every user's download.
 const TABS = [LIVE_TAB, PARTNERS_TAB, MONEY_TAB, CITY_TAB, PROFILE_TAB];
 const SCREENS = [ADMIN_ORDER_SCREEN, ADMIN_MERCHANT_SCREEN, ZONE_SCREEN, ...ACCOUNT_SCREENS];
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ACCOUNT_SCREENS, PROFILE_TAB } from '../features/account/routes.ts';
 import { ADDRESS_SCREEN } from '../features/addresses/routes.ts';
 import { useDefaultAddress } from '../features/addresses/use-default-address.ts';
@@ -16,7 +16,6 @@ import { RATING_SCREEN } from '../features/rating/routes.ts';
 import { RIDE_SCREEN } from '../features/rides/routes.ts';
 import { TRACKING_SCREEN } from '../features/tracking/routes.ts';
 import { WALLET_SCREENS, WALLET_TAB } from '../features/wallet/routes.ts';
-import { preloadComponents } from '../platform/lazy-component.tsx';
 import { RoleNavigator } from './role-navigator.tsx';
 
 const TABS = [HOME_TAB, ORDERS_TAB, WALLET_TAB, PROFILE_TAB];
@@ -37,9 +36,6 @@ const SCREENS = [
   ...WALLET_SCREENS,
   ...ACCOUNT_SCREENS,
 ];
-/** These show cached data without a connection, so their chunks are downloaded once Home has settled. */
-const OFFLINE_SCREENS = [ORDERS_TAB, ORDER_RECEIPT_SCREEN, CHECKOUT_SCREEN, TRACKING_SCREEN, ADDRESS_SCREEN];
-const PRELOAD_DELAY_MS = 5000;
 
 function DefaultAddressSelection(): null {
   useDefaultAddress();
@@ -47,13 +43,6 @@ function DefaultAddressSelection(): null {
 }
 
 export function CustomerNavigator(): ReactNode {
-  useEffect(() => {
-    const timer = setTimeout(
-      () => preloadComponents(OFFLINE_SCREENS.map(({ component }) => component)),
-      PRELOAD_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
   return (
     <RoleNavigator tabs={TABS} screens={SCREENS}>
       <DefaultAddressSelection />

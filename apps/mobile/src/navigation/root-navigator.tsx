@@ -1,27 +1,33 @@
 import type { UserRole } from '@superapp/domain/enums.ts';
-import type { ComponentType, ReactNode } from 'react';
-import { createLazyComponent } from '../platform/lazy-component.tsx';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useServices } from '../platform/services.ts';
 import type { Session } from '../state/session.ts';
+import { createDeferredComponent, loadDeferredComponents } from './create-deferred-component.ts';
+import { CustomerNavigator } from './customer-navigator.tsx';
 import { SignInNavigator } from './sign-in-navigator.tsx';
 
-const OnboardingNavigator = createLazyComponent(
-  async () => (await import('./onboarding-navigator.tsx')).OnboardingNavigator,
-);
+/** The other screens download once the first has settled, so that they open at once and also offline. */
+const PRELOAD_DELAY_MS = 3000;
 
-const PushListener = createLazyComponent(
-  async () => (await import('../features/notifications/push-listener.ts')).PushListener,
-);
+const OnboardingNavigator = createDeferredComponent('OnboardingNavigator');
+
+const PushListener = createDeferredComponent('PushListener');
 
 const NAVIGATOR_BY_ROLE: Record<UserRole, ComponentType> = {
-  customer: createLazyComponent(async () => (await import('./customer-navigator.tsx')).CustomerNavigator),
-  courier: createLazyComponent(async () => (await import('./courier-navigator.tsx')).CourierNavigator),
-  merchant_staff: createLazyComponent(async () => (await import('./merchant-navigator.tsx')).MerchantNavigator),
-  admin: createLazyComponent(async () => (await import('./admin-navigator.tsx')).AdminNavigator),
+  customer: CustomerNavigator,
+  courier: createDeferredComponent('CourierNavigator'),
+  merchant_staff: createDeferredComponent('MerchantNavigator'),
+  admin: createDeferredComponent('AdminNavigator'),
 };
 
 export function RootNavigator({ session }: { session: Session | null }): ReactNode {
   const { push } = useServices();
+  useEffect(() => {
+    // A failure is ignored, because the first screen that needs the chunk requests it again.
+    const timer = setTimeout(() => void loadDeferredComponents().catch(() => undefined), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   if (!session) return <SignInNavigator />;
   const { user, isCustomerMode } = session;
   if (!user.country || !user.name) return <OnboardingNavigator />;

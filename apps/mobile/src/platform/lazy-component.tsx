@@ -1,35 +1,33 @@
-import { lazy, type ComponentType, type ReactNode } from 'react';
+import { lazy, useState, type ComponentType, type ReactNode } from 'react';
 
 const failedChunkResets = new Set<() => void>();
-const loadersByComponent = new WeakMap<object, () => Promise<unknown>>();
 
-/** Like `React.lazy`, but a chunk that failed to download is requested again after `resetFailedChunks`. */
+/**
+ * Like `React.lazy`, but a chunk that failed to download is requested again after `resetFailedChunks`. If
+ * `getLoadedComponent` returns the component, it renders without suspending.
+ */
 export function createLazyComponent<Props extends object>(
   loadComponent: () => Promise<ComponentType<Props>>,
+  getLoadedComponent?: () => ComponentType<Props> | undefined,
 ): ComponentType<Props> {
-  let Component = createLoader();
+  let Loader = createLoader();
 
   function createLoader(): ComponentType<Props> {
     return lazy(async () => {
       try {
         return { default: await loadComponent() };
       } catch (error) {
-        failedChunkResets.add(() => (Component = createLoader()));
+        failedChunkResets.add(() => (Loader = createLoader()));
         throw error;
       }
     });
   }
 
-  function LazyComponent(props: Props): ReactNode {
+  return function LazyComponent(props: Props): ReactNode {
+    // Chosen once per mount, because a change of the element's type would reset its state.
+    const [Component] = useState(() => getLoadedComponent?.() ?? Loader);
     return <Component {...props} />;
-  }
-  loadersByComponent.set(LazyComponent, loadComponent);
-  return LazyComponent;
-}
-
-/** Downloads the chunks of lazy components. A failure is ignored, because the first render requests the chunk again. */
-export function preloadComponents(components: readonly object[]): void {
-  void Promise.allSettled(components.map(async (component) => loadersByComponent.get(component)?.()));
+  };
 }
 
 export function resetFailedChunks(): void {

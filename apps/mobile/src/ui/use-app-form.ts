@@ -17,6 +17,13 @@ import { draftsAtom, writeDraftAtom } from '../state/drafts.ts';
 
 type TranslateError = ReturnType<typeof useErrorTexts>;
 
+type Violation = Omit<ValidationErrorItem, 'message'>;
+
+/** The part of a Joi object schema that a form uses. */
+export interface FormSchema<Output> {
+  validate(input: FieldValues, options: { abortEarly: boolean }): { value: Output; error?: { details: Violation[] } };
+}
+
 /** Keys are Joi error types and the names of Joi patterns. */
 const TEXT_KEY_BY_RULE: Record<string, Parameters<TranslateError>[0]> = {
   'any.required': 'field.required',
@@ -47,7 +54,7 @@ const TEXT_KEY_BY_RULE: Record<string, Parameters<TranslateError>[0]> = {
   promoCode: 'field.promoCode',
 };
 
-function describeViolation(translate: TranslateError, { type, context = {} }: ValidationErrorItem): string {
+function describeViolation(translate: TranslateError, { type, context = {} }: Violation): string {
   const textKey = TEXT_KEY_BY_RULE[type === 'string.pattern.name' ? String(context.name) : type] ?? 'invalid_input';
   return translate(textKey, {
     ...formatErrorDetails((context.details ?? {}) as ErrorDetails),
@@ -57,7 +64,7 @@ function describeViolation(translate: TranslateError, { type, context = {} }: Va
 
 interface AppFormOptions<Input, Output> {
   /** Validates the flat `Input` and converts it to `Output`. */
-  schema: ObjectSchema<Output>;
+  schema: ObjectSchema<Output> | FormSchema<Output>;
   defaultValues: Input;
   /** If set, the input is stored until it is submitted. Never set it on a form with card fields or codes. */
   draftKey?: string;

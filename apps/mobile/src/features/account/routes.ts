@@ -1,6 +1,6 @@
 import UserIcon from 'lucide-react-native/icons/user';
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition, TabDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 import { useAccountSummaryTexts } from './summary-texts.ts';
 
 declare module '../../navigation/routes.ts' {
@@ -17,23 +17,23 @@ export const PROFILE_TAB: TabDefinition = {
   path: 'profile',
   icon: UserIcon,
   useLabel: () => useAccountSummaryTexts()('profile'),
-  component: createLazyComponent(async () => (await import('./profile-screen.tsx')).ProfileScreen),
+  component: createDeferredComponent('ProfileScreen'),
 };
 
 export const ACCOUNT_SCREENS: ScreenDefinition[] = [
   {
     name: 'RoleRequest',
     path: 'profile/apply/:role',
-    component: createLazyComponent(async () => (await import('./role-request-screen.tsx')).RoleRequestScreen),
+    component: createDeferredComponent('RoleRequestScreen'),
   },
   {
     name: 'Credits',
     path: 'profile/credits',
-    component: createLazyComponent(async () => (await import('./credits-screen.tsx')).CreditsScreen),
+    component: createDeferredComponent('CreditsScreen'),
   },
   {
     name: 'DeleteAccount',
     path: 'profile/delete',
-    component: createLazyComponent(async () => (await import('./delete-account-screen.tsx')).DeleteAccountScreen),
+    component: createDeferredComponent('DeleteAccountScreen'),
   },
 ];

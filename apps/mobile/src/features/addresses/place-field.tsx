@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { Suspense, useState, type ReactNode } from 'react';
 import { joinDetails } from '../../i18n/formatters.ts';
+import { loadDeferredComponents } from '../../navigation/create-deferred-component.ts';
 import { createLazyGazetteerComponent } from '../../platform/lazy-gazetteer.ts';
 import { useUser } from '../../state/session.ts';
 import { Icon, type IconComponent } from '../../ui/icon.tsx';
@@ -12,9 +13,7 @@ import { Field } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAddressTexts } from './texts.ts';
 
-const PlacePickerSheet = createLazyGazetteerComponent(
-  async () => (await import('./place-picker-sheet.tsx')).PlacePickerSheet,
-);
+const PlacePickerSheet = createLazyGazetteerComponent(async () => (await loadDeferredComponents()).PlacePickerSheet);
 
 interface PlaceFieldProps {
   label: string;

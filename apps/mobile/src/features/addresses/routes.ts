@@ -1,3 +1,4 @@
+import { loadDeferredComponents } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
 import { createLazyGazetteerComponent } from '../../platform/lazy-gazetteer.ts';
 
@@ -11,5 +12,5 @@ declare module '../../navigation/routes.ts' {
 export const ADDRESS_SCREEN: ScreenDefinition = {
   name: 'Address',
   path: 'address/:addressId?',
-  component: createLazyGazetteerComponent(async () => (await import('./address-screen.tsx')).AddressScreen),
+  component: createLazyGazetteerComponent(async () => (await loadDeferredComponents()).AddressScreen),
 };

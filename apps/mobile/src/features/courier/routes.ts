@@ -1,9 +1,9 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import type { ScreenDefinition, TabDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 import { CourierHomeScreen } from './courier-home-screen.tsx';
 import { useOffers } from './courier-queries.ts';
+import { EarningsScreen } from './earnings-screen.tsx';
 import { JobScreen } from './job-screen.tsx';
 import { useCourierTexts } from './texts.ts';
 
@@ -27,7 +27,7 @@ export const COURIER_TABS: TabDefinition[] = [
     path: 'earnings',
     icon: ChartColumn,
     useLabel: () => useCourierTexts()('earnings'),
-    component: createLazyComponent(async () => (await import('./earnings-screen.tsx')).EarningsScreen),
+    component: EarningsScreen,
   },
 ];
 

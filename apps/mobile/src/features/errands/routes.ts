@@ -1,5 +1,5 @@
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -12,11 +12,11 @@ export const ERRAND_SCREENS: ScreenDefinition[] = [
   {
     name: 'Errand',
     path: 'errand',
-    component: createLazyComponent(async () => (await import('./errand-screen.tsx')).ErrandScreen),
+    component: createDeferredComponent('ErrandScreen'),
   },
   {
     name: 'ErrandCheckout',
     path: 'errand/checkout',
-    component: createLazyComponent(async () => (await import('./errand-checkout-screen.tsx')).ErrandCheckoutScreen),
+    component: createDeferredComponent('ErrandCheckoutScreen'),
   },
 ];

@@ -1,5 +1,5 @@
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 import type { DiscoveryParams } from '../merchants/routes.ts';
 
 declare module '../../navigation/routes.ts' {
@@ -11,5 +11,5 @@ declare module '../../navigation/routes.ts' {
 export const MARKETPLACE_SCREEN: ScreenDefinition = {
   name: 'Marketplace',
   path: 'shop',
-  component: createLazyComponent(async () => (await import('./marketplace-screen.tsx')).MarketplaceScreen),
+  component: createDeferredComponent('MarketplaceScreen'),
 };

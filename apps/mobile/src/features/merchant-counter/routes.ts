@@ -1,6 +1,6 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { TabDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
+import { CounterScreen } from './counter-screen.tsx';
 import { useCounterTexts } from './texts.ts';
 
 export const COUNTER_TAB: TabDefinition = {
@@ -8,5 +8,5 @@ export const COUNTER_TAB: TabDefinition = {
   path: 'counter',
   icon: QrCode,
   useLabel: () => useCounterTexts()('title'),
-  component: createLazyComponent(async () => (await import('./counter-screen.tsx')).CounterScreen),
+  component: CounterScreen,
 };

@@ -1,8 +1,8 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ScreenDefinition, TabDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 import { useNewOrders } from './board-columns.ts';
 import { IncomingOrdersScreen } from './incoming-orders-screen.tsx';
+import { PastOrdersScreen } from './past-orders-screen.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
 
 declare module '../../navigation/routes.ts' {
@@ -24,6 +24,6 @@ export const MERCHANT_ORDER_SCREENS: ScreenDefinition[] = [
   {
     name: 'MerchantPastOrders',
     path: 'past-orders',
-    component: createLazyComponent(async () => (await import('./past-orders-screen.tsx')).PastOrdersScreen),
+    component: PastOrdersScreen,
   },
 ];

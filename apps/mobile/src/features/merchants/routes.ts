@@ -1,5 +1,5 @@
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 
 /** Both come from the URL, so `category` can be any string. An empty `search` focuses the search field. */
 export interface DiscoveryParams {
@@ -19,11 +19,11 @@ export const MERCHANT_SCREENS: ScreenDefinition[] = [
   {
     name: 'Merchants',
     path: 'merchants',
-    component: createLazyComponent(async () => (await import('./merchant-list-screen.tsx')).MerchantListScreen),
+    component: createDeferredComponent('MerchantListScreen'),
   },
   {
     name: 'Merchant',
     path: 'merchants/:merchantId',
-    component: createLazyComponent(async () => (await import('./merchant-screen.tsx')).MerchantScreen),
+    component: createDeferredComponent('MerchantScreen'),
   },
 ];

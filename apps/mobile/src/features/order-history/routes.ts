@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useActiveOrders } from '../../api/orders.ts';
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition, TabDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 import { useOrderHistoryTexts } from './texts.ts';
 
 declare module '../../navigation/routes.ts' {
@@ -13,7 +13,7 @@ declare module '../../navigation/routes.ts' {
 export const ORDERS_TAB: TabDefinition = {
   name: 'Orders',
   path: 'orders',
-  component: createLazyComponent(async () => (await import('./orders-screen.tsx')).OrdersScreen),
+  component: createDeferredComponent('OrdersScreen'),
   icon: ReceiptText,
   useLabel: () => useOrderHistoryTexts()('title'),
   useBadgeCount: () => useActiveOrders('customer').data?.items.length ?? 0,
@@ -22,5 +22,5 @@ export const ORDERS_TAB: TabDefinition = {
 export const ORDER_RECEIPT_SCREEN: ScreenDefinition = {
   name: 'OrderReceipt',
   path: 'orders/:orderId/receipt',
-  component: createLazyComponent(async () => (await import('./order-receipt-screen.tsx')).OrderReceiptScreen),
+  component: createDeferredComponent('OrderReceiptScreen'),
 };

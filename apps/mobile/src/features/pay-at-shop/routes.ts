@@ -1,5 +1,5 @@
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -13,16 +13,16 @@ export const PAY_AT_SHOP_SCREENS: ScreenDefinition[] = [
   {
     name: 'PayAtShop',
     path: 'pay',
-    component: createLazyComponent(async () => (await import('./scan-screen.tsx')).ScanScreen),
+    component: createDeferredComponent('ScanScreen'),
   },
   {
     name: 'ConfirmPayment',
     path: 'pay/:payCode',
-    component: createLazyComponent(async () => (await import('./confirm-payment-screen.tsx')).ConfirmPaymentScreen),
+    component: createDeferredComponent('ConfirmPaymentScreen'),
   },
   {
     name: 'PaymentReceipt',
     path: 'receipts/:paymentId',
-    component: createLazyComponent(async () => (await import('./receipt-screen.tsx')).ReceiptScreen),
+    component: createDeferredComponent('ReceiptScreen'),
   },
 ];

@@ -1,5 +1,5 @@
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -11,6 +11,6 @@ export const PAYMENT_SCREENS: ScreenDefinition[] = [
   {
     name: 'PaymentMethods',
     path: 'payment-methods',
-    component: createLazyComponent(async () => (await import('./payment-methods-screen.tsx')).PaymentMethodsScreen),
+    component: createDeferredComponent('PaymentMethodsScreen'),
   },
 ];

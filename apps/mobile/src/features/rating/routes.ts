@@ -1,5 +1,5 @@
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -10,5 +10,5 @@ declare module '../../navigation/routes.ts' {
 export const RATING_SCREEN: ScreenDefinition = {
   name: 'Rating',
   path: 'orders/:orderId/rating',
-  component: createLazyComponent(async () => (await import('./rating-screen.tsx')).RatingScreen),
+  component: createDeferredComponent('RatingScreen'),
 };

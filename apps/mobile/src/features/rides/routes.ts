@@ -1,3 +1,4 @@
+import { loadDeferredComponents } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
 import { createLazyGazetteerComponent } from '../../platform/lazy-gazetteer.ts';
 
@@ -10,5 +11,5 @@ declare module '../../navigation/routes.ts' {
 export const RIDE_SCREEN: ScreenDefinition = {
   name: 'Ride',
   path: 'ride',
-  component: createLazyGazetteerComponent(async () => (await import('./ride-screen.tsx')).RideScreen),
+  component: createLazyGazetteerComponent(async () => (await loadDeferredComponents()).RideScreen),
 };

@@ -1,5 +1,5 @@
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
@@ -10,5 +10,5 @@ declare module '../../navigation/routes.ts' {
 export const SHARED_ORDER_SCREEN: ScreenDefinition = {
   name: 'SharedOrder',
   path: 'follow/:token',
-  component: createLazyComponent(async () => (await import('./shared-order-screen.tsx')).SharedOrderScreen),
+  component: createDeferredComponent('SharedOrderScreen'),
 };

@@ -1,12 +1,11 @@
 import type { RouteBody } from '@superapp/domain/contract/index.ts';
-import { createDigitsRule } from '@superapp/domain/field-rules.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import { SECOND_MS } from '@superapp/domain/timeouts.ts';
-import Joi from 'joi';
 import { useApiClient } from '../../api/connection.ts';
 import { useApiMutation } from '../../api/mutations.ts';
 import { useLanguage } from '../../i18n/i18n.ts';
 import { useDraft } from '../../state/drafts.ts';
+import { createSingleFieldSchema } from './single-field-schema.ts';
 
 export type CodeRecipient = Omit<RouteBody<'POST /auth/code'>, 'language'>;
 
@@ -21,7 +20,7 @@ export interface CodeValues {
   code: string;
 }
 
-export const SIGN_IN_CODE_SCHEMA = Joi.object<CodeValues>({ code: createDigitsRule(LIMITS.signInCodeLength) });
+export const SIGN_IN_CODE_SCHEMA = createSingleFieldSchema<CodeValues>('code', LIMITS.signInCodeLength);
 
 export function useSendCode(): { sendCode: (recipient: CodeRecipient) => Promise<SentCode>; error: Error | null } {
   const apiClient = useApiClient();

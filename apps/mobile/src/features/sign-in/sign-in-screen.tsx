@@ -1,6 +1,4 @@
 import { COUNTRY_CODES, type CountryCode } from '@superapp/domain/countries.ts';
-import { EMAIL_RULE, PHONE_RULE } from '@superapp/domain/field-rules.ts';
-import Joi from 'joi';
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
@@ -17,11 +15,12 @@ import { LanguageChips } from './language-chips.tsx';
 import { PhoneField } from './phone-field.tsx';
 import { usePendingSignIn, useSendCode, type CodeRecipient } from './sent-code.ts';
 import { SignInErrorNotice } from './sign-in-error-notice.tsx';
+import { createSingleFieldSchema } from './single-field-schema.ts';
 import { useSignInTexts } from './texts.ts';
 import { WelcomeFrame } from './welcome-frame.tsx';
 
-const PHONE_SCHEMA = Joi.object<CodeRecipient>({ phone: PHONE_RULE, email: Joi.any().strip() });
-const EMAIL_SCHEMA = Joi.object<CodeRecipient>({ email: EMAIL_RULE, phone: Joi.any().strip() });
+const PHONE_SCHEMA = createSingleFieldSchema<CodeRecipient>('phone');
+const EMAIL_SCHEMA = createSingleFieldSchema<CodeRecipient>('email');
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const translate = useSignInTexts();

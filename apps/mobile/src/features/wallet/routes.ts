@@ -1,6 +1,6 @@
 import WalletIcon from 'lucide-react-native/icons/wallet';
+import { createDeferredComponent } from '../../navigation/create-deferred-component.ts';
 import type { ScreenDefinition, TabDefinition } from '../../navigation/routes.ts';
-import { createLazyComponent } from '../../platform/lazy-component.tsx';
 import { useWalletTexts } from './texts.ts';
 
 declare module '../../navigation/routes.ts' {
@@ -14,13 +14,13 @@ export const WALLET_TAB: TabDefinition = {
   path: 'wallet',
   icon: WalletIcon,
   useLabel: () => useWalletTexts()('wallet'),
-  component: createLazyComponent(async () => (await import('./wallet-screen.tsx')).WalletScreen),
+  component: createDeferredComponent('WalletScreen'),
 };
 
 export const WALLET_SCREENS: ScreenDefinition[] = [
   {
     name: 'OtherWallet',
     path: 'wallet/:currency',
-    component: createLazyComponent(async () => (await import('./wallet-screen.tsx')).OtherWalletScreen),
+    component: createDeferredComponent('OtherWalletScreen'),
   },
 ];
