@@ -9,6 +9,8 @@ import { defineStatement } from '../../db/statements.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
 
 const MAX_SEARCH_RESULTS = 8;
+/** People say “Escalón” for “Colonia Escalón”. */
+const GENERIC_PREFIX_PATTERN = '^(colonia|barrio|residencial|reparto|ensanche|urbanizacion) ';
 /** A landmark names only the points beside it. */
 const LANDMARK_RADIUS_KM = 0.1;
 /** Matches the expression of the index `places_location`. */
@@ -33,7 +35,11 @@ export function searchImportedPlaces(
     .selectAll()
     .where('country', '=', country)
     .where(buildSearchCondition('searchText', search.replace(/[.,]/g, ' ')))
-    .orderBy(sql`(${name} = ${searchText})::int + (strpos(' ' || ${name}, ' ' || ${searchText}) > 0)::int`, 'desc')
+    .orderBy(
+      sql`(${searchText} IN (${name}, regexp_replace(${name}, ${GENERIC_PREFIX_PATTERN}, '')))::int
+        + (strpos(' ' || ${name}, ' ' || ${searchText}) > 0)::int`,
+      'desc',
+    )
     .orderBy(sql`(population + 1000) / (${distanceKm} + 5)`, 'desc')
     .limit(MAX_SEARCH_RESULTS)
     .execute();
