@@ -48,6 +48,12 @@ test('an operator launches a city from an empty database and settles its first o
       [250, 600],
     ])
       await admin.getByLabel('Outline of the zone').click({ position: { x, y } });
+    const corner = admin.getByRole('button', { name: 'Remove corner 1' });
+    await corner.hover();
+    await admin.mouse.down();
+    await admin.mouse.move(150, 150, { steps: 3 });
+    await admin.mouse.up();
+    await expect.poll(async () => (await corner.boundingBox())?.x).toBeLessThan(150);
     await expect(admin.getByRole('button', { name: 'Remove corner' })).toHaveCount(4);
     await fillField(admin, 'Zone name', 'Tegucigalpa');
     await fillField(admin, 'Delivery: Base', '30');
@@ -116,7 +122,6 @@ test('an operator launches a city from an empty database and settles its first o
     await pressButton(customer, /Comedor Rosa/);
     await pressButton(customer, 'Add Plato típico');
     await pressButton(customer, /^View cart/);
-    await pressButton(customer, /Add a promo code/);
     await fillField(customer, 'Promo code', 'Hola');
     await pressButton(customer, 'Apply');
     // 200 for the food, 40 for 1.3 km, 7 of service fee and 40 of discount.

@@ -73,6 +73,7 @@ test("a courier's float, collected cash and earnings settle to zero", async () =
   expect(countCodes(responses)).toEqual({ ok: 1, settlement_exceeds_balance: 2 });
   await settleCourier(courier, { kind: 'payout', amount: 1600 });
   expect(await listBalances()).toMatchObject([{ balance: 0, cashBalance: 0 }]);
+  expect(await listItems('GET /admin/couriers', { search: courier.email, isUnsettled: true })).toEqual([]);
 });
 
 test('cash that the current job needs cannot be remitted', async () => {

@@ -135,6 +135,8 @@ export function DataTable<Item>({
         data={query.data}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        // Without controls in its rows, the list itself takes the focus, so that a keyboard can scroll it.
+        tabIndex={onRowPress || rowActions ? undefined : 0}
         emptyState={emptyState}
       />
     </Stack>

@@ -121,9 +121,13 @@ export function useAppForm<Input extends FieldValues, Output = Input>({
       if (draftKey !== undefined) store.set(writeDraftAtom, draftKey, undefined);
     } catch (error) {
       const fieldName = error instanceof ApiError ? error.details.field?.split('.').pop() : undefined;
-      form.setError(fieldName && fieldName in defaultValues ? (fieldName as Path<Input>) : 'root', {
-        message: describeError(error),
-      });
+      form.setError(
+        fieldName && fieldName in defaultValues ? (fieldName as Path<Input>) : 'root',
+        {
+          message: describeError(error),
+        },
+        { shouldFocus: true },
+      );
     }
   }
 

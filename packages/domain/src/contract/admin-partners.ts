@@ -67,6 +67,12 @@ const AdminCourier = Type.Object({
 });
 export type AdminCourier = Static<typeof AdminCourier>;
 
+const PartnerListQuery = Type.Object({
+  ...AdminListQuery.properties,
+  isUnsettled: Type.Optional(Type.Boolean({ description: 'If true, only partners with a non-zero balance' })),
+});
+export type PartnerListQuery = Static<typeof PartnerListQuery>;
+
 export const ReasonInput = createInput({ reason: createText(LIMITS.noteLength) });
 
 export const ADMIN_PARTNER_ROUTES = {
@@ -88,7 +94,7 @@ export const ADMIN_PARTNER_ROUTES = {
   'GET /admin/merchants': {
     summary: 'List merchants with their balances',
     roles: ADMIN,
-    query: AdminListQuery,
+    query: PartnerListQuery,
     response: createPage(AdminMerchant),
   },
   'GET /admin/merchants/{merchantId}': {
@@ -119,7 +125,7 @@ export const ADMIN_PARTNER_ROUTES = {
   'GET /admin/couriers': {
     summary: 'List couriers with their balances. `search` matches name, phone and e-mail.',
     roles: ADMIN,
-    query: AdminListQuery,
+    query: PartnerListQuery,
     response: createPage(AdminCourier),
   },
   'POST /admin/couriers/{courierId}/suspend': {

@@ -1,6 +1,7 @@
 import type { AdminZone } from '@superapp/domain/contract/admin-city.ts';
 import { createCircle, type Point } from '@superapp/domain/geo.ts';
 import { getDefaultZoneSettings, insertVertex, isSimplePolygon } from '@superapp/domain/zones.ts';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import type { MapMarker } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { useRequestConfirmation } from '../../ui/dialog.tsx';
 import { DraftNotice } from '../../ui/draft-notice.tsx';
 import { FormTextField } from '../../ui/form-fields.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -21,10 +21,11 @@ import { BackButton, Screen } from '../../ui/screen.tsx';
 import { EmptyState, QueryContent } from '../../ui/states.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
-import { useShowErrorToast } from '../../ui/toast.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAdminAction, useConsoleCountry } from '../admin/admin-queries.ts';
 import { NEW_ZONE_PARAMS } from '../admin/routes.ts';
+import { DeleteZoneButton } from './delete-zone-button.tsx';
 import { TownSearch, ZoneSettingFields } from './zone-fields.tsx';
 import { convertFieldsToZone, convertZoneToFields, createZoneSchema, formatArea } from './zone-form.ts';
 import { useZoneTexts } from './zone-texts.ts';
@@ -32,33 +33,6 @@ import { useZoneTexts } from './zone-texts.ts';
 const INITIAL_VIEW_RADIUS_KM = 10;
 const SUGGESTED_RADIUS_KM = 6;
 const SUGGESTED_VERTEX_COUNT = 8;
-
-function DeleteZoneButton({ zone }: { zone: AdminZone }): ReactNode {
-  const translate = useZoneTexts();
-  const navigation = useAppNavigation();
-  const requestConfirmation = useRequestConfirmation();
-  const deleteZone = useAdminAction('DELETE /admin/zones/{zoneId}', {
-    onSuccess: () => navigation.goBack(),
-    onError: useShowErrorToast(),
-  });
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: translate('deleteTitle', { name: zone.name }),
-      message: translate('deleteMessage'),
-      confirmLabel: translate('delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteZone.mutate({ params: { zoneId: zone.id } });
-  }
-  return (
-    <Button
-      variant="dangerLink"
-      label={translate('delete')}
-      isLoading={deleteZone.isPending}
-      onPress={() => void confirmDeletion()}
-    />
-  );
-}
 
 function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZones: AdminZone[] }): ReactNode {
   const translate = useZoneTexts();
@@ -81,6 +55,8 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
   });
   const { field, fieldState } = useController({ control: form.control, name: 'area' });
   const area = field.value;
+  const isWideLayout = useIsWideLayout();
+  const [isMapExpanded, setIsMapExpanded] = useState(false);
   const [previousAreas, setPreviousAreas] = useState<Point[][]>([]);
   const [framedPoints, setFramedPoints] = useState(
     area.length >= 3 ? area : createCircle(capital, INITIAL_VIEW_RADIUS_KM, 4),
@@ -109,6 +85,8 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
     onDragEnd: (target) => changeArea(area.map((vertex) => (vertex === point ? target : vertex))),
   }));
   const isSelfIntersecting = area.length >= 3 && !isSimplePolygon(area);
+  const submitProblem = fieldState.error && (area.length < 3 ? translate('tooFewCorners') : fieldState.error.message);
+  const areaProblem = isSelfIntersecting ? translateError('area_self_intersects') : submitProblem;
   return (
     <MapScreen
       title={zone?.name ?? translate('newZone')}
@@ -128,6 +106,14 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
         <>
           <BackButton variant="floating" />
           <Row gap={8}>
+            {!isWideLayout && !isMapExpanded && (
+              <IconButton
+                variant="floating"
+                icon={Maximize2}
+                label={translate('expandMap')}
+                onPress={() => setIsMapExpanded(true)}
+              />
+            )}
             <IconButton
               variant="floating"
               icon={Undo2}
@@ -147,9 +133,12 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
       }
       footer={
         <>
-          {isSelfIntersecting && <Notice tone="danger" message={translateError('area_self_intersects')} />}
-          {fieldState.error && area.length < 3 && <Notice tone="danger" message={translate('tooFewCorners')} />}
-          <SubmitButton form={form} label={translate('save')} />
+          {areaProblem ? <Notice tone="danger" message={areaProblem} /> : null}
+          {isMapExpanded ? (
+            <Button label={translate('showSettings')} onPress={() => setIsMapExpanded(false)} />
+          ) : (
+            <SubmitButton form={form} label={translate('save')} />
+          )}
         </>
       }
     >
@@ -159,12 +148,16 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
         </Heading>
         {area.length >= 3 && !isSelfIntersecting && <Text color="mutedText">{formatArea(area)}</Text>}
       </Row>
-      <DraftNotice draftKey={draftKey} onDiscard={() => form.reset(savedFields)} />
-      <Notice tone="primary" message={translate('drawingHint')} />
-      {!zone && <TownSearch country={country} onSelect={suggestArea} />}
-      <FormTextField control={form.control} name="name" label={translate('name')} autoCapitalize="words" />
-      <ZoneSettingFields control={form.control} currency={currency} />
-      {zone && <DeleteZoneButton zone={zone} />}
+      {!isMapExpanded && (
+        <>
+          <DraftNotice draftKey={draftKey} onDiscard={() => form.reset(savedFields)} />
+          <Notice tone="primary" message={translate('drawingHint')} />
+          {!zone && <TownSearch country={country} onSelect={suggestArea} />}
+          <FormTextField control={form.control} name="name" label={translate('name')} autoCapitalize="words" />
+          <ZoneSettingFields control={form.control} currency={currency} />
+          {zone && <DeleteZoneButton zone={zone} />}
+        </>
+      )}
     </MapScreen>
   );
 }

@@ -1,8 +1,8 @@
-import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
+import { calculateDistanceKm, createCircle, type Point } from '@superapp/domain/geo.ts';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import type { MapMarker } from '../../platform/map.ts';
+import type { MapMarker, MapViewProps } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
 import { ChipGroup } from '../../ui/chips.tsx';
 import { Stack } from '../../ui/layout.tsx';
@@ -15,16 +15,37 @@ import { FigureRow } from '../admin/console-parts.tsx';
 import { NoZonesState } from '../admin/no-zones-state.tsx';
 import { useLiveTexts } from './texts.ts';
 
+const MIN_VIEW_RADIUS_KM = 1;
+
+function isInBoundingBox(point: Point, area: Point[]): boolean {
+  return (['lat', 'lng'] as const).every(
+    (axis) => area.some((vertex) => vertex[axis] <= point[axis]) && area.some((vertex) => vertex[axis] >= point[axis]),
+  );
+}
+
+/** Frames the markers that are around `area` when it mounts. Later positions leave the camera where the user put it. */
+function ZoneMap({ area, ...mapProps }: Omit<MapViewProps, 'framedPoints'> & { area: Point[] }): ReactNode {
+  const { MapView } = useServices();
+  const [framedPoints] = useState(() => {
+    const points = (mapProps.markers ?? [])
+      .filter(({ point }) => isInBoundingBox(point, area))
+      .flatMap(({ point }) => createCircle(point, MIN_VIEW_RADIUS_KM, 4));
+    return points.length > 0 ? points : area;
+  });
+  return <MapView {...mapProps} framedPoints={framedPoints} />;
+}
+
 export function LiveMapPanel(): ReactNode {
   const translate = useLiveTexts();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const { MapView } = useServices();
   const [{ code: country, capital }] = useConsoleCountry();
   const zonesQuery = useApiQuery('GET /admin/zones', { query: { country } });
-  const { data: liveMap, error } = useApiQuery('GET /admin/live-map', { query: { country } }, usePollingOptions());
+  const liveQuery = useApiQuery('GET /admin/live-map', { query: { country } }, usePollingOptions());
   const [zoneId, setZoneId] = useState<string>();
   if (!zonesQuery.data) return <QueryPlaceholder query={zonesQuery} />;
+  const liveMap = liveQuery.data;
+  if (!liveMap) return <QueryPlaceholder query={liveQuery} />;
 
   const measureCapitalDistance = ({ area }: { area: Point[] }): number =>
     Math.min(...area.map((vertex) => calculateDistanceKm(vertex, capital)));
@@ -35,14 +56,14 @@ export function LiveMapPanel(): ReactNode {
   if (!framedZone) return <NoZonesState />;
 
   const openOrder = (orderId: string): void => navigation.navigate('AdminOrder', { orderId });
-  const orderMarkers = (liveMap?.orders ?? []).map(({ id, number, isPickedUp, ...point }): MapMarker => ({
+  const orderMarkers = liveMap.orders.map(({ id, number, isPickedUp, ...point }): MapMarker => ({
     id,
     point,
     kind: isPickedUp ? 'dropoff' : 'pickup',
-    label: translate('orderTitle', { number }),
+    label: `#${number}`,
     onPress: () => openOrder(id),
   }));
-  const courierMarkers = (liveMap?.couriers ?? []).map(({ id, name, vehicleClass, orderId, ...point }): MapMarker => {
+  const courierMarkers = liveMap.couriers.map(({ id, name, vehicleClass, orderId, ...point }): MapMarker => {
     const label = translate(orderId ? 'busyCourier' : 'freeCourier', { name });
     const kind = vehicleClass === 'motorcycle' ? 'motorcycle' : 'car';
     return { id, point, kind, label, onPress: () => (orderId ? openOrder(orderId) : showToast(label)) };
@@ -51,20 +72,19 @@ export function LiveMapPanel(): ReactNode {
     <Stack flex={1} gap={12} padding={SCREEN_MARGIN} style={{ paddingTop: 0 }}>
       <FigureRow
         figures={[
-          { label: translate('activeOrders'), value: String(liveMap?.activeOrderCount ?? '–') },
+          { label: translate('activeOrders'), value: String(liveMap.activeOrderCount) },
           {
             label: translate('freeCouriers'),
-            value: liveMap
-              ? translate('countOfTotal', { part: liveMap.freeCourierCount, total: liveMap.onlineCourierCount })
-              : '–',
+            value: translate('countOfTotal', { part: liveMap.freeCourierCount, total: liveMap.onlineCourierCount }),
           },
         ]}
       />
-      <ErrorNotice error={error} />
+      <ErrorNotice error={liveQuery.error} />
       <Stack flex={1} radius="card" border="border" style={{ overflow: 'hidden' }}>
-        <MapView
+        <ZoneMap
+          key={framedZone.id}
           accessibilityLabel={translate('mapLabel')}
-          framedPoints={framedZone.area}
+          area={framedZone.area}
           polygons={zones.map(({ id, area }) => ({ id, vertices: area, isHighlighted: false }))}
           markers={[...orderMarkers, ...courierMarkers]}
         />

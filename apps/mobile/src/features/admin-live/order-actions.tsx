@@ -14,6 +14,7 @@ import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useAdminAction } from '../admin/admin-queries.ts';
 import { ReasonSheet } from '../admin/reason-sheet.tsx';
@@ -40,6 +41,7 @@ function FlagBanner({ reason }: { reason: AttentionReason }): ReactNode {
 export function OrderActions({ detail: { order, failedDeliveryCharge } }: { detail: OrderDetail }): ReactNode {
   const translate = useAdminOrderTexts();
   const requestConfirmation = useRequestConfirmation();
+  const isWideLayout = useIsWideLayout();
   const onError = useShowErrorToast();
   const cancelOrder = useAdminAction('POST /admin/orders/{orderId}/cancel');
   const reissueCode = useAdminAction('POST /admin/orders/{orderId}/reissue-code', { onError });
@@ -107,11 +109,11 @@ export function OrderActions({ detail: { order, failedDeliveryCharge } }: { deta
         />
       )}
       {buttons.length > 0 && (
-        <Row wrap gap={8}>
+        <Stack direction={isWideLayout ? 'row' : 'column'} gap={8}>
           {buttons.map((button) => (
             <Button key={button.label} variant="secondary" size="small" {...button} />
           ))}
-        </Row>
+        </Stack>
       )}
       {openSheet === 'reassign' && <ReassignSheet order={order} onClose={closeSheet} />}
       {openSheet === 'cancel' && (

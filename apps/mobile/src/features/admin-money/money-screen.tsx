@@ -4,7 +4,9 @@ import type { PartnerBalances } from '@superapp/domain/settlement.ts';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useLanguage } from '../../i18n/i18n.ts';
+import { useDraft } from '../../state/drafts.ts';
 import { Button } from '../../ui/button.tsx';
+import { Chip } from '../../ui/chips.tsx';
 import type { TableColumn } from '../../ui/data-table.tsx';
 import { DateRangePicker, useDateRange } from '../../ui/date-range-picker.tsx';
 import { DownloadButton } from '../../ui/file-transfer.tsx';
@@ -28,27 +30,41 @@ function useBalanceColumn(field: keyof PartnerBalances): TableColumn<PartnerBala
   };
 }
 
-function BalanceExportButton(): ReactNode {
+function useBalanceControls(): { isUnsettled: boolean; controls: ReactNode } {
   const translate = useMoneyTexts();
+  const translateAdmin = useAdminTexts();
+  const language = useLanguage();
   const [{ code: country }] = useConsoleCountry();
-  return (
-    <DownloadButton
-      routeKey="GET /admin/balances/export"
-      input={{ query: { country, language: useLanguage() } }}
-      fileName={translate('balancesFile', { country })}
-    />
+  const [isUnsettled, setIsUnsettled] = useDraft('showsOnlyUnsettledPartners', false);
+  const controls = (
+    <>
+      <Chip
+        role="checkbox"
+        label={translateAdmin('onlyUnsettled')}
+        isSelected={isUnsettled}
+        onPress={() => setIsUnsettled(!isUnsettled)}
+      />
+      <DownloadButton
+        routeKey="GET /admin/balances/export"
+        input={{ query: { country, language } }}
+        fileName={translate('balancesFile', { country })}
+      />
+    </>
   );
+  return { isUnsettled, controls };
 }
 
 function MerchantBalances(): ReactNode {
+  const { isUnsettled, controls } = useBalanceControls();
   const [merchant, setMerchant] = useState<AdminMerchant>();
   return (
     <>
       <MerchantSearchTable
         columns={[{ ...useBalanceColumn('balance'), compactPosition: 'trailing' }]}
         onRowPress={setMerchant}
+        isUnsettled={isUnsettled}
       >
-        <BalanceExportButton />
+        {controls}
       </MerchantSearchTable>
       {merchant && <SettlementSheet partner={merchant} onClose={() => setMerchant(undefined)} />}
     </>
@@ -56,14 +72,16 @@ function MerchantBalances(): ReactNode {
 }
 
 function CourierBalances(): ReactNode {
+  const { isUnsettled, controls } = useBalanceControls();
   const [courier, setCourier] = useState<AdminCourier>();
   return (
     <>
       <CourierSearchTable
         columns={[useBalanceColumn('cashBalance'), useBalanceColumn('balance')]}
         onRowPress={setCourier}
+        isUnsettled={isUnsettled}
       >
-        <BalanceExportButton />
+        {controls}
       </CourierSearchTable>
       {courier && <SettlementSheet partner={courier} onClose={() => setCourier(undefined)} />}
     </>

@@ -14,11 +14,18 @@ interface PartnerTableProps<Partner> {
   /** They follow the column that names the partner. */
   columns: TableColumn<Partner>[];
   onRowPress: (partner: Partner) => void;
+  /** Lists only partners with a non-zero balance. */
+  isUnsettled?: boolean;
   /** Controls beside the search field. */
   children?: ReactNode;
 }
 
-export function MerchantSearchTable({ columns, onRowPress, children }: PartnerTableProps<AdminMerchant>): ReactNode {
+export function MerchantSearchTable({
+  columns,
+  onRowPress,
+  isUnsettled,
+  children,
+}: PartnerTableProps<AdminMerchant>): ReactNode {
   const translate = useAdminTexts();
   const translateCommon = useCommonTexts();
   const { searchField, query } = useListSearch(translate('searchMerchants'));
@@ -29,7 +36,7 @@ export function MerchantSearchTable({ columns, onRowPress, children }: PartnerTa
     <>
       <FilterBar search={searchField}>{children}</FilterBar>
       <DataTable
-        query={usePagedQuery('GET /admin/merchants', { query }, QUERY_OPTIONS)}
+        query={usePagedQuery('GET /admin/merchants', { query: { ...query, isUnsettled } }, QUERY_OPTIONS)}
         columns={[{ title: translate('merchant'), flex: 4, renderCell }, ...columns]}
         getRowKey={({ id }) => id}
         onRowPress={onRowPress}
@@ -37,8 +44,8 @@ export function MerchantSearchTable({ columns, onRowPress, children }: PartnerTa
           <ListEmptyState
             search={query.search}
             illustration="store"
-            title={translate('noMerchants')}
-            message={translate('noPartnersHint')}
+            title={translate(isUnsettled ? 'allSettled' : 'noMerchants')}
+            message={isUnsettled ? undefined : translate('noPartnersHint')}
           />
         }
       />
@@ -46,7 +53,12 @@ export function MerchantSearchTable({ columns, onRowPress, children }: PartnerTa
   );
 }
 
-export function CourierSearchTable({ columns, onRowPress, children }: PartnerTableProps<AdminCourier>): ReactNode {
+export function CourierSearchTable({
+  columns,
+  onRowPress,
+  isUnsettled,
+  children,
+}: PartnerTableProps<AdminCourier>): ReactNode {
   const translate = useAdminTexts();
   const formatContactName = useFormatContactName();
   const { searchField, query } = useListSearch(translate('searchCouriers'));
@@ -57,7 +69,7 @@ export function CourierSearchTable({ columns, onRowPress, children }: PartnerTab
     <>
       <FilterBar search={searchField}>{children}</FilterBar>
       <DataTable
-        query={usePagedQuery('GET /admin/couriers', { query }, QUERY_OPTIONS)}
+        query={usePagedQuery('GET /admin/couriers', { query: { ...query, isUnsettled } }, QUERY_OPTIONS)}
         columns={[{ title: translate('courier'), flex: 3, renderCell }, ...columns]}
         getRowKey={({ id }) => id}
         onRowPress={onRowPress}
@@ -65,8 +77,8 @@ export function CourierSearchTable({ columns, onRowPress, children }: PartnerTab
           <ListEmptyState
             search={query.search}
             illustration="scooter"
-            title={translate('noCouriers')}
-            message={translate('noPartnersHint')}
+            title={translate(isUnsettled ? 'allSettled' : 'noCouriers')}
+            message={isUnsettled ? undefined : translate('noPartnersHint')}
           />
         }
       />

@@ -1,4 +1,4 @@
-import type { AdminListQuery } from '@superapp/domain/contract/audit.ts';
+import type { PartnerListQuery } from '@superapp/domain/contract/admin-partners.ts';
 import type { RouteQuery } from '@superapp/domain/contract/index.ts';
 import type { Page } from '@superapp/domain/contract/primitives.ts';
 import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
@@ -40,11 +40,11 @@ const TEXTS = {
 async function fetchAllPages<Item>(
   context: ServerContext,
   country: CountryCode,
-  fetchPage: (context: ServerContext, query: AdminListQuery) => Promise<Page<Item>>,
+  fetchPage: (context: ServerContext, query: PartnerListQuery) => Promise<Page<Item>>,
 ): Promise<Item[]> {
   const items: Item[] = [];
   for (let cursor: string | null = ''; cursor !== null;) {
-    const page: Page<Item> = await fetchPage(context, { country, cursor, limit: EXPORT_PAGE_SIZE });
+    const page: Page<Item> = await fetchPage(context, { country, isUnsettled: true, cursor, limit: EXPORT_PAGE_SIZE });
     items.push(...page.items);
     cursor = page.nextCursor;
   }
@@ -61,26 +61,22 @@ export async function exportBalances(
   const couriers = await fetchAllPages(context, country, listAdminCouriers);
   return createCsvResponse(`balances-${country}.csv`, [
     texts.balanceHeader,
-    ...merchants
-      .filter(({ balance }) => balance !== 0)
-      .map(({ name, payCode, balance }) => [
-        texts.merchant,
-        name,
-        payCode,
-        currency,
-        formatDecimalAmount(balance),
-        null,
-      ]),
-    ...couriers
-      .filter(({ balance, cashBalance }) => balance !== 0 || cashBalance !== 0)
-      .map(({ name, phone, email, balance, cashBalance }) => [
-        texts.courier,
-        name,
-        phone ?? email,
-        currency,
-        formatDecimalAmount(balance),
-        formatDecimalAmount(cashBalance),
-      ]),
+    ...merchants.map(({ name, payCode, balance }) => [
+      texts.merchant,
+      name,
+      payCode,
+      currency,
+      formatDecimalAmount(balance),
+      null,
+    ]),
+    ...couriers.map(({ name, phone, email, balance, cashBalance }) => [
+      texts.courier,
+      name,
+      phone ?? email,
+      currency,
+      formatDecimalAmount(balance),
+      formatDecimalAmount(cashBalance),
+    ]),
   ]);
 }
 

@@ -1,5 +1,9 @@
-import type { AdminCourier, AdminMerchant, AdminMerchantDetail } from '@superapp/domain/contract/admin-partners.ts';
-import type { AdminListQuery } from '@superapp/domain/contract/audit.ts';
+import type {
+  AdminCourier,
+  AdminMerchant,
+  AdminMerchantDetail,
+  PartnerListQuery,
+} from '@superapp/domain/contract/admin-partners.ts';
 import type { Page } from '@superapp/domain/contract/primitives.ts';
 import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
@@ -44,12 +48,17 @@ function buildAdminMerchant(merchant: Row<'merchants'> & { balance: number }, no
   return { ...merchant, ...buildMerchantProfile(merchant, now), isSuspended: merchant.status === 'suspended' };
 }
 
-export function listAdminMerchants({ db, clock }: ServerContext, query: AdminListQuery): Promise<Page<AdminMerchant>> {
+export function listAdminMerchants(
+  { db, clock }: ServerContext,
+  query: PartnerListQuery,
+): Promise<Page<AdminMerchant>> {
   const { currency } = getCountry(query.country);
+  const balance = selectAccountBalance('merchant', sql.ref('merchants.id'), currency);
   const merchants = db
     .selectFrom('merchants')
     .selectAll()
-    .select(({ ref }) => selectAccountBalance('merchant', ref('merchants.id'), currency).as('balance'))
+    .select(balance.as('balance'))
+    .$if(query.isUnsettled === true, (builder) => builder.where(balance, '!=', 0))
     .where('country', '=', query.country)
     .where(buildSearchCondition('searchText', query.search));
   return fetchPageBySequence(merchants, 'sequence', query, (merchant) => buildAdminMerchant(merchant, clock.getNow()));
@@ -76,19 +85,19 @@ export async function getMerchantDetail(
   };
 }
 
-export function listAdminCouriers({ db, clock }: ServerContext, query: AdminListQuery): Promise<Page<AdminCourier>> {
+export function listAdminCouriers({ db, clock }: ServerContext, query: PartnerListQuery): Promise<Page<AdminCourier>> {
   const { country } = query;
   const { currency } = getCountry(country);
   const oldestPositionAt = addMilliseconds(clock.getNow(), -POSITION_DISPATCH_MAX_AGE_MS);
+  const balance = selectAccountBalance('courier', sql.ref('users.id'), currency);
+  const cashBalance = selectCourierCashBalance(sql.ref('users.id'), currency);
   const couriers = db
     .selectFrom('users')
     .leftJoin('courierStates', 'courierId', 'users.id')
     .select(['id', 'sequence', 'name', 'phone', 'email', 'suspended as isSuspended'])
     .select(['vehicle', 'online', 'updatedAt', 'ratingSum', 'ratingCount'])
-    .select(({ ref }) => [
-      selectAccountBalance('courier', ref('users.id'), currency).as('balance'),
-      selectCourierCashBalance(ref('users.id'), currency).as('cashBalance'),
-    ])
+    .select([balance.as('balance'), cashBalance.as('cashBalance')])
+    .$if(query.isUnsettled === true, (builder) => builder.where(sql<boolean>`(${balance}, ${cashBalance}) <> (0, 0)`))
     .where('role', '=', sql.lit('courier' as const))
     .where(COURIER_COUNTRY, '=', country)
     .where(buildContactSearchCondition(query.search, sql`vehicle ->> 'plate'`));

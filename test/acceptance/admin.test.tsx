@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createSquareArea } from '../support/fixture-values.ts';
+import { pressControl, restartApp, typeText } from './support/customer-steps.ts';
+import { server } from './support/remote-server.ts';
+import { renderApp } from './support/render-app.tsx';
+
+async function openConsole(...tabNames) {
+  const admin = await server.createUser({ role: 'admin', name: 'Elena Flores' });
+  const device = await renderApp({ user: admin });
+  for (const name of tabNames) await pressControl(new RegExp(name), 'tab');
+  return {
+    device,
+    listItems: async (routeKey) => (await server.call(admin, routeKey, { query: { country: 'HN' } })).items,
+  };
+}
+
+/** A sheet's button can have the same name as the button that opened the sheet. */
+function pressSheetButton(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+}
+
+test('finds an order by phone, reassigns it, issues a new code and cancels it', async () => {
+  const customer = await server.createCustomer({ phone: '+50499887766' });
+  const { order, params } = await server.createOrder({ customer, status: 'courier_assigned' });
+  const courier = await server.createCourier({ name: 'Marta Aguilar' });
+  await openConsole();
+  await typeText('Order number or phone', '9988-7766');
+  await waitFor(() => expect(screen.queryAllByRole('radio').length).toBe(0));
+  await pressControl(new RegExp(`#${order.number}`));
+
+  await pressControl('Reassign');
+  await pressControl(/Marta Aguilar/, 'radio');
+  pressSheetButton('Reassign');
+  await screen.findByText('Order assigned');
+  await pressControl('Issue new code');
+  pressSheetButton('Issue new code');
+  await screen.findAllByText('New code issued');
+  await pressControl('Cancel order');
+  await typeText('Reason', 'Road closed');
+  pressSheetButton('Cancel order');
+  await screen.findByText('Cancelled by operations · Road closed');
+
+  const finalOrder = await server.call(customer, 'GET /orders/{orderId}', { params });
+  expect(finalOrder).toMatchObject({ status: 'cancelled', courierId: courier.id, cancellationFee: 0 });
+  expect(finalOrder.deliveryCode).not.toBe(order.deliveryCode);
+});
+
+test('adds staff to a merchant, suspends it and reinstates it', async () => {
+  await server.createMerchant({ name: 'Café Neblina' });
+  await openConsole('Partners', 'Merchants');
+  await pressControl(/Café Neblina/);
+  await typeText('Phone or e-mail', 'cajero@');
+  await pressControl('Add to staff');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/e-mail/);
+  await typeText('Phone or e-mail', '9999-0002');
+  await pressControl('Add to staff');
+  await screen.findByText('+50499990002');
+
+  await pressControl('Suspend');
+  await typeText('Reason', 'Expired permit');
+  pressSheetButton('Suspend');
+  await pressControl('Reinstate');
+  await screen.findByText('Open');
+});
+
+test('refuses a crossed outline, and keeps an unsaved zone across a restart', async () => {
+  const corners = createSquareArea({ lat: 15.77, lng: -86.79 }, 5);
+  const getMapProps = () => screen.getByTestId('map').props;
+  const { device, listItems } = await openConsole('City');
+  await pressControl('New zone');
+  await typeText('Zone name', 'La Ceiba');
+  await pressControl('Save zone');
+  await screen.findByText('Mark at least three corners on the map.');
+  for (const corner of corners) act(() => getMapProps().onPress(corner));
+  act(() => getMapProps().markers[0].onDragEnd({ lat: 15.77, lng: -86.6 }));
+  await screen.findByText(/^The outline can't cross itself/);
+  await pressControl('Undo');
+  await typeText("Courier's share", '77,5');
+  await pressControl('Cash', 'switch');
+
+  await restartApp(device);
+  await pressControl('City', 'tab');
+  await pressControl('New zone');
+  await pressControl('Save zone');
+  await screen.findByText('Zone created');
+  expect((await listItems('GET /admin/zones'))[0]).toMatchObject({
+    name: 'La Ceiba',
+    area: expect.arrayContaining(corners),
+    services: ['delivery', 'shop', 'ride', 'errand'],
+    courierShareBps: 7750,
+  });
+});
+
+test('explains a promotion limit below its uses, and ends the promotion', async () => {
+  await server.createPromotion({ code: 'VERANO' });
+  await server.createOrder({ promoCode: 'VERANO' });
+  await server.createOrder({ promoCode: 'VERANO' });
+  await openConsole('City', 'Promotions');
+  await screen.findByText('Cost: L 40.00');
+  await pressControl(/VERANO/);
+  await typeText('Total uses', '1');
+  await pressControl('Save promotion');
+  await screen.findByText("The limit can't be below the uses so far: 2.");
+  await pressControl('End promotion');
+  await pressControl('End now');
+  await screen.findByText('Ended');
+});
+
+test('records a float once when its response is lost and the admin retries', async () => {
+  const courier = await server.createCourier({ name: 'Wilmer Castro' });
+  const { device, listItems } = await openConsole('Money', 'Couriers');
+  await pressControl(/Wilmer Castro/);
+  await typeText('Amount', '1,500');
+  device.shouldLoseResponse = () => true;
+  await pressControl(/^Record float/);
+  await screen.findByRole('alert');
+  device.shouldLoseResponse = () => false;
+  await pressControl(/^Record float/);
+  await screen.findByText('Float issued');
+  expect((await listItems('GET /admin/couriers'))[0]).toMatchObject({ id: courier.id, cashBalance: 150_000 });
+});
