@@ -4,7 +4,8 @@ const MAX_SEARCH_TERMS = 6;
 
 /**
  * True if `column`, which holds `normalize_search_text` output, contains every word of `searchText`, ignoring case
- * and accents. LIKE wildcards in the words are matched literally.
+ * and accents. LIKE wildcards in the words are matched literally. A subquery that runs once per merchant or section
+ * must turn `usesIndex` off, or the planner may scan the whole trigram index on each run.
  */
 export function buildSearchCondition(
   column: string | RawBuilder<unknown>,
@@ -13,6 +14,7 @@ export function buildSearchCondition(
   const terms = searchText?.match(/\S+/g)?.slice(0, MAX_SEARCH_TERMS);
   if (!terms) return sql`true`;
   const target = typeof column === 'string' ? sql.ref(column) : column;
+  const operand = usesIndex ? sql.ref(column) : sql`(${sql.ref(column)} || '')`;
   const conditions = terms.map(
     (term) =>
       sql`${target} LIKE '%' || regexp_replace(normalize_search_text(${term}), '[%_\\\\]', '\\\\\\&', 'g') || '%'`,

@@ -67,7 +67,7 @@ export async function listMerchantItems(
           '>',
           sql<number>`CASE sections.sort_index WHEN ${lastSectionIndex}::bigint THEN ${lastItemIndex}::bigint ELSE 0 END`,
         )
-        .where(buildSearchCondition('items.searchText', search))
+        .where(buildSearchCondition('items.searchText', search, { usesIndex: false }))
         .$if(itemIds !== undefined, (query) => query.where('items.id', '=', matchAnyId(itemIds ?? [])))
         .orderBy('items.sortIndex')
         .limit(limit + 1)
@@ -112,7 +112,7 @@ export async function searchNearbyItems(
         .whereRef('items.merchantId', '=', 'merchants.id')
         .where('items.id', '>', lastItemId)
         .where('inStock', '=', true)
-        .where(buildSearchCondition('items.searchText', search))
+        .where(buildSearchCondition('items.searchText', search, { usesIndex: false }))
         .orderBy('items.id')
         .limit(limit + 1)
         .as('item'),

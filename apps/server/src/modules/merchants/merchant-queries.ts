@@ -4,13 +4,14 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { KM_PER_DEGREE, type Point } from '@superapp/domain/geo.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../context.ts';
-import type { Database, Row } from '../../db/database.ts';
+import { matchAnyId, type Database, type Row } from '../../db/database.ts';
 import { defineLookup } from '../../db/statements.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
 import { getActorCountry } from '../auth/sessions.ts';
 
 /** Matches the expression of the index `merchants_location`. */
 const LONGITUDE_SCALE = 0.96;
+const COMMON_TEXT_MATCH_COUNT = 2000;
 const MERCHANT_LOCATION = sql`point(lng * ${sql.lit(LONGITUDE_SCALE)}, lat)`;
 
 const findMerchant = defineLookup('id', (db, anyId) => db.selectFrom('merchants').selectAll().where('id', '=', anyId));
@@ -59,8 +60,18 @@ export interface NearbyMerchantFilter {
 
 export type NearbyMerchant = Row<'merchants'> & { planarDistance: number };
 
+/** Returns the ids of all merchants that match, or undefined if the text is too common to collect them. */
+async function listRareMatchIds(db: Database, search: string): Promise<string[] | undefined> {
+  const { rows } = await sql<{ matchCount: number; ids: string[] | null }>`
+    SELECT count(*) AS match_count, array_agg(DISTINCT id) AS ids FROM (
+      SELECT id FROM merchants WHERE ${buildSearchCondition('searchText', search)}
+      UNION ALL SELECT merchant_id FROM items WHERE ${buildSearchCondition('searchText', search)}
+      LIMIT ${COMMON_TEXT_MATCH_COUNT}) AS matches`.execute(db);
+  return rows[0]?.matchCount === COMMON_TEXT_MATCH_COUNT ? undefined : (rows[0]?.ids ?? []);
+}
+
 /** Returns active merchants by planar distance and id, starting after the key `after`. */
-export function listNearbyMerchants(
+export async function listNearbyMerchants(
   db: Database,
   { country, origin, maxDistanceKm, category, shopCategory, search }: NearbyMerchantFilter,
   limit: number,
@@ -68,27 +79,29 @@ export function listNearbyMerchants(
 ): Promise<NearbyMerchant[]> {
   const originPoint = sql`point(${origin.lng * LONGITUDE_SCALE}, ${origin.lat})`;
   const planarDistance = sql<number>`${MERCHANT_LOCATION} <-> ${originPoint}`;
+  const maxPlanarDistance = maxDistanceKm / KM_PER_DEGREE;
   let query = db
     .selectFrom('merchants')
     .selectAll()
     .select(planarDistance.as('planarDistance'))
     .where('status', '=', sql.lit('active' as const))
-    .where(({ and }) => and({ country, category, shopCategory }))
-    .where(sql<SqlBool>`${MERCHANT_LOCATION} <@ circle(${originPoint}, ${maxDistanceKm / KM_PER_DEGREE})`);
+    .where(({ and }) => and({ country, category, shopCategory }));
   if (after) query = query.where(sql<SqlBool>`(${planarDistance}, id) > (${after[0]}, ${after[1]})`);
-  if (search?.trim()) {
-    query = query.where(({ or, exists, selectFrom }) =>
-      or([
-        buildSearchCondition('merchants.searchText', search),
-        exists(
-          selectFrom('items')
-            .select('items.id')
-            .whereRef('merchantId', '=', 'merchants.id')
-            .where(buildSearchCondition('items.searchText', search)),
-        ),
-      ]),
-    );
-  }
+
+  // Rare text is found through the trigram indexes. For common text, walking outward from the origin fills a page sooner.
+  const hasSearch = Boolean(search?.trim());
+  const matchIds = search && hasSearch ? await listRareMatchIds(db, search) : undefined;
+  const textMatch = buildSearchCondition('searchText', search, { usesIndex: false });
+  query = matchIds
+    ? query.where('id', '=', matchAnyId(matchIds)).where(planarDistance, '<=', maxPlanarDistance)
+    : query
+        .where(sql<SqlBool>`${MERCHANT_LOCATION} <@ circle(${originPoint}, ${maxPlanarDistance})`)
+        .$if(hasSearch, (builder) =>
+          builder.where(
+            sql<SqlBool>`(${textMatch} OR EXISTS (SELECT FROM items WHERE merchant_id = merchants.id AND ${textMatch} OFFSET 0))`,
+          ),
+        );
+
   // The index orders by distance alone, so ties are fetched whole and then ordered by id.
   const nearestMerchants = query.orderBy('planarDistance').fetch(limit, 'with ties').as('nearest');
   return db.selectFrom(nearestMerchants).selectAll().orderBy('planarDistance').orderBy('id').limit(limit).execute();
