@@ -10,14 +10,15 @@ const MAX_SEARCH_TERMS = 6;
 export function buildSearchCondition(
   column: string | RawBuilder<unknown>,
   searchText: string | undefined,
+  { usesIndex = true } = {},
 ): RawBuilder<SqlBool> {
   const terms = searchText?.match(/\S+/g)?.slice(0, MAX_SEARCH_TERMS);
   if (!terms) return sql`true`;
-  const target = typeof column === 'string' ? sql.ref(column) : column;
-  const operand = usesIndex ? sql.ref(column) : sql`(${sql.ref(column)} || '')`;
+  const expression = typeof column === 'string' ? sql.ref(column) : column;
+  const operand = usesIndex ? expression : sql`(${expression} || '')`;
   const conditions = terms.map(
     (term) =>
-      sql`${target} LIKE '%' || regexp_replace(normalize_search_text(${term}), '[%_\\\\]', '\\\\\\&', 'g') || '%'`,
+      sql`${operand} LIKE '%' || regexp_replace(normalize_search_text(${term}), '[%_\\\\]', '\\\\\\&', 'g') || '%'`,
   );
   return sql`(${sql.join(conditions, sql` AND `)})`;
 }
