@@ -8,6 +8,7 @@ import { collectPlaces, getLocalName } from './geo/places.ts';
 const OUTPUT_DIRECTORY = `${import.meta.dirname}/../packages/domain/src`;
 /** The source has an ambiguous "$" for three of the currencies. */
 const CURRENCY_SYMBOLS = { SV: '$', HN: 'L', GT: 'Q', NI: 'C$', DO: 'RD$', JM: 'J$' };
+const EMERGENCY_NUMBERS: Record<string, string> = { SV: '911', HN: '911', GT: '110', NI: '118', DO: '911', JM: '119' };
 /** Also drawn on the offline map. */
 const NEIGHBOUR_CODES = ['MX', 'BZ', 'CR', 'PA', 'HT', 'CU'];
 const CAPITAL_FEATURE_CODE = 'PPLC';
@@ -40,6 +41,7 @@ for (const [code, symbol] of Object.entries(CURRENCY_SYMBOLS)) {
   countryRows.push({
     name: country.name,
     code,
+    emergencyNumber: EMERGENCY_NUMBERS[code],
     currency: country.currency,
     symbol,
     flag: country.emoji,

@@ -5,7 +5,8 @@ const BRAND_COLOR = '#006B54';
 const LOGO_PATH = './generated/logo.png';
 const NOTIFICATION_ICON_PATH = './generated/notification-icon.png';
 const WEB_BASE_PATH = '/app';
-const { ANDROID_GOOGLE_MAPS_API_KEY: androidGoogleMapsApiKey, APP_LINK_HOST: appLinkHost } = process.env;
+const androidGoogleMapsApiKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+const appLinkHost = process.env.APP_LINK_HOST;
 
 const PERMISSION_TEXTS = {
   en: {

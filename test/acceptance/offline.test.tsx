@@ -43,7 +43,7 @@ test('an offline delivery survives a restart and the loss of every first respons
   device.shouldLoseResponse = (method, path) => method === 'POST' && sentSteps.push(path.split('/').pop()) % 2 === 1;
   setOnline(device, true);
   await screen.findByText('Order delivered');
-  await waitFor(() => expect(screen.queryByText(/waiting to send/)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(/waiting to send/).length).toBe(0));
 
   expect(sentSteps).toEqual(['arrive', 'pickup', 'arrive', 'photos', 'deliver'].flatMap((step) => [step, step]));
   const events = (await server.listOrderEvents(order.id)).filter(({ deviceTime }) => deviceTime);
@@ -117,7 +117,7 @@ test('steps wait through an account switch, and a cancellation meanwhile is show
   await screen.findByText('This job was cancelled');
   await screen.findByText(/^The steps you took without signal weren't recorded/);
   await pressControl('Done');
-  await waitFor(() => expect(screen.queryByText(/not accepted|waiting to send/)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText(/not accepted|waiting to send/).length).toBe(0));
   expect((await getOrder()).arrivedAtPickupAt).toBeNull();
 });
 
@@ -174,7 +174,7 @@ test("a customer's offline edits show at once and after a restart, and a refused
   await pressControl('1 change was not accepted');
   await screen.findByText('Save address “Trabajo”');
   await pressControls('Discard', 'Yes, discard');
-  await waitFor(() => expect(screen.queryByText('Unsent changes')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Unsent changes').length).toBe(0));
   expect((await server.call(customer, 'GET /addresses')).items).toMatchObject([{ label: 'Casa nueva' }]);
   expect((await server.call(customer, 'GET /me')).name).toBe('Ana Sin Señal');
   expect((await server.call(customer, 'GET /orders/{orderId}', { params })).rating.stars).toBe(4);

@@ -146,3 +146,25 @@ test('shows an outstanding cancellation fee and pays it by card', async () => {
   await screen.findByText('Your outstanding balance is paid');
   expect((await server.call(customer, 'GET /wallet')).outstandingBalance).toBe(0);
 });
+
+test('lists a pending top-up until it resolves, and keeps the receipt of a card payment without cashback', async () => {
+  const { payCode } = await server.createMerchant({ cashbackBps: 0 });
+  const { customer } = await openWallet({});
+  await pressControl('Top up');
+  await pressControl('L 250', 'radio');
+  await server.gateway.scriptOutcomes('capture', ...Array(20).fill('lose_request'));
+  await pressControl('Top up, L 250.00');
+  await screen.findByText('Payment pending');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Close' })[0]);
+  await screen.findByText(/^Waiting for the bank/);
+  await server.gateway.scriptOutcomes('capture');
+  await server.runPendingJobs();
+  await waitFor(() => expect(screen.queryAllByText(/^Waiting for the bank/).length).toBe(0));
+
+  const { number } = await server.call(customer, 'POST /merchant-payments', {
+    body: { payCode, amount: 2000, paymentMethod: 'card' },
+  });
+  await pressControl('Shop receipts');
+  await pressControl(/^Baleadas La Ceiba/);
+  await screen.findByText(new RegExp(number));
+});

@@ -18,6 +18,8 @@ test('a courier reviews earnings and the account, uses the customer screens and 
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Switch to customer screens');
+  await expectText(page, 'No orders yet');
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await pressButton(page, 'Payment methods');
   await page.reload();
   await pressButton(page, 'Add card');

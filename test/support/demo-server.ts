@@ -33,6 +33,18 @@ export async function startDemoServer({ isSimulatorEnabled, hasDemoData = true }
       return { token, user, client: new DevClient(apiUrl, token) };
     },
 
+    /** Returns an array that receives the amount of every later capture request to the gateway. */
+    recordCaptures() {
+      const amounts = [];
+      const { paymentGateway } = server.context;
+      const capture = paymentGateway.capture.bind(paymentGateway);
+      paymentGateway.capture = (request) => {
+        amounts.push(request.amount);
+        return capture(request);
+      };
+      return amounts;
+    },
+
     async restart() {
       await server.close();
       server = await startDevServer({ ...options, port: Number(new URL(apiUrl).port) });

@@ -20,6 +20,7 @@ const ARRIVAL_RADIUS_KM = 0.001;
 /** The part of an errand's maximum that the purchase costs. */
 const PURCHASE_FRACTION = 0.85;
 const RECEIPT_PHOTO_SIZE_PX = 480;
+const CHAT_REPLIES = { en: 'Got it, thanks. See you soon!', es: 'Entendido, gracias. ¡Ya casi llego!' };
 
 export interface CourierEnvironment {
   /** False while the courier must stay offline. A job in progress is still completed. */
@@ -33,6 +34,7 @@ export class SimulatedCourier extends SimulatedUser {
   private readonly environment: CourierEnvironment;
   private position: Point;
   private offers: Offer[] = [];
+  private hasChatActivity = false;
   private lastReport: { online: boolean; timeMs: number } | undefined;
 
   constructor(apiUrl: string, profile: DemoCourier, environment: CourierEnvironment) {
@@ -45,6 +47,7 @@ export class SimulatedCourier extends SimulatedUser {
   protected override handleChannelData(data: UserChannelData): void {
     super.handleChannelData(data);
     if (data.kind === 'offers') this.offers = data.offers;
+    if (data.kind === 'messages') this.hasChatActivity = true;
   }
 
   protected override async loadState(): Promise<void> {
@@ -59,6 +62,7 @@ export class SimulatedCourier extends SimulatedUser {
 
   protected async performStep(): Promise<void> {
     const [order] = this.activeOrders.values();
+    if (order && this.hasChatActivity) await this.answerChat(order);
     if (order) return this.advanceJob(order);
 
     const online = this.environment.canAcceptJobs();
@@ -88,6 +92,16 @@ export class SimulatedCourier extends SimulatedUser {
     const params = { orderId: offer.orderId };
     if (isAcceptable) this.storeOrder(await this.client.request('POST /courier/offers/{orderId}/accept', { params }));
     else await this.client.request('POST /courier/offers/{orderId}/skip', { params });
+  }
+
+  private async answerChat({ id: orderId, courierId, country }: Order): Promise<void> {
+    this.hasChatActivity = false;
+    const params = { orderId };
+    const message = (await this.client.request('GET /orders/{orderId}/messages', { params })).items.at(-1);
+    if (!courierId || !message || message.senderId === courierId) return;
+    await this.client.request('POST /orders/{orderId}/messages/mark-read', { params, body: { messageId: message.id } });
+    const body = { courierId, text: CHAT_REPLIES[country === 'JM' ? 'en' : 'es'] };
+    await this.client.request('POST /orders/{orderId}/messages', { params, body });
   }
 
   private async advanceJob(order: Order): Promise<void> {

@@ -1,18 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
+import { createMemoryStorage } from '../../doubles/memory-storage.ts';
 import { CITY_CENTER } from '../../support/fixture-values.ts';
 
 const { apiUrl, fetch, WebSocket } = globalThis.testEnvironment;
-
-function createMemoryStorage() {
-  const valuesByKey = new Map();
-  return {
-    valuesByKey,
-    getItem: async (key) => valuesByKey.get(key) ?? null,
-    setItem: async (key, value) => void valuesByKey.set(key, value),
-    removeItem: async (key) => void valuesByKey.delete(key),
-  };
-}
 
 /** A phone for `App`: real network clients, scripted hardware, and storage that outlives a render. */
 export function createTestDevice(serviceOverrides = {}) {

@@ -3,8 +3,6 @@ import axe from 'axe-core';
 
 const AXE_OPTIONS = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-  // This rule requires a row's name to repeat its price and details. The app names a row by its visible title.
-  rules: { 'label-content-name-mismatch': { enabled: false } },
 };
 
 /** Checks the current screen against WCAG 2.2 A and AA. A violation fails the test at its end. */

@@ -55,6 +55,9 @@ export function createApiClient({ services, token, onUnauthenticated }: ApiClien
         : services.fetch(services.apiUrl + path, request));
       const serverTime = response.headers.get(SERVER_TIME_HEADER);
       if (serverTime) clockOffsetMs = Number(serverTime) - Date.now();
+      // A reverse proxy refuses an oversized body in HTML, which must not be retried as a network error.
+      if (response.status === 413)
+        return [response, await response.json().catch(() => ({ code: 'payload_too_large' }))];
       const isBinary = input.hasBinaryResponse && response.ok;
       return [response, isBinary ? new Uint8Array(await response.arrayBuffer()) : await response.json()];
     } catch (error) {
@@ -69,7 +72,8 @@ export function createApiClient({ services, token, onUnauthenticated }: ApiClien
     input: UntypedRouteInput & RequestOptions = {},
   ): Promise<Result> {
     const [response, body] = await fetchBody(routeKey, input);
-    if (input.idempotencyKey) services.monitoring.addBreadcrumb('command', routeKey, { statusCode: response.status });
+    if (input.idempotencyKey || routeKey === 'POST /cards')
+      services.monitoring.addBreadcrumb('command', routeKey, { statusCode: response.status });
     if (response.ok) return body as Result;
     const { code = 'internal_error', message = routeKey, details } = body as Partial<ErrorBody>;
     if (code === 'unauthenticated') onUnauthenticated();

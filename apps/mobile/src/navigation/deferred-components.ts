@@ -27,6 +27,7 @@ export { RatingScreen } from '../features/rating/rating-screen.tsx';
 export { RideScreen } from '../features/rides/ride-screen.tsx';
 export { SharedOrderScreen } from '../features/shared-order/shared-order-screen.tsx';
 export { TrackingScreen } from '../features/tracking/tracking-screen.tsx';
+export { ShopReceiptsScreen } from '../features/wallet/payment-lists.tsx';
 export { OtherWalletScreen, WalletScreen } from '../features/wallet/wallet-screen.tsx';
 export { AdminNavigator } from './admin-navigator.tsx';
 export { CourierNavigator } from './courier-navigator.tsx';

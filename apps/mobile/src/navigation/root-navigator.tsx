@@ -1,7 +1,8 @@
 import type { UserRole } from '@superapp/domain/enums.ts';
+import { useAtomValue } from 'jotai';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useServices } from '../platform/services.ts';
-import type { Session } from '../state/session.ts';
+import { displayedRoleAtom, type Session } from '../state/session.ts';
 import { createDeferredComponent, loadDeferredComponents } from './create-deferred-component.ts';
 import { CustomerNavigator } from './customer-navigator.tsx';
 import { SignInNavigator } from './sign-in-navigator.tsx';
@@ -22,6 +23,7 @@ const NAVIGATOR_BY_ROLE: Record<UserRole, ComponentType> = {
 
 export function RootNavigator({ session }: { session: Session | null }): ReactNode {
   const { push } = useServices();
+  const role = useAtomValue(displayedRoleAtom);
   useEffect(() => {
     // A failure is ignored, because the first screen that needs the chunk requests it again.
     const timer = setTimeout(() => void loadDeferredComponents().catch(() => undefined), PRELOAD_DELAY_MS);
@@ -29,9 +31,8 @@ export function RootNavigator({ session }: { session: Session | null }): ReactNo
   }, []);
 
   if (!session) return <SignInNavigator />;
-  const { user, isCustomerMode } = session;
+  const { user } = session;
   if (!user.country || !user.name) return <OnboardingNavigator />;
-  const role = isCustomerMode ? 'customer' : user.role;
   const Navigator = NAVIGATOR_BY_ROLE[role];
   return (
     <>

@@ -15,6 +15,12 @@ export interface Session {
 
 export const sessionAtom = atom<Session | null>(null);
 
+/** The role whose screens are shown. */
+export const displayedRoleAtom = atom((get) => {
+  const session = get(sessionAtom);
+  return !session || session.isCustomerMode ? 'customer' : session.user.role;
+});
+
 /**
  * Replaces the session's user, unless another user has signed in meanwhile. A change of country discards the state
  * that refers to the previous country's merchants, places and currency.

@@ -1,9 +1,11 @@
+import { useAtomValue } from 'jotai';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnectionStatus, useIsOnline } from '../api/connection.ts';
 import { useQueuedWrites } from '../api/queued-mutations.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
+import { displayedRoleAtom } from '../state/session.ts';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -18,6 +20,7 @@ const DISCONNECTION_GRACE_MS = 2000;
 export function ConnectionBanner({ children }: { children: ReactNode }): ReactNode {
   const translate = useCommonTexts();
   const insets = useSafeAreaInsets();
+  const displayedRole = useAtomValue(displayedRoleAtom);
   const isOnline = useIsOnline();
   const isDisconnected = useConnectionStatus() === 'disconnected';
   const hasGraceElapsed = useDebouncedValue(isDisconnected, DISCONNECTION_GRACE_MS);
@@ -39,7 +42,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactNo
         >
           <Icon icon={WifiOff} size={16} color="highlight" />
           <Text role="alert" aria-live="polite" variant="captionStrong" color="highlight" style={{ flexShrink: 1 }}>
-            {translate(isOnline ? 'reconnectingBanner' : 'offlineBanner')}
+            {translate(isOnline ? 'reconnectingBanner' : 'offlineBanner', { context: displayedRole })}
           </Text>
         </Row>
       )}

@@ -29,7 +29,7 @@ function CartLineRow({ line, item, problem, currency }: CheckedLine & { currency
     <Stack gap={8}>
       <Row gap={8}>
         <Touchable
-          aria-label={translate('editLine', { name: line.name })}
+          accessibilityHint={translate('editLine', { name: line.name })}
           disabled={!item?.inStock}
           onPress={() => setIsEditing(true)}
           direction="row"

@@ -29,7 +29,7 @@ export function TopUpSheet({ shortfall, onClose }: TopUpSheetProps): ReactNode {
   const { currency } = useCountry();
   const range = getTopUpRange(currency);
   const selection = usePaymentSelection(['card']);
-  const topUp = useIdempotentMutation('POST /wallet/topups');
+  const topUp = useIdempotentMutation('POST /wallet/topups', { invalidates: ['GET /wallet/payments'] });
   const payment = useLivePayment(topUp.data, ({ amount }) => {
     showToast(translate('toppedUp', { amount: formatMoney(amount, currency) }));
     onClose();

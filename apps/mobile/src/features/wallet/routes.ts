@@ -5,6 +5,7 @@ import { useWalletTexts } from './texts.ts';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
+    ShopReceipts: undefined;
     OtherWallet: { currency: string };
   }
 }
@@ -22,5 +23,10 @@ export const WALLET_SCREENS: ScreenDefinition[] = [
     name: 'OtherWallet',
     path: 'wallet/:currency',
     component: createDeferredComponent('OtherWalletScreen'),
+  },
+  {
+    name: 'ShopReceipts',
+    path: 'receipts',
+    component: createDeferredComponent('ShopReceiptsScreen'),
   },
 ];

@@ -22,6 +22,10 @@ export const useWalletTexts = defineTexts('wallet', {
     cashbackReversed: 'Cashback reversed',
     tip: 'Tip',
     outstandingBalance: 'Outstanding balance',
+    awaitingBank: 'Waiting for the bank',
+    shopReceipts: 'Shop receipts',
+    noReceipts: 'No receipts yet',
+    noReceiptsMessage: 'Each payment that you make with a QR code is kept here.',
   },
   es: {
     wallet: 'Billetera',
@@ -44,5 +48,9 @@ export const useWalletTexts = defineTexts('wallet', {
     cashbackReversed: 'Cashback revertido',
     tip: 'Propina',
     outstandingBalance: 'Saldo pendiente',
+    awaitingBank: 'Esperando al banco',
+    shopReceipts: 'Recibos de pagos con QR',
+    noReceipts: 'Aún no hay recibos',
+    noReceiptsMessage: 'Aquí se guarda cada pago que haces con un código QR.',
   },
 });

@@ -3,6 +3,7 @@ import { formatMoney } from '@superapp/domain/money.ts';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
@@ -14,6 +15,7 @@ import type { Action } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OutstandingBalanceNotice } from '../payments/outstanding-balance-notice.tsx';
 import { useHasCardPayments } from '../payments/payment-queries.ts';
+import { PendingTopUps } from './payment-lists.tsx';
 import { useWalletTexts } from './texts.ts';
 
 function ActionTile({ icon, label, onPress }: Action & { icon: IconComponent }): ReactNode {
@@ -85,6 +87,12 @@ export function WalletSummary({ wallet, onTopUp }: { wallet: Wallet; onTopUp: ()
           />
         )}
       </Row>
+      <PendingTopUps />
+      <ListRow
+        icon={ReceiptText}
+        title={translate('shopReceipts')}
+        onPress={() => navigation.navigate('ShopReceipts')}
+      />
       {wallet.otherWallets.map(({ currency, balance, outstandingBalance }) => (
         <ListRow
           key={currency}

@@ -1,11 +1,11 @@
-import { addBreadcrumb, captureException, init, type ErrorEvent } from '@sentry/react-native';
+import type * as Sentry from '@sentry/react-native';
 import type { Monitoring } from '../services.ts';
 
 /** Distinguishes the app's breadcrumbs from the SDK's automatic ones, which contain URLs and console output. */
 const CATEGORY_PREFIX = 'superapp.';
 
 /** Omits `request`, `user` and `extra`, and any field that a later SDK adds. */
-function selectAllowedFields(event: ErrorEvent): ErrorEvent {
+function selectAllowedFields(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } = event;
   return {
     ...{ type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta },
@@ -15,7 +15,10 @@ function selectAllowedFields(event: ErrorEvent): ErrorEvent {
   };
 }
 
-export function createSentryMonitoring(dsn: string): Monitoring {
+export function createSentryMonitoring(
+  { init, captureException, addBreadcrumb }: typeof Sentry,
+  dsn: string,
+): Monitoring {
   init({
     dsn,
     sendDefaultPii: false,

@@ -1,5 +1,6 @@
 // Hermes lacks Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+import * as Sentry from '@sentry/react-native';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
 import * as Location from 'expo-location';
@@ -32,7 +33,7 @@ function canMountNativeMap(): boolean {
 
 export function createNativeServices(apiUrl: string): AppServices {
   const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  const monitoring = sentryDsn ? createSentryMonitoring(sentryDsn) : CONSOLE_MONITORING;
+  const monitoring = sentryDsn ? createSentryMonitoring(Sentry, sentryDsn) : CONSOLE_MONITORING;
   const sharedServices = createSharedServices(apiUrl);
   const webAppUrl = `${sharedServices.apiUrl}/app`;
   const projectId = (Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined)?.projectId;

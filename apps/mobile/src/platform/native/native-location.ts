@@ -8,10 +8,11 @@ const POSITION_TIMEOUT_MS = 15_000;
 export function createNativeLocation(location: typeof ExpoLocation): LocationService {
   const accuracy = location.Accuracy.High;
   return {
-    // On Android a request pauses the activity even if the permission is granted, so the permission is read first.
-    requestPermission: async () =>
-      (await location.getForegroundPermissionsAsync()).granted ||
-      (await location.requestForegroundPermissionsAsync()).granted,
+    // On Android a request goes through the activity even if it shows no prompt, and is denied if there is no activity.
+    async requestPermission() {
+      const { granted, canAskAgain } = await location.getForegroundPermissionsAsync();
+      return granted || (canAskAgain && (await location.requestForegroundPermissionsAsync()).granted);
+    },
     // expo-location has no timeout option.
     getCurrentPosition: () =>
       new Promise((resolve, reject) => {

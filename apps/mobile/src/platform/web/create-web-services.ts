@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { del, get, set } from 'idb-keyval';
 import { CONSOLE_MONITORING } from '../expo/console-monitoring.ts';
 import { createSharedServices } from '../expo/create-shared-services.ts';
+import { createSentryMonitoring } from '../expo/sentry-monitoring.ts';
 import type { AppServices, Monitoring } from '../services.ts';
 import { BROWSER_FILES } from './browser-files.ts';
 import { BROWSER_LOCATION } from './browser-location.ts';
@@ -10,8 +11,8 @@ import { registerServiceWorker } from './register-service-worker.ts';
 
 /** Downloads the SDK in the background. Reports made meanwhile are sent in order once it has loaded. */
 function createLazyMonitoring(dsn: string): Monitoring {
-  const monitoringPromise = import('../expo/sentry-monitoring.ts').then(
-    ({ createSentryMonitoring }) => createSentryMonitoring(dsn),
+  const monitoringPromise = import('@sentry/react-native').then(
+    (sentry) => createSentryMonitoring(sentry, dsn),
     () => CONSOLE_MONITORING,
   );
   return {
