@@ -79,7 +79,6 @@ export async function listNearbyMerchants(
 ): Promise<NearbyMerchant[]> {
   const originPoint = sql`point(${origin.lng * LONGITUDE_SCALE}, ${origin.lat})`;
   const planarDistance = sql<number>`${MERCHANT_LOCATION} <-> ${originPoint}`;
-  const maxPlanarDistance = maxDistanceKm / KM_PER_DEGREE;
   let query = db
     .selectFrom('merchants')
     .selectAll()
@@ -89,20 +88,25 @@ export async function listNearbyMerchants(
   if (after) query = query.where(sql<SqlBool>`(${planarDistance}, id) > (${after[0]}, ${after[1]})`);
 
   // Rare text is found through the trigram indexes. For common text, walking outward from the origin fills a page sooner.
-  const hasSearch = Boolean(search?.trim());
-  const matchIds = search && hasSearch ? await listRareMatchIds(db, search) : undefined;
-  const textMatch = buildSearchCondition('searchText', search, { usesIndex: false });
-  query = matchIds
-    ? query.where('id', '=', matchAnyId(matchIds)).where(planarDistance, '<=', maxPlanarDistance)
-    : query
-        .where(sql<SqlBool>`${MERCHANT_LOCATION} <@ circle(${originPoint}, ${maxPlanarDistance})`)
-        .$if(hasSearch, (builder) =>
-          builder.where(
-            sql<SqlBool>`(${textMatch} OR EXISTS (SELECT FROM items WHERE merchant_id = merchants.id AND ${textMatch} OFFSET 0))`,
-          ),
+  if (search?.trim()) {
+    const matchIds = await listRareMatchIds(db, search);
+    const textMatch = buildSearchCondition('searchText', search, { usesIndex: false });
+    query = matchIds
+      ? query.where('id', '=', matchAnyId(matchIds))
+      : query.where(
+          sql<SqlBool>`(${textMatch} OR EXISTS (SELECT FROM items WHERE merchant_id = merchants.id AND ${textMatch} OFFSET 0))`,
         );
+  }
 
-  // The index orders by distance alone, so ties are fetched whole and then ordered by id.
+  // The index orders by distance alone, so ties are fetched whole and then ordered by id. The radius is applied
+  // last, because as an index condition it makes the planner sort every merchant inside it.
   const nearestMerchants = query.orderBy('planarDistance').fetch(limit, 'with ties').as('nearest');
-  return db.selectFrom(nearestMerchants).selectAll().orderBy('planarDistance').orderBy('id').limit(limit).execute();
+  return db
+    .selectFrom(nearestMerchants)
+    .selectAll()
+    .where('planarDistance', '<=', maxDistanceKm / KM_PER_DEGREE)
+    .orderBy('planarDistance')
+    .orderBy('id')
+    .limit(limit)
+    .execute();
 }
