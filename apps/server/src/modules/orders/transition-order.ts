@@ -34,6 +34,7 @@ export type OrderChanges = Partial<Omit<OrderRow, 'id' | 'sequence' | 'status' |
 /** The event of an action. Actions that are not listed record the new status. */
 const EVENT_TYPE_BY_ACTION: Partial<Record<OrderAction, (order: OrderRow) => OrderEventType>> = {
   mark_ready: () => 'ready',
+  remove_line: () => 'line_removed',
   release_courier: () => 'courier_released',
   arrive: (order) => (order.status === 'picked_up' ? 'arrived_at_dropoff' : 'arrived_at_pickup'),
   record_receipt: () => 'receipt_recorded',
