@@ -169,6 +169,7 @@ test.each([
     () => `section,name,price\n${'A,B,1\n'.repeat(LIMITS.spreadsheetRows + 1)}`,
     'spreadsheet_too_large',
   ],
+  ['too many empty lines', () => PLAIN_CSV + ',,\n'.repeat(5 * LIMITS.spreadsheetRows), 'spreadsheet_too_large'],
   ['too many bytes', () => Buffer.alloc(LIMITS.spreadsheetBytes + 1), 'payload_too_large'],
   [
     'a workbook above the decompressed limit',

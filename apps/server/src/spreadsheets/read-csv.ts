@@ -1,13 +1,17 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
-import { CsvError, parse } from 'csv-parse/sync';
+import { CsvError, Parser } from 'csv-parse';
+import { parse } from 'csv-parse/sync';
 import { isUtf8 } from 'node:buffer';
+import { Readable } from 'node:stream';
 import { compareHeaderMatches, findHeader, HEADER_SEARCH_ROWS, type ColumnDefinitions } from './find-header.ts';
+import { yieldPeriodically } from './yield-periodically.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Includes empty rows. */
 const MAX_RECORD_COUNT = 4 * LIMITS.spreadsheetRows;
+const CHUNK_PATTERN = /.{1,16384}/gsu;
 const PARSER_OPTIONS = {
   relax_column_count: true,
   relax_quotes: true,
@@ -21,7 +25,7 @@ export function decodeText(file: Buffer): string {
 }
 
 /** Returns the rows of delimited text. The delimiter is the one that yields the best header. */
-export function readCsv(file: Buffer, definitions: ColumnDefinitions<string>): string[][] {
+export async function readCsv(file: Buffer, definitions: ColumnDefinitions<string>): Promise<string[][]> {
   const text = decodeText(file);
   if (text.includes('\0')) throw new Error('The file is binary');
   const [bestCandidate] = DELIMITERS.map((delimiter) => {
@@ -29,7 +33,10 @@ export function readCsv(file: Buffer, definitions: ColumnDefinitions<string>): s
     return { delimiter, ...findHeader(rows, definitions) };
   }).sort(compareHeaderMatches);
   try {
-    const rows = parse(text, { ...PARSER_OPTIONS, delimiter: bestCandidate?.delimiter, to: MAX_RECORD_COUNT + 1 });
+    const parser = new Parser({ ...PARSER_OPTIONS, delimiter: bestCandidate?.delimiter, to: MAX_RECORD_COUNT + 1 });
+    const rows = (await Readable.from(yieldPeriodically(text.match(CHUNK_PATTERN) ?? []))
+      .pipe(parser)
+      .toArray()) as string[][];
     if (rows.length <= MAX_RECORD_COUNT) return rows;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

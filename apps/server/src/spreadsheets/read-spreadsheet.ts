@@ -2,6 +2,7 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import { compareHeaderMatches, findHeader, type ColumnDefinitions, type HeaderMatch } from './find-header.ts';
 import { unescapeFormula } from './formula-escaping.ts';
+import { yieldPeriodically } from './yield-periodically.ts';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
@@ -27,7 +28,7 @@ async function readTables(file: Buffer, definitions: ColumnDefinitions<string>):
   const isWorkbook = file.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
   const reader = isWorkbook ? await import('./read-workbook.ts') : await import('./read-csv.ts');
   try {
-    return 'readWorkbook' in reader ? await reader.readWorkbook(file) : [reader.readCsv(file, definitions)];
+    return 'readWorkbook' in reader ? await reader.readWorkbook(file) : [await reader.readCsv(file, definitions)];
   } catch (error) {
     if (error instanceof DomainError) throw error;
     throw new DomainError('spreadsheet_unreadable', `body is not a readable CSV or xlsx file: ${String(error)}`, {
@@ -77,7 +78,7 @@ export async function readSpreadsheet<Column extends string>(
   const titles = selectCells(headerRow);
 
   const rows: SpreadsheetRow<Column>[] = [];
-  for (const [rowIndex, row] of header.table.entries()) {
+  for await (const [rowIndex, row] of yieldPeriodically(header.table.entries())) {
     if (rowIndex <= header.rowIndex) continue;
     const cells = selectCells(row);
     if (columnIndexes.every(([column]) => !cells[column] || cells[column] === titles[column])) continue;

@@ -101,11 +101,12 @@ function TimeSheet({ label, value, onChange, onClose }: TimeFieldProps & { onClo
 }
 
 export function TimeField(props: TimeFieldProps): ReactNode {
-  const formatTimeOfDay = useFormatTimeOfDay();
+  const timeText = useFormatTimeOfDay()(props.value);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Touchable
+        aria-label={`${props.label} ${timeText}`}
         onPress={() => setIsOpen(true)}
         flex={1}
         background="surface"
@@ -115,7 +116,7 @@ export function TimeField(props: TimeFieldProps): ReactNode {
       >
         <Text variant="caption">{props.label}</Text>
         <Text variant="label" isNumeric>
-          {formatTimeOfDay(props.value)}
+          {timeText}
         </Text>
       </Touchable>
       {isOpen && <TimeSheet {...props} onClose={() => setIsOpen(false)} />}

@@ -41,11 +41,12 @@ export async function importCatalogue(request: RouteRequest<'POST /merchant/item
   const merchant = await getOwnMerchant(context.db, actor);
   const { currency } = getCountry(merchant.country);
   const spreadsheet = await readSpreadsheet(body, CATALOGUE_COLUMNS);
-  if (query.dryRun) return planImport(spreadsheet, await loadCatalogue(context.db, merchant.id), currency).result;
+  if (query.dryRun)
+    return (await planImport(spreadsheet, await loadCatalogue(context.db, merchant.id), currency)).result;
 
   const { result } = await runCatalogueCommand(request, merchant.id, async (transaction) => {
     const catalogue = await loadCatalogue(transaction.db, merchant.id);
-    const plan = planImport(spreadsheet, catalogue, currency);
+    const plan = await planImport(spreadsheet, catalogue, currency);
     assertNoRowErrors(plan.result);
     await appendSections(transaction, catalogue.sections, plan.newSections);
     await upsertItems(transaction, plan.items);

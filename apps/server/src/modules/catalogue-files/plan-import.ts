@@ -5,6 +5,7 @@ import { LIMITS } from '@superapp/domain/limits.ts';
 import { normalizeCatalogueName } from '@superapp/domain/sections.ts';
 import { randomUUID } from 'node:crypto';
 import { cleanCellText, type Spreadsheet } from '../../spreadsheets/read-spreadsheet.ts';
+import { yieldPeriodically } from '../../spreadsheets/yield-periodically.ts';
 import { assertWithinLimit } from '../merchant-catalogue/catalogue-command.ts';
 import { DEFAULT_ITEM_VALUES, formatItemRow, type CatalogueColumn, type ItemValues } from './columns.ts';
 import type { Catalogue, CatalogueItem } from './load-catalogue.ts';
@@ -32,16 +33,16 @@ function haveSameCells(first: ItemValues, second: ItemValues): boolean {
 }
 
 /** Matches rows to items by section and name. If several items share both, rows match them in order. */
-export function planImport(
+export async function planImport(
   { rows, titles, ignoredTitles }: Spreadsheet<CatalogueColumn>,
   catalogue: Catalogue,
   currency: Currency,
-): ImportPlan {
+): Promise<ImportPlan> {
   const sectionsByKey = new Map<string, Section>(
     catalogue.sections.map((section) => [getNameKey(section.name), section]),
   );
   const unmatchedItemsByKey = new Map<string, CatalogueItem[]>();
-  for (const item of catalogue.items) {
+  for await (const item of yieldPeriodically(catalogue.items)) {
     const key = getNameKey(item.section, item.name);
     if (!unmatchedItemsByKey.get(key)?.push(item)) unmatchedItemsByKey.set(key, [item]);
   }
@@ -65,7 +66,7 @@ export function planImport(
     return section;
   }
 
-  for (const spreadsheetRow of rows) {
+  for await (const spreadsheetRow of yieldPeriodically(rows)) {
     if (isTotalRow(spreadsheetRow)) continue;
     const { rowNumber: row, cells } = spreadsheetRow;
     const { section: sectionName = '', name = '' } = cells;
