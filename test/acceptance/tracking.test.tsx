@@ -46,18 +46,26 @@ test("check 6: the map moves within 10 s of the courier's position, and the esti
   await screen.findByRole('heading', { name: 'Arrives in 2 min' });
 });
 
-test('a position update does not render the panel', async () => {
+test('a position update renders only the map and the estimate', async () => {
   const { courier } = await openTracking({ status: 'picked_up' });
+  const listHostElements = (root) => root.findAll(({ type }) => typeof type === 'string');
   let distanceKm = 0;
 
   // Every render creates new props. The order's first response also renders the panel, so an attempt can be repeated.
-  await waitFor(async () => {
-    const plateProps = screen.getByText('BAK 2041').props;
-    distanceKm += 0.01;
-    await reportPosition(courier, createPlace(distanceKm));
-    await waitForMarker(createPlace(distanceKm));
-    expect(screen.getByText('BAK 2041').props).toBe(plateProps);
-  });
+  await waitFor(
+    async () => {
+      const propsByElement = new Map(listHostElements(screen.root).map((element) => [element, element.props]));
+      distanceKm += 0.01;
+      await reportPosition(courier, createPlace(distanceKm));
+      await waitForMarker(createPlace(distanceKm));
+      const renderedContents = listHostElements(screen.root)
+        .filter((element) => propsByElement.get(element) !== element.props)
+        .map(({ props }) => props.testID ?? props['aria-label'] ?? props.accessibilityLabel ?? props.children)
+        .filter((content) => typeof content === 'string');
+      expect(renderedContents).toEqual(['map', 'Arrives in 8 min', expect.stringMatching(/^Your order is on/)]);
+    },
+    { timeout: 10_000 },
+  );
 });
 
 test('check 9: Cancel is not shown once the courier has picked the order up', async () => {

@@ -4,9 +4,9 @@ import { App } from '@superapp/mobile/app/app.tsx';
 import { createI18n } from '@superapp/mobile/i18n/i18n.ts';
 import type { AppServices } from '@superapp/mobile/platform/services.ts';
 import { sessionAtom } from '@superapp/mobile/state/session.ts';
+import { PresentationProvider } from '@superapp/mobile/ui/presentation-provider.tsx';
 import { registerRootComponent } from 'expo';
 import { createStore, Provider as StoreProvider } from 'jotai';
-import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DevPanel } from './dev-panel.tsx';
 import { latestCodeAtom } from './dev-state.ts';
@@ -45,9 +45,9 @@ export function registerDevApp(platformServices: AppServices): void {
   registerRootComponent(() => (
     <SafeAreaProvider>
       <StoreProvider store={store}>
-        <I18nextProvider i18n={i18n}>
+        <PresentationProvider i18n={i18n}>
           <DevPanel client={client} />
-        </I18nextProvider>
+        </PresentationProvider>
       </StoreProvider>
       <App services={services} store={store} />
     </SafeAreaProvider>

@@ -3,7 +3,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { StatusBar } from 'expo-status-bar';
 import { createStore, Provider as StoreProvider, useAtomValue, useStore } from 'jotai';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConnectionContext } from '../api/connection.ts';
@@ -15,6 +15,7 @@ import type { Store } from '../state/persistence.ts';
 import { sessionAtom, UserContext } from '../state/session.ts';
 import { ConnectionBanner } from '../ui/connection-banner.tsx';
 import { DialogProvider } from '../ui/dialog.tsx';
+import { PresentationProvider } from '../ui/presentation-provider.tsx';
 import { ScreenBoundary } from '../ui/screen-boundary.tsx';
 import { LoadingState } from '../ui/states.tsx';
 import { useColors } from '../ui/theme.ts';
@@ -83,7 +84,7 @@ export function App({ services, store: providedStore }: AppProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <I18nextProvider i18n={i18n}>
+        <PresentationProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics ?? ZERO_METRICS}>
             <View style={{ flex: 1, backgroundColor: colors.background }}>
               <StatusBar style="auto" />
@@ -92,7 +93,7 @@ export function App({ services, store: providedStore }: AppProps): ReactNode {
               </ScreenBoundary>
             </View>
           </SafeAreaProvider>
-        </I18nextProvider>
+        </PresentationProvider>
       </StoreProvider>
     </ServicesContext>
   );

@@ -1,6 +1,6 @@
-import { LANGUAGES, type Language } from '@superapp/domain/countries.ts';
+import type { Language } from '@superapp/domain/countries.ts';
 import { createInstance, type i18n as I18n } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { createRequiredContext } from '../platform/create-required-context.ts';
 
 type Texts = Record<string, string>;
 
@@ -10,6 +10,13 @@ type TextKey<English extends Texts> = {
 }[keyof English];
 
 export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+
+const [TextsContext, useTextsContext] = createRequiredContext<{
+  i18n: I18n;
+  language: Language;
+  translatorsByNamespace: Map<string, unknown>;
+}>('TextsContext');
+export { TextsContext };
 
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();
@@ -35,14 +42,15 @@ export function defineTexts<English extends Texts>(
   texts: { en: English; es: NoInfer<Record<keyof English, string>> },
 ): () => Translate<TextKey<English>> {
   return function useTexts() {
-    const { t: translate, i18n } = useTranslation(namespace);
-    if (!i18n.hasResourceBundle('en', namespace)) {
-      for (const language of LANGUAGES) i18n.addResourceBundle(language, namespace, texts[language]);
+    const { i18n, language, translatorsByNamespace } = useTextsContext();
+    if (!translatorsByNamespace.has(namespace)) {
+      i18n.addResourceBundle(language, namespace, texts[language]);
+      translatorsByNamespace.set(namespace, i18n.getFixedT(language, namespace));
     }
-    return translate as Translate<TextKey<English>>;
+    return translatorsByNamespace.get(namespace) as Translate<TextKey<English>>;
   };
 }
 
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useTextsContext().language;
 }

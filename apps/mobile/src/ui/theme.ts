@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import type { TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   primary: '#006B54',
@@ -92,12 +93,19 @@ export const TOUCH_TARGET_SIZE = 44;
 export const COURIER_TOUCH_TARGET_SIZE = 56;
 export const CONTENT_WIDTHS = { narrow: 560, medium: 820, wide: 1240 } as const;
 export const SIDE_PANEL_WIDTH = 400;
-const WIDE_LAYOUT_MIN_WIDTH = 900;
+export const WIDE_LAYOUT_MIN_WIDTH = 900;
+
+export const ColorsContext = createContext(LIGHT_COLORS);
+export const IsWideLayoutContext = createContext(false);
+
+export function getColors(isDark: boolean): Colors {
+  return isDark ? DARK_COLORS : LIGHT_COLORS;
+}
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(ColorsContext);
 }
 
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  return use(IsWideLayoutContext);
 }
