@@ -33,7 +33,7 @@ export interface Choice<Value> {
   label: string;
 }
 
-interface ChipGroupProps<Value> {
+export interface ChipGroupProps<Value> {
   /** The group's accessible name. */
   label: string;
   choices: readonly Choice<Value>[];

@@ -1,4 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Item } from '@superapp/domain/contract/catalogue.ts';
+import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { PagedQueryResult } from '../api/queries.ts';
 import { Divider, Row, Stack, Touchable } from './layout.tsx';
 import { PagedList } from './paged-list.tsx';
@@ -69,12 +71,46 @@ interface DataTableProps<Item> {
   columns: readonly TableColumn<Item>[];
   getRowKey: (item: Item) => string;
   emptyState: ReactElement;
+  /** The table returns to its first row when this changes. */
+  filterKey?: string;
   onRowPress?: (item: Item) => void;
   /** Controls at the end of each row, outside its pressable area. */
   rowActions?: { width: number; title?: string; render: (item: Item) => ReactNode };
 }
 
+type TableRowProps<Item> = CellsProps<Item> & Pick<DataTableProps<Item>, 'onRowPress' | 'rowActions'>;
+
 const CELLS_LAYOUT = { direction: 'row', flex: 1, gap: 16, paddingY: 10, style: { minHeight: 56 } } as const;
+
+/** Renders again only if its item changes, provided that the table's other props are memoized. */
+const TableRow = memo(function TableRow<Item>({
+  item,
+  columns,
+  onRowPress,
+  rowActions,
+}: TableRowProps<Item>): ReactNode {
+  const isWideLayout = useIsWideLayout();
+  const cells = <Cells columns={columns} item={item} />;
+  return (
+    <>
+      <Row gap={16} paddingX={isWideLayout ? 12 : 0}>
+        {onRowPress ? (
+          <Touchable {...CELLS_LAYOUT} onPress={() => onRowPress(item)}>
+            {cells}
+          </Touchable>
+        ) : (
+          <Row {...CELLS_LAYOUT}>{cells}</Row>
+        )}
+        {rowActions && (
+          <Row gap={8} justify="flex-end" style={isWideLayout && { width: rowActions.width }}>
+            {rowActions.render(item)}
+          </Row>
+        )}
+      </Row>
+      <Divider />
+    </>
+  );
+}) as <Item>(props: TableRowProps<Item>) => ReactNode;
 
 /** A paged, virtualized table: columns in the wide layout, compact rows on a phone. Its screen must not scroll. */
 export function DataTable<Item>({
@@ -82,32 +118,16 @@ export function DataTable<Item>({
   columns,
   getRowKey,
   emptyState,
+  filterKey,
   onRowPress,
   rowActions,
 }: DataTableProps<Item>): ReactNode {
   const isWideLayout = useIsWideLayout();
-  const renderRow = ({ item }: { item: Item }): ReactElement => {
-    const cells = <Cells columns={columns} item={item} />;
-    return (
-      <>
-        <Row gap={16} paddingX={isWideLayout ? 12 : 0}>
-          {onRowPress ? (
-            <Touchable {...CELLS_LAYOUT} onPress={() => onRowPress(item)}>
-              {cells}
-            </Touchable>
-          ) : (
-            <Row {...CELLS_LAYOUT}>{cells}</Row>
-          )}
-          {rowActions && (
-            <Row gap={8} justify="flex-end" style={isWideLayout && { width: rowActions.width }}>
-              {rowActions.render(item)}
-            </Row>
-          )}
-        </Row>
-        <Divider />
-      </>
-    );
-  };
+  const renderRow = ({ item }: { item: Item }): ReactElement => (
+    <TableRow item={item} columns={columns} onRowPress={onRowPress} rowActions={rowActions} />
+  );
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
   return (
     <Stack flex={1}>
       {isWideLayout && query.data?.length !== 0 && (
@@ -131,6 +151,7 @@ export function DataTable<Item>({
         </Row>
       )}
       <PagedList
+        ref={listRef}
         query={query}
         data={query.data}
         keyExtractor={getRowKey}

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton, type ButtonProps } from './button.tsx';
+import { DeferredContent } from './deferred-content.tsx';
 import { Divider, Row, Stack } from './layout.tsx';
 import { Heading, Text } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
@@ -87,6 +88,7 @@ export function Screen({
   const hasBackButton = onBack !== undefined || (!isTabScreen && navigation.canGoBack());
   const columnStyle: ViewStyle = { width: '100%', maxWidth: CONTENT_WIDTHS[width], alignSelf: 'center' };
   const outerPadding = isWideLayout ? 8 : 0;
+  const content = <DeferredContent>{children}</DeferredContent>;
   const standardHeader = (
     <Row gap={12} paddingX={SCREEN_MARGIN} paddingY={12}>
       {hasBackButton && <BackButton onPress={onBack} />}
@@ -117,11 +119,11 @@ export function Screen({
               { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 24 },
             ]}
           >
-            {children}
+            {content}
           </ScrollView>
         ) : (
           <Stack flex={1} style={columnStyle}>
-            {children}
+            {content}
           </Stack>
         )}
         {footer ? (

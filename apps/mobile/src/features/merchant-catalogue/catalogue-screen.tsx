@@ -4,16 +4,16 @@ import { sumAmounts } from '@superapp/domain/money.ts';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { Chip } from '../../ui/chips.tsx';
+import { ChipList } from '../../ui/chip-list.tsx';
 import { FilterBar } from '../../ui/data-table.tsx';
 import { Row, Stack, Touchable } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryContent } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
-import { SCREEN_MARGIN, TOUCH_TARGET_SIZE, useIsWideLayout } from '../../ui/theme.ts';
+import { SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
 import { useOwnSections } from './catalogue-queries.ts';
@@ -64,27 +64,6 @@ function SectionPanel({ entries, selectedId, onSelect }: SectionFilterProps): Re
   );
 }
 
-function SectionChips({ entries, selectedId, onSelect }: SectionFilterProps): ReactNode {
-  return (
-    <Stack role="radiogroup" aria-label={useCatalogueTexts()('section')}>
-      <FlashList
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN - 4 }}
-        style={{ flexBasis: 'auto', minHeight: TOUCH_TARGET_SIZE }}
-        data={entries}
-        keyExtractor={({ id = '' }) => id}
-        renderItem={({ item: { id, name } }) => (
-          <Stack paddingX={4}>
-            <Chip label={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
-          </Stack>
-        )}
-      />
-    </Stack>
-  );
-}
-
 export function CatalogueScreen(): ReactNode {
   const translate = useCatalogueTexts();
   const navigation = useAppNavigation();
@@ -96,11 +75,7 @@ export function CatalogueScreen(): ReactNode {
   const [requestedSectionId, setRequestedSectionId] = useState<string>();
   const sectionId = sections.find(({ id }) => id === requestedSectionId)?.id;
   const itemCount = sumAmounts(sections.map((section) => section.itemCount));
-  const entries = useMemo(
-    () => [{ name: translate('allItems'), itemCount }, ...sections],
-    [translate, itemCount, sections],
-  );
-  const filterProps = { entries, selectedId: sectionId, onSelect: setRequestedSectionId };
+  const entries = [{ id: undefined, name: translate('allItems'), itemCount }, ...sections];
   const HeaderButton = isWideLayout ? Button : IconButton;
 
   return (
@@ -136,10 +111,19 @@ export function CatalogueScreen(): ReactNode {
       }
     >
       <Row flex={1} align="stretch">
-        {isWideLayout && sections.length > 0 && <SectionPanel {...filterProps} />}
+        {isWideLayout && sections.length > 0 && (
+          <SectionPanel entries={entries} selectedId={sectionId} onSelect={setRequestedSectionId} />
+        )}
         <Stack flex={1}>
           <FilterBar search={{ label: translate('search'), value: searchText, onChangeText: setSearchText }} />
-          {!isWideLayout && sections.length > 0 && <SectionChips {...filterProps} />}
+          {!isWideLayout && sections.length > 0 && (
+            <ChipList
+              label={translate('section')}
+              choices={entries.map(({ id, name }) => ({ value: id, label: name }))}
+              value={sectionId}
+              onChange={setRequestedSectionId}
+            />
+          )}
           <QueryContent query={merchantQuery}>
             {({ currency }) => (
               <ItemTable sections={sections} currency={currency} sectionId={sectionId} search={search} />

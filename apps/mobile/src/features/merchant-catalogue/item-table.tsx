@@ -2,7 +2,7 @@ import type { Section } from '@superapp/domain/contract/catalogue.ts';
 import type { Currency } from '@superapp/domain/countries.ts';
 import { MINIMUM_PURCHASE_AGE } from '@superapp/domain/limits.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Badge } from '../../ui/badge.tsx';
@@ -97,30 +97,39 @@ interface ItemTableProps extends ItemFilter {
 export const ItemTable = memo(function ItemTable({ sections, currency, ...filter }: ItemTableProps): ReactNode {
   const translate = useCatalogueTexts();
   const navigation = useAppNavigation();
-  const columns: TableColumn<OwnItem>[] = [
-    { title: translate('item'), flex: 4, renderCell: (item) => <ItemSummary item={item} currency={currency} /> },
-    {
-      title: translate('section'),
-      flex: 1.5,
-      compactPosition: 'hidden',
-      renderCell: (item) => sections.find(({ id }) => id === item.sectionId)?.name ?? '',
-    },
-    {
-      title: translate('price'),
-      flex: 1.3,
-      isNumeric: true,
-      compactPosition: 'hidden',
-      renderCell: (item) => formatMoney(item.price, currency),
-    },
-  ];
+  const columns = useMemo(
+    (): TableColumn<OwnItem>[] => [
+      { title: translate('item'), flex: 4, renderCell: (item) => <ItemSummary item={item} currency={currency} /> },
+      {
+        title: translate('section'),
+        flex: 1.5,
+        compactPosition: 'hidden',
+        renderCell: (item) => sections.find(({ id }) => id === item.sectionId)?.name ?? '',
+      },
+      {
+        title: translate('price'),
+        flex: 1.3,
+        isNumeric: true,
+        compactPosition: 'hidden',
+        renderCell: (item) => formatMoney(item.price, currency),
+      },
+    ],
+    [translate, sections, currency],
+  );
+  const rowActions = useMemo(
+    () => ({ width: 80, title: translate('inStock'), render: (item: OwnItem) => <StockSwitch item={item} /> }),
+    [translate],
+  );
+  const openItem = useCallback((item: OwnItem) => navigation.navigate('EditItem', { itemId: item.id }), [navigation]);
   return (
     <DataTable
       query={useOwnItems(filter)}
       columns={columns}
       getRowKey={(item) => item.id}
       emptyState={<NoItems {...filter} />}
-      onRowPress={(item) => navigation.navigate('EditItem', { itemId: item.id })}
-      rowActions={{ width: 80, title: translate('inStock'), render: (item) => <StockSwitch item={item} /> }}
+      filterKey={JSON.stringify(filter)}
+      onRowPress={openItem}
+      rowActions={rowActions}
     />
   );
 });

@@ -1,7 +1,7 @@
 import type { Item } from '@superapp/domain/contract/catalogue.ts';
 import { atom, useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { cartAtom } from '../../state/cart.ts';
 import { GridRow } from '../../ui/card-layout.tsx';
 import { Icon } from '../../ui/icon.tsx';
@@ -78,7 +78,13 @@ function AddButton({ item, layout, onPress }: { item: Item; layout: 'row' | 'til
   );
 }
 
-export function MenuRowView({ row, layout, columnCount, onOpen, onAdd }: MenuRowViewProps): ReactNode {
+export const MenuRowView = memo(function MenuRowView({
+  row,
+  layout,
+  columnCount,
+  onOpen,
+  onAdd,
+}: MenuRowViewProps): ReactNode {
   if (typeof row === 'string') return <Heading style={{ paddingTop: 6, paddingBottom: 10 }}>{row}</Heading>;
   return (
     <GridRow columnCount={columnCount} gap={layout === 'row' && columnCount > 1 ? 24 : 14}>
@@ -93,4 +99,4 @@ export function MenuRowView({ row, layout, columnCount, onOpen, onAdd }: MenuRow
       ))}
     </GridRow>
   );
-}
+});

@@ -2,10 +2,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Item, MerchantDetail } from '@superapp/domain/contract/catalogue.ts';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton, type ButtonVariant } from '../../ui/button.tsx';
-import { Carousel, useColumnCount } from '../../ui/card-layout.tsx';
-import { Chip } from '../../ui/chips.tsx';
+import { useColumnCount } from '../../ui/card-layout.tsx';
+import { ChipList } from '../../ui/chip-list.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { BackButton } from '../../ui/screen.tsx';
@@ -26,6 +27,25 @@ const MENU_LAYOUTS = {
   tile: { minColumnWidth: PRODUCT_TILE_WIDTH, minColumnCount: 2 },
 };
 
+interface SectionChipsProps {
+  sections: MerchantDetail['sections'];
+  selectedId: string | undefined;
+  onSelect: (sectionId: string | undefined) => void;
+}
+
+const SectionChips = memo(function SectionChips({ sections, selectedId, onSelect }: SectionChipsProps): ReactNode {
+  const translate = useMerchantTexts();
+  const choices = [
+    { value: undefined, label: translate('all') },
+    ...sections.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <Stack paddingY={6} style={{ marginHorizontal: -SCREEN_MARGIN }}>
+      <ChipList label={translate('sections')} choices={choices} value={selectedId} onChange={onSelect} />
+    </Stack>
+  );
+});
+
 interface MerchantMenuProps {
   merchant: MerchantDetail;
   onOpenItem: (item: Item) => void;
@@ -33,7 +53,11 @@ interface MerchantMenuProps {
 }
 
 /** The server filters by section and search text and the list is paged, so its cost is independent of the catalogue's size. */
-export function MerchantMenu({ merchant, onOpenItem, onAddItem }: MerchantMenuProps): ReactNode {
+export const MerchantMenu = memo(function MerchantMenu({
+  merchant,
+  onOpenItem,
+  onAddItem,
+}: MerchantMenuProps): ReactNode {
   const translate = useMerchantTexts();
   const listRef = useRef<FlashListRef<MenuRow>>(null);
   const [sectionId, setSectionId] = useState<string>();
@@ -59,24 +83,16 @@ export function MerchantMenu({ merchant, onOpenItem, onAddItem }: MerchantMenuPr
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function selectSection(id: string | undefined): void {
+  const selectSection = useLatestCallback((id: string | undefined) => {
     setSectionId(id);
     if (isBarPinned) listRef.current?.scrollToOffset({ offset: pinOffset, animated: false });
-  }
+  });
 
   const searchLabel = translate('searchWithin', { name: merchant.name });
   const renderSearchButton = (variant: ButtonVariant): ReactNode => (
     <IconButton icon={Search} variant={variant} label={searchLabel} onPress={() => changeSearchText('')} />
   );
-  const sectionChips = (
-    <Stack role="radiogroup" aria-label={translate('sections')} paddingY={6}>
-      <Carousel gap={8}>
-        {[{ id: undefined, name: translate('all') }, ...merchant.sections].map(({ id, name }) => (
-          <Chip key={id ?? ''} label={name} isSelected={id === sectionId} onPress={() => selectSection(id)} />
-        ))}
-      </Carousel>
-    </Stack>
-  );
+  const sectionChips = <SectionChips sections={merchant.sections} selectedId={sectionId} onSelect={selectSection} />;
   const header = (
     <Stack
       gap={4}
@@ -135,4 +151,4 @@ export function MerchantMenu({ merchant, onOpenItem, onAddItem }: MerchantMenuPr
       )}
     </Stack>
   );
-}
+});

@@ -3,6 +3,7 @@ import { isOptionSelectionValid } from '@superapp/domain/item-options.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useApiQuery } from '../../api/queries.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { cartAtom, type CartLine } from '../../state/cart.ts';
@@ -41,10 +42,10 @@ function MerchantContent({ merchant, linkedItemId }: { merchant: MerchantDetail;
     ]);
   }
 
-  function addItem(item: Item): void {
+  const addItem = useLatestCallback((item: Item) => {
     if (isOptionSelectionValid(item, [])) addLine(createCartLine(item, [], 1));
     else setPressedItem(item);
-  }
+  });
 
   function closeItem(): void {
     setPressedItem(undefined);
