@@ -1,5 +1,4 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Item } from '@superapp/domain/contract/catalogue.ts';
 import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { PagedQueryResult } from '../api/queries.ts';
 import { Divider, Row, Stack, Touchable } from './layout.tsx';
