@@ -7,6 +7,6 @@ export const COUNTER_TAB: TabDefinition = {
   name: 'Counter',
   path: 'counter',
   icon: QrCode,
-  useLabel: () => useCounterTexts()('title'),
+  useLabel: () => useCounterTexts()('tabLabel'),
   component: CounterScreen,
 };
