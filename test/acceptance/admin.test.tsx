@@ -106,7 +106,7 @@ test('explains a promotion limit below its uses, and ends the promotion', async 
   await screen.findByText('Ended');
 });
 
-test('records a float once when its response is lost and the admin retries', async () => {
+test('records a float once when its response is lost and the admin retries, then reverses it', async () => {
   const courier = await server.createCourier({ name: 'Wilmer Castro' });
   const { device, listItems } = await openConsole('Money', 'Couriers');
   await pressControl(/Wilmer Castro/);
@@ -118,4 +118,25 @@ test('records a float once when its response is lost and the admin retries', asy
   await pressControl(/^Record float/);
   await screen.findByText('Float issued');
   expect((await listItems('GET /admin/couriers'))[0]).toMatchObject({ id: courier.id, cashBalance: 150_000 });
+
+  await pressControl('History', 'tab');
+  await pressControl('Reverse');
+  await typeText('Reason', 'Wrong courier');
+  await pressControl('Reverse entry');
+  await screen.findByText('Reversed');
+  expect((await listItems('GET /admin/couriers'))[0]).toMatchObject({ id: courier.id, cashBalance: 0 });
+});
+
+test("refunds part of a QR payment at the merchant's cost", async () => {
+  const { payCode } = await server.createMerchant();
+  const body = { payCode, amount: 2000, paymentMethod: 'card' };
+  const payment = await server.call(await server.createCustomer(), 'POST /merchant-payments', { body });
+  const { listItems } = await openConsole('Money', 'QR payments');
+  await pressControl(`Refund payment #${payment.number}`);
+  await typeText('Amount', '5');
+  await pressControl('Merchant', 'radio');
+  await typeText('Reason', 'Charged twice');
+  pressSheetButton(/^Refund/);
+  await screen.findByText(/5\.00 refunded/);
+  expect((await listItems('GET /admin/merchants'))[0].balance).toBe(1500);
 });

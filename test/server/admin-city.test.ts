@@ -1,6 +1,7 @@
 import { COUNTRIES } from '@superapp/domain/countries.ts';
 import { getDefaultZoneSettings } from '@superapp/domain/zones.ts';
 import { expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
 import { createAdminFixtures } from '../support/admin-fixtures.ts';
 import { CITY_CENTER, createPlace, createSquareArea } from '../support/fixture-values.ts';
 import { runConcurrently, setUpServer } from '../support/set-up-server.ts';
@@ -185,4 +186,16 @@ test('a file with invalid rows imports nothing and names each row', async () => 
   expect(await listItems('GET /admin/places', { search: 'Valle Azul' })).toEqual([]);
   expect((await importPlaces('[{"text": ')).code).toBe('invalid_place_file');
   expect((await importPlaces('[{}, null, 3]')).body.details.errorCount).toBe(3);
+});
+
+test('imports places from xlsx with a title row and numeric cells', async () => {
+  const workbook = await writeExcelFile([
+    ['Colonias de La Ceiba'],
+    ['Nombre', 'Latitud', 'Longitud', 'Tipo', 'Población'],
+    ['El Toronjal, La Ceiba', 15.7712, -86.7834, 'Colonia', 4200],
+  ]).toBuffer();
+  expect((await importPlaces(workbook)).body.rowCount).toBe(1);
+  expect(await listItems('GET /admin/places', { search: 'toronjal' })).toMatchObject([
+    { kind: 'neighbourhood', lat: 15.7712, lng: -86.7834 },
+  ]);
 });

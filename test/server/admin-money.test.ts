@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@superapp/domain/timeouts.ts';
+import { findInvariantViolations } from '@superapp/server/modules/ledger/invariants.ts';
 import { expect, test } from 'vitest';
 import { createAdminFixtures } from '../support/admin-fixtures.ts';
 import { countCodes, runConcurrently, setUpServer } from '../support/set-up-server.ts';
@@ -97,4 +98,124 @@ test('exports have major units, local times and no formulas', async () => {
   expect(await listItems('GET /admin/audit-entries', { isSettlement: true, search: 'ach 42' })).toMatchObject([
     { action: 'payout', amount: 1050 },
   ]);
+});
+
+const reverseSettlement = ({ id }) =>
+  send('POST /admin/settlements/{settlementId}/reverse', {
+    params: { settlementId: id },
+    body: { reason: 'Duplicado' },
+  });
+
+test('a payout is reversed once, and the statement, history and export show both entries', async () => {
+  const { merchant } = await deliverCashOrder({ merchant: await server.createMerchant({ name: 'Anafre' }) });
+  const { body: payout } = await settleMerchant(merchant, { kind: 'payout', amount: 8500 });
+  const responses = await runConcurrently(4, () => reverseSettlement(payout));
+  expect(countCodes(responses)).toEqual({ ok: 1, already_processed: 3 });
+  expect(await getMerchantBalance(merchant)).toBe(8500);
+
+  const history = await listItems('GET /admin/audit-entries', { isSettlement: true, search: 'Anafre' });
+  expect(history).toMatchObject([
+    { action: 'payout_reversed', recordId: payout.id, isReversed: false },
+    { action: 'payout', isReversed: true },
+  ]);
+  expect((await reverseSettlement(history[0])).code).toBe('not_found');
+  const query = { country: 'HN', language: 'es', from: '2027-01-08', to: '2027-01-09' };
+  expect(String(await call('GET /admin/settlements/export', { query }))).toContain(
+    'Pago anulado,Comercio,Anafre,HNL,-85.00,Duplicado',
+  );
+  expect((await server.call(merchant.staff, 'GET /merchant/statement', { query })).items[0]).toMatchObject({
+    type: 'settlement_reversal',
+    amount: 8500,
+  });
+  expect((await server.call(merchant.staff, 'GET /merchant/sales', { query })).totals).toMatchObject({
+    payouts: 0,
+    closingBalance: 8500,
+  });
+});
+
+test.each(['payout', 'float_issue', 'cash_remittance'])(
+  "reversing a %s restores a courier's balances",
+  async (kind) => {
+    const { courier } = await deliverCashOrder();
+    const earnings = await server.call(courier, 'GET /courier/earnings');
+    const { body } = await reverseSettlement((await settleCourier(courier, { kind, amount: 1000 })).body);
+    expect(body).toMatchObject({ action: `${kind}_reversed`, userId: courier.id, amount: 1000 });
+    expect(await server.call(courier, 'GET /courier/earnings')).toEqual(earnings);
+  },
+);
+
+async function payAtCounter(paymentMethod, merchantName = 'Farmacia Luz') {
+  const merchant = await server.createMerchant({ name: merchantName, cashbackBps: 500 });
+  const customer = await server.createCustomer({ walletBalance: 2000 });
+  const payment = await server.call(customer, 'POST /merchant-payments', {
+    body: { payCode: merchant.payCode, amount: 2000, paymentMethod },
+  });
+  return { merchant, customer, payment, params: { paymentId: payment.id } };
+}
+
+test('a counter payment is found by receipt number, merchant or customer, in its country only', async () => {
+  const { payment, customer } = await payAtCounter('card', 'Ferretería Única');
+  await payAtCounter('card');
+  for (const search of [`#${payment.number.toLowerCase()}`, 'ferreteria unica', customer.email])
+    expect(await listItems('GET /admin/counter-payments', { search })).toMatchObject([{ id: payment.id }]);
+  expect(await listItems('GET /admin/counter-payments', { country: 'JM' })).toEqual([]);
+});
+
+test.each([
+  ['merchant', 1425],
+  ['platform', 1925],
+])(
+  'a counter refund at the cost of the %s applies once and leaves the merchant %i',
+  async (bearer, expectedBalance) => {
+    const { merchant, customer, params } = await payAtCounter('wallet');
+    const sendRefund = (amount, idempotencyKey) =>
+      send('POST /admin/counter-payments/{paymentId}/refunds', {
+        params,
+        body: { amount, bearer, reason: 'Cobro doble' },
+        idempotencyKey,
+      });
+    expect(countCodes(await runConcurrently(2, () => sendRefund(500, params.paymentId)))).toEqual({ ok: 2 });
+    expect((await sendRefund(1600)).code).toBe('refund_exceeds_payment');
+    expect(await server.call(customer, 'GET /wallet')).toMatchObject({ balance: 575, cashbackEarned: 75 });
+    expect(await getMerchantBalance(merchant)).toBe(expectedBalance);
+  },
+);
+
+test.each([
+  ['wallet', 'recipient_deleted'],
+  ['card', 'ok'],
+])(
+  "a merchant's refund to the %s of a deleted customer returns %s and stores no reason",
+  async (paymentMethod, expectedCode) => {
+    const { merchant, customer, params } = await payAtCounter(paymentMethod);
+    await server.call(customer, 'DELETE /me');
+    const body = { amount: 500, reason: 'Ana lo devolvió' };
+    expect(
+      (await server.send(merchant.staff, 'POST /merchant/payments/{paymentId}/refunds', { params, body })).code,
+    ).toBe(expectedCode);
+    expect(await server.countRows('refunds', { reason: body.reason })).toBe(0);
+  },
+);
+
+test.each([
+  [true, 'cancelled_when_ready'],
+  [false, null],
+])("a customer's cancellation with isReady=%s has attentionReason=%s", async (isReady, attentionReason) => {
+  const { merchant, customer, params } = await server.createOrder({ status: 'accepted' });
+  if (isReady) await server.call(merchant.staff, 'POST /orders/{orderId}/mark-ready', { params });
+  await server.call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 0 } });
+  expect((await call('GET /admin/orders/{orderId}', { params })).order).toMatchObject({ attentionReason });
+});
+
+test('the invariant check compares daily cash totals with the limit that applied at placement', async () => {
+  const { customer } = await server.createOrder({ type: 'cash', cashAmount: 200_000 });
+  const { order } = await server.createOrder({ type: 'cash', cashAmount: 100_000, customer });
+  await server.updateRow('zones', server.zone.id, { cashLimits: { ...server.zone.cashLimits, dailyMaximum: 200_000 } });
+  expect(await findInvariantViolations(server.db)).toEqual([]);
+
+  await server.updateRow('orders', order.id, { cashAmount: 100_001 });
+  expect(await findInvariantViolations(server.db)).toMatchObject([
+    { invariant: 'daily_cash_totals_are_within_limits', rows: [{ id: order.id, dailyTotal: 300_001 }] },
+  ]);
+  await server.updateRow('orders', order.id, { cashAmount: 100_000 });
 });

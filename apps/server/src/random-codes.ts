@@ -10,3 +10,8 @@ export function generateNumericCode(length: number): string {
 export function generateAlphanumericCode(length: number): string {
   return Array.from({ length }, () => UNAMBIGUOUS_CHARACTERS[randomInt(UNAMBIGUOUS_CHARACTERS.length)]).join('');
 }
+
+/** Converts a typed order or receipt number, such as `#ab-12`, to its stored form. */
+export function normalizeTypedCode(text: string): string {
+  return text.replace(/[#\s-]/g, '').toUpperCase();
+}

@@ -87,6 +87,7 @@ export const ATTENTION_REASONS = [
   'capture_failed',
   'delivery_failed',
   'courier_suspended',
+  'cancelled_when_ready',
   // Derived from the order's offers, and never stored.
   'no_eligible_courier',
 ] as const;
@@ -136,12 +137,16 @@ export const PROMOTION_ORDER_TYPES = ['delivery', 'shop', 'ride', 'errand'] as c
 export const PROMOTION_KINDS = ['percent', 'fixed', 'free_delivery'] as const;
 export type PromotionKind = (typeof PROMOTION_KINDS)[number];
 
-export const REFUND_BEARERS = ['platform', 'merchant', 'courier'] as const;
+export const COUNTER_REFUND_BEARERS = ['platform', 'merchant'] as const;
+export const REFUND_BEARERS = [...COUNTER_REFUND_BEARERS, 'courier'] as const;
 export type RefundBearer = (typeof REFUND_BEARERS)[number];
 
 /** Money that moves between the platform and a merchant or courier outside the app. */
 export const SETTLEMENT_KINDS = ['payout', 'debt_collection', 'float_issue', 'cash_remittance'] as const;
 export type SettlementKind = (typeof SETTLEMENT_KINDS)[number];
+
+/** The audit actions that record or reverse a settlement. */
+export const SETTLEMENT_AUDIT_ACTIONS = SETTLEMENT_KINDS.flatMap((kind) => [kind, `${kind}_reversed`] as const);
 
 export const LEDGER_KINDS = [
   'hold',
@@ -154,6 +159,7 @@ export const LEDGER_KINDS = [
   'refund_result',
   'account_closure',
   'failed_delivery_charge',
+  'settlement_reversal',
   ...SETTLEMENT_KINDS,
 ] as const;
 export type LedgerKind = (typeof LEDGER_KINDS)[number];

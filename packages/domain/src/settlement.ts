@@ -1,4 +1,4 @@
-import type { SettlementKind } from './enums.ts';
+import { SETTLEMENT_KINDS, type SettlementKind } from './enums.ts';
 import { LIMITS } from './limits.ts';
 
 export interface PartnerBalances {
@@ -17,4 +17,8 @@ export function getMaxSettlementAmount(kind: SettlementKind, { balance, cashBala
     float_issue: cashBalance === undefined ? 0 : LIMITS.amount,
   };
   return Math.min(Math.max(0, amountsByKind[kind]), LIMITS.amount);
+}
+
+export function isSettlementKind(action: string): action is SettlementKind {
+  return SETTLEMENT_KINDS.some((kind) => kind === action);
 }

@@ -8,6 +8,7 @@ export const STATEMENT_LINE_NAMES = {
     refund: 'Refund',
     payout: 'Payout to you',
     debt_collection: 'Payment from you',
+    settlement_reversal: 'Payment record corrected',
   },
   es: {
     order: 'Pedido',
@@ -17,6 +18,7 @@ export const STATEMENT_LINE_NAMES = {
     refund: 'Reembolso',
     payout: 'Liquidación recibida',
     debt_collection: 'Pago que hiciste',
+    settlement_reversal: 'Registro de pago anulado',
   },
 };
 

@@ -8,6 +8,7 @@ import { MERCHANT_CONSOLE_SQL } from './migrations/0005-merchant-console.ts';
 import { OPERATIONS_SQL } from './migrations/0006-operations.ts';
 import { CONTACT_SQL } from './migrations/0007-contact.ts';
 import { CATALOGUE_VERSIONS_SQL } from './migrations/0008-catalogue-versions.ts';
+import { MONEY_CONTROLS_SQL } from './migrations/0009-money-controls.ts';
 
 /** Append only: a released migration is never edited. */
 const MIGRATION_SQL_BY_NAME: Record<string, string> = {
@@ -19,6 +20,7 @@ const MIGRATION_SQL_BY_NAME: Record<string, string> = {
   '0006-operations': OPERATIONS_SQL,
   '0007-contact': CONTACT_SQL,
   '0008-catalogue-versions': CATALOGUE_VERSIONS_SQL,
+  '0009-money-controls': MONEY_CONTROLS_SQL,
 };
 
 /** Applies pending migrations in one transaction. Kysely's advisory lock serialises concurrent callers. */

@@ -15,11 +15,11 @@ import {
   Id,
   LocalDate,
   POINT_FIELDS,
+  PositiveAmount,
   SignedAmount,
 } from './primitives.ts';
 import { ADMIN, type RouteDefinitions } from './route.ts';
 
-export const PositiveAmount = Type.Integer({ minimum: 1, maximum: LIMITS.amount, description: 'Minor units' });
 const Tariff = createInput({ base: Amount, perKm: Amount, serviceFee: Amount });
 
 const ZoneInput = createInput({

@@ -1,15 +1,19 @@
 import Type, { type Static } from 'typebox';
-import { SETTLEMENT_KINDS } from '../enums.ts';
-import { PositiveAmount } from './admin-city.ts';
-import { ADMIN_ACTION } from './audit.ts';
+import { COUNTER_REFUND_BEARERS, SETTLEMENT_KINDS } from '../enums.ts';
+import { ReasonInput } from './admin-partners.ts';
+import { ADMIN_ACTION, AdminListQuery } from './audit.ts';
+import { REFUND_FIELDS } from './merchant-counter.ts';
+import { Payment } from './payments.ts';
 import {
   CountrySchema,
   createEnum,
   createInput,
   createNullable,
+  createPage,
   LanguageSchema,
   LocalDate,
   OptionalNote,
+  PositiveAmount,
   SignedAmount,
 } from './primitives.ts';
 import { ADMIN, type RouteDefinitions } from './route.ts';
@@ -47,6 +51,23 @@ export const ADMIN_MONEY_ROUTES = {
     ...ADMIN_ACTION,
     summary: "Record a courier's payout, payment of a negative balance, float or remitted cash",
     body: SettlementInput,
+  },
+  'POST /admin/settlements/{settlementId}/reverse': {
+    ...ADMIN_ACTION,
+    summary: 'Reverse a settlement that was recorded by mistake, once. `settlementId` is the id of its audit entry.',
+    body: ReasonInput,
+  },
+  'GET /admin/counter-payments': {
+    summary:
+      "List captured pay-code payments. `search` is a receipt number, a merchant's name or a customer's phone or e-mail.",
+    roles: ADMIN,
+    query: AdminListQuery,
+    response: createPage(Payment),
+  },
+  'POST /admin/counter-payments/{paymentId}/refunds': {
+    ...ADMIN_ACTION,
+    summary: 'Refund part or all of a pay-code payment',
+    body: createInput({ ...REFUND_FIELDS, bearer: createEnum(COUNTER_REFUND_BEARERS) }),
   },
   'GET /admin/balances/export': {
     summary: 'Download the non-zero merchant and courier balances as CSV',

@@ -8,7 +8,6 @@ import {
   REFUND_BEARERS,
   VEHICLE_CLASSES,
 } from '../enums.ts';
-import { PositiveAmount } from './admin-city.ts';
 import { Contact, ReasonInput } from './admin-partners.ts';
 import { ADMIN_ACTION, AdminListQuery, CountryQuery } from './audit.ts';
 import { Order } from './order-schemas.ts';
@@ -24,6 +23,7 @@ import {
   NullableId,
   NullableString,
   POINT_FIELDS,
+  PositiveAmount,
   Timestamp,
 } from './primitives.ts';
 import { ADMIN, type RouteDefinitions } from './route.ts';

@@ -1,5 +1,5 @@
 import Type, { type Static } from 'typebox';
-import { REFUND_BEARERS, SETTLEMENT_KINDS } from '../enums.ts';
+import { REFUND_BEARERS, SETTLEMENT_AUDIT_ACTIONS } from '../enums.ts';
 import {
   CountrySchema,
   createEnum,
@@ -41,7 +41,7 @@ const AuditAction = createEnum([
   'flag_resolved',
   'failed_delivery_charged',
   ...REFUND_BEARERS.map((bearer) => `refunded_by_${bearer}` as const),
-  ...SETTLEMENT_KINDS,
+  ...SETTLEMENT_AUDIT_ACTIONS,
 ]);
 export type AuditAction = Static<typeof AuditAction>;
 
@@ -85,11 +85,12 @@ const AuditEntry = Type.Object({
   userName: createNullable(Type.String(), 'Empty if the account was deleted'),
   merchantId: NullableId,
   orderId: NullableId,
-  recordId: createNullable(Id, 'The zone, promotion or place'),
+  recordId: createNullable(Id, 'The zone, promotion, place, counter payment or reversed settlement'),
   label: createNullable(Type.String(), 'The name, code or number of the record, at the time of the action'),
   amount: NullableAmount,
   rowCount: createNullable(Type.Integer(), 'The number of places that an import added or changed'),
   changes: Type.Array(AuditChange),
+  isReversed: Type.Boolean({ description: 'True for a settlement that a later entry reverses' }),
   note: createNullable(Type.String(), 'The reason or reference that the admin typed'),
   createdAt: Timestamp,
 });

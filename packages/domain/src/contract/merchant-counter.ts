@@ -11,6 +11,7 @@ import {
   Id,
   NullableId,
   PageQuery,
+  PositiveAmount,
   SignedAmount,
   Timestamp,
 } from './primitives.ts';
@@ -36,7 +37,7 @@ export const PaymentRequest = Type.Object({ id: Id, ...PAY_CODE_FIELDS, amount: 
 export type PaymentRequest = Static<typeof PaymentRequest>;
 
 export const REFUND_FIELDS = {
-  amount: Type.Integer({ minimum: 1, maximum: LIMITS.amount }),
+  amount: PositiveAmount,
   reason: createText(LIMITS.noteLength),
 };
 

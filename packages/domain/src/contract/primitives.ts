@@ -63,6 +63,7 @@ export const Timestamp = Type.String({ description: 'ISO 8601 timestamp' });
 export const TimestampInput = Type.String({ format: 'date-time', pattern: '^[12]\\d{3}-.{6}\\d\\d:\\d\\d:[0-5]' });
 export const LocalDate = Type.String({ format: 'date', pattern: '^2', description: "Date in the country's time zone" });
 export const Amount = Type.Integer({ minimum: 0, maximum: LIMITS.amount, description: 'Minor units' });
+export const PositiveAmount = Type.Integer({ minimum: 1, maximum: LIMITS.amount, description: 'Minor units' });
 export const SignedAmount = Type.Integer({ description: 'Minor units' });
 export const NullableId = createNullable(Id);
 export const NullableString = createNullable(Type.String());

@@ -28,6 +28,7 @@ export const useLiveTexts = defineTexts('adminLive', {
     'flag.code_locked': 'Delivery code locked',
     'flag.capture_failed': 'The card charge failed',
     'flag.delivery_failed': 'Failed delivery',
+    'flag.cancelled_when_ready': 'Cancelled after it was ready',
     'flag.courier_suspended': 'Courier suspended after pickup',
     'advice.no_eligible_courier':
       'The order is ready, but nobody has had an offer for 2 minutes. Assign a courier, or ask one to go online.',
@@ -36,6 +37,8 @@ export const useLiveTexts = defineTexts('adminLive', {
       "The customer wasn't charged. Call the merchant: their app may be closed, or their hours wrong.",
     'advice.code_locked': 'Five wrong codes were typed. Confirm with the customer, then issue a new code.',
     'advice.capture_failed': "The amount is now the customer's outstanding balance, due with their next order.",
+    'advice.cancelled_when_ready':
+      'The platform pays the merchant for it. If it keeps happening at this merchant, look into it before the next payout.',
     'advice.delivery_failed': 'The platform has covered the cost. If the customer was at fault, you can charge them.',
     'advice.courier_suspended': "The courier can't finish this order. Cancel it, or reinstate the courier in Partners.",
   },
@@ -66,6 +69,7 @@ export const useLiveTexts = defineTexts('adminLive', {
     'flag.code_locked': 'Código de entrega bloqueado',
     'flag.capture_failed': 'Falló el cobro a la tarjeta',
     'flag.delivery_failed': 'Entrega fallida',
+    'flag.cancelled_when_ready': 'Cancelado cuando ya estaba listo',
     'flag.courier_suspended': 'Repartidor suspendido tras recoger',
     'advice.no_eligible_courier':
       'El pedido está listo, pero nadie ha recibido una oferta en 2 minutos. Asigna un repartidor o pide a uno que se conecte.',
@@ -74,6 +78,8 @@ export const useLiveTexts = defineTexts('adminLive', {
       'No se le cobró al cliente. Llama al comercio: puede tener la app cerrada o un horario incorrecto.',
     'advice.code_locked': 'Se escribieron cinco códigos incorrectos. Confirma con el cliente y emite un código nuevo.',
     'advice.capture_failed': 'El monto quedó como saldo pendiente del cliente, y se cobra con su próximo pedido.',
+    'advice.cancelled_when_ready':
+      'La plataforma se lo paga al comercio. Si se repite en este comercio, revísalo antes del próximo pago.',
     'advice.delivery_failed': 'La plataforma cubrió el costo. Si fue responsabilidad del cliente, puedes cobrárselo.',
     'advice.courier_suspended':
       'El repartidor no puede terminar este pedido. Cancélalo o reactiva al repartidor en Socios.',

@@ -1,22 +1,19 @@
 import type { AdminCourier, AdminMerchant } from '@superapp/domain/contract/admin-partners.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import type { PartnerBalances } from '@superapp/domain/settlement.ts';
-import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useLanguage } from '../../i18n/i18n.ts';
 import { useDraft } from '../../state/drafts.ts';
-import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chips.tsx';
 import type { TableColumn } from '../../ui/data-table.tsx';
-import { DateRangePicker, useDateRange } from '../../ui/date-range-picker.tsx';
 import { DownloadButton } from '../../ui/file-transfer.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { useConsoleCountry } from '../admin/admin-queries.ts';
-import { AuditTable } from '../admin/audit-table.tsx';
 import { ConsoleScreen } from '../admin/console-screen.tsx';
 import { CourierSearchTable, MerchantSearchTable } from '../admin/partner-tables.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
+import { CounterPaymentTable } from './counter-payment-table.tsx';
 import { DailyReport } from './daily-report.tsx';
+import { SettlementHistory } from './settlement-history.tsx';
 import { SettlementSheet } from './settlement-sheet.tsx';
 import { useMoneyTexts } from './texts.ts';
 
@@ -88,38 +85,6 @@ function CourierBalances(): ReactNode {
   );
 }
 
-function SettlementHistory(): ReactNode {
-  const translate = useMoneyTexts();
-  const language = useLanguage();
-  const [{ code: country }] = useConsoleCountry();
-  const [range, setRange] = useDateRange(country, 30);
-  const [isExporting, setIsExporting] = useState(false);
-  return (
-    <>
-      <AuditTable isSettlement>
-        <Button
-          variant="secondary"
-          size="small"
-          icon={Download}
-          label={translate('exportHistory')}
-          onPress={() => setIsExporting(true)}
-        />
-      </AuditTable>
-      {isExporting && (
-        <Sheet title={translate('exportHistory')} onClose={() => setIsExporting(false)}>
-          <DateRangePicker country={country} value={range} onChange={setRange} />
-          <DownloadButton
-            variant="primary"
-            routeKey="GET /admin/settlements/export"
-            input={{ query: { country, language, ...range } }}
-            fileName={translate('historyFile', { country, ...range })}
-          />
-        </Sheet>
-      )}
-    </>
-  );
-}
-
 export function MoneyScreen(): ReactNode {
   const translate = useMoneyTexts();
   const translateAdmin = useAdminTexts();
@@ -128,6 +93,7 @@ export function MoneyScreen(): ReactNode {
     { label: translateAdmin('merchants'), component: MerchantBalances },
     { label: translateAdmin('couriers'), component: CourierBalances },
     { label: translate('history'), component: SettlementHistory },
+    { label: translate('counterPayments'), component: CounterPaymentTable },
   ];
   return <ConsoleScreen name="money" title={translate('title')} sections={sections} />;
 }

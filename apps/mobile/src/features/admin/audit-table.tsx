@@ -1,8 +1,10 @@
 import type { AuditEntry } from '@superapp/domain/contract/audit.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
+import { isSettlementKind } from '@superapp/domain/settlement.ts';
 import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
+import { Button } from '../../ui/button.tsx';
 import { DataTable, FilterBar, type TableColumn } from '../../ui/data-table.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useConsoleCountry, useListSearch } from './admin-queries.ts';
@@ -11,8 +13,15 @@ import { ListEmptyState, TitleCell } from './console-parts.tsx';
 import { useFieldTexts } from './field-texts.ts';
 import { useAdminTexts } from './texts.ts';
 
-/** `children` are controls beside the search field. */
-export function AuditTable({ isSettlement, children }: { isSettlement?: boolean; children?: ReactNode }): ReactNode {
+interface AuditTableProps {
+  isSettlement?: boolean;
+  /** Adds a button to each settlement that can be reversed. */
+  onReverse?: (entry: AuditEntry) => void;
+  /** Controls beside the search field. */
+  children?: ReactNode;
+}
+
+export function AuditTable({ isSettlement, onReverse, children }: AuditTableProps): ReactNode {
   const translate = useAuditTexts();
   const translateAdmin = useAdminTexts();
   const translateField = useFieldTexts();
@@ -26,8 +35,9 @@ export function AuditTable({ isSettlement, children }: { isSettlement?: boolean;
   );
 
   const formatName = (name: string | null): string | null => (name === '' ? translate('anonymousUser') : name);
-  function renderDetails({ changes, rowCount, note }: AuditEntry): ReactNode {
+  function renderDetails({ changes, rowCount, note, isReversed }: AuditEntry): ReactNode {
     const details = joinDetails(
+      isReversed && translate('reversed'),
       ...changes.map(({ field, description }) => translateField(field) + (description ? `: ${description}` : '')),
       rowCount !== null &&
         translate('placeCount', { count: rowCount, formattedCount: rowCount.toLocaleString('en-US') }),
@@ -66,6 +76,21 @@ export function AuditTable({ isSettlement, children }: { isSettlement?: boolean;
         query={entries}
         columns={columns}
         getRowKey={({ id }) => id}
+        rowActions={
+          onReverse && {
+            width: 100,
+            render: (entry) =>
+              isSettlementKind(entry.action) &&
+              !entry.isReversed && (
+                <Button
+                  variant="secondary"
+                  size="small"
+                  label={translate('reverse')}
+                  onPress={() => onReverse(entry)}
+                />
+              ),
+          }
+        }
         emptyState={
           <ListEmptyState
             search={query.search}

@@ -1,5 +1,7 @@
 import type { Contact } from '@superapp/domain/contract/admin-partners.ts';
+import { COUNTRY_CODES } from '@superapp/domain/countries.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generated/schema.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
@@ -22,4 +24,15 @@ export function buildContactSearchCondition(
     sql`normalize_search_text(concat_ws(' ', users.name, users.phone, users.email, ${otherText}))`,
     searchText,
   );
+}
+
+/** A phone number without a calling code is read in the numbering plan of each country. */
+export async function findUserIdsByContact(db: Database, search: string): Promise<string[]> {
+  const phones = COUNTRY_CODES.map((country) => parsePhoneNumberFromString(search, country)?.number ?? '');
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where(({ or, eb }) => or([eb('phone', 'in', phones), eb('email', '=', search.toLowerCase())]))
+    .execute();
+  return users.map(({ id }) => id);
 }

@@ -7,6 +7,7 @@ import { listAuditEntries } from './audit-log.ts';
 import { listImportedPlaces, PLACE_ACTIONS } from './city/places.ts';
 import { listAdminPromotions, PROMOTION_ACTIONS } from './city/promotions.ts';
 import { ZONE_ACTIONS } from './city/zones.ts';
+import { COUNTER_PAYMENT_ACTIONS, listCounterPayments } from './money/counter-payments.ts';
 import { getDailyReport } from './money/daily-report.ts';
 import { exportBalances, exportSettlements } from './money/exports.ts';
 import { SETTLEMENT_ACTIONS } from './money/settlements.ts';
@@ -37,6 +38,7 @@ export const ADMIN_HANDLERS = {
     const couriers = await listEligibleCouriers({ db, now: clock.getNow() }, await getOrderRecord(db, params.orderId));
     return buildSinglePage(couriers.slice(0, LIMITS.pageSize));
   },
+  'GET /admin/counter-payments': ({ context, query }) => listCounterPayments(context.db, query),
   'GET /admin/daily-report': ({ context, query }) => getDailyReport(context.db, query),
   'GET /admin/balances/export': ({ context, query }) => exportBalances(context, query),
   'GET /admin/settlements/export': ({ context, query }) => exportSettlements(context, query),
@@ -49,5 +51,6 @@ export const ADMIN_HANDLERS = {
     ...PLACE_ACTIONS,
     ...ORDER_ACTIONS,
     ...SETTLEMENT_ACTIONS,
+    ...COUNTER_PAYMENT_ACTIONS,
   }),
 } satisfies Partial<RouteHandlers>;

@@ -1,7 +1,8 @@
+import { COUNTRY_CODES } from '@superapp/domain/countries.ts';
 import { ORDER_RELATIONS, ORDER_STATUSES, ORDER_TYPES } from '@superapp/domain/enums.ts';
 import { getNextOrderStatus, isOrderActionAllowed, ORDER_ACTIONS } from '@superapp/domain/order-transitions.ts';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../../db/database.ts';
+import { selectLocalDate, type Database } from '../../db/database.ts';
 
 const MAX_ROWS_PER_INVARIANT = 20;
 
@@ -100,6 +101,18 @@ const VIOLATION_QUERIES: Record<string, RawBuilder<unknown>> = {
       SELECT promotion_id, count(*) AS use_count FROM orders WHERE cancel_reason IS NULL GROUP BY promotion_id, customer_id
     ) AS uses ON promotion_id = promotions.id
     GROUP BY promotions.id HAVING max(use_count) > max_uses_per_user OR sum(use_count) > max_total_uses`,
+
+  daily_cash_totals_are_within_limits: sql.join(
+    COUNTRY_CODES.map(
+      (country) => sql`
+    SELECT * FROM (
+      SELECT id, customer_id, daily_cash_limit,
+        sum(cash_amount) OVER (PARTITION BY customer_id, ${selectLocalDate('createdAt', country)} ORDER BY sequence) AS daily_total
+      FROM orders WHERE country = ${country} AND cash_amount IS NOT NULL AND cancel_reason IS NULL
+    ) AS requests WHERE daily_total > daily_cash_limit`,
+    ),
+    sql` UNION ALL `,
+  ),
 };
 
 export interface InvariantViolation {

@@ -1,21 +1,18 @@
 import { assertAmountInRange, getMerchantPaymentRange } from '@superapp/domain/amount-rules.ts';
 import { getCountry } from '@superapp/domain/countries.ts';
-import { DomainError } from '@superapp/domain/errors.ts';
 import { findNearestPlace } from '@superapp/domain/gazetteer.ts';
 import { encodePayCode, REQUEST_CODE_LENGTH, type PayCodeContent } from '@superapp/domain/pay-code.ts';
 import { addMilliseconds, PAYMENT_REQUEST_TTL_MS } from '@superapp/domain/timeouts.ts';
-import { sql } from 'kysely';
 import { runCommand } from '../../command.ts';
-import type { Actor } from '../../context.ts';
-import type { Database, Row } from '../../db/database.ts';
+import type { Row } from '../../db/database.ts';
 import { fetchPageBySequence } from '../../db/pagination.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
 import { generateAlphanumericCode } from '../../random-codes.ts';
 import { getImageUrl } from '../media/media-urls.ts';
 import { getActorMerchantId, getCashbackBps, getOwnMerchant } from '../merchants/merchant-queries.ts';
-import { lockPayment } from '../payments/payment-records.ts';
-import { buildPaymentView, selectPaymentRecords, type PaymentRecord } from '../payments/payment-view.ts';
-import { refundPayment } from '../payments/refund-payment.ts';
+import { buildPaymentView } from '../payments/payment-view.ts';
+import { refundPayer } from '../payments/refund-payment.ts';
+import { getCounterPayment, selectCounterPayments } from './counter-payments.ts';
 import { payMerchant, resolvePayCode } from './pay-merchant.ts';
 
 function buildPayCode(
@@ -28,21 +25,6 @@ function buildPayCode(
     payCode: encodePayCode({ ...merchant, merchantCode: merchant.payCode, city, currency, request }),
     shortCode: request?.code ?? merchant.payCode,
   };
-}
-
-function selectCounterPayments(db: Database, actor: Actor): ReturnType<typeof selectPaymentRecords> {
-  return selectPaymentRecords(db)
-    .where('merchantId', '=', getActorMerchantId(actor))
-    .where('purpose', '=', sql.lit('merchant_payment' as const))
-    .where('status', '=', 'captured');
-}
-
-function getCounterPayment(db: Database, actor: Actor, paymentId: string): Promise<PaymentRecord> {
-  return selectCounterPayments(db, actor)
-    .where('id', '=', paymentId)
-    .executeTakeFirstOrThrow(
-      () => new DomainError('not_found', `paymentId=${paymentId} is not a pay-code payment of the caller's merchant`),
-    );
 }
 
 export const MERCHANT_PAYMENT_HANDLERS = {
@@ -73,7 +55,7 @@ export const MERCHANT_PAYMENT_HANDLERS = {
     return { id: request.id, ...buildPayCode(merchant, request), amount, expiresAt: expiresAt.toISOString() };
   },
   'GET /merchant/payments': ({ context, actor, query }) =>
-    fetchPageBySequence(selectCounterPayments(context.db, actor), 'sequence', query, (record) =>
+    fetchPageBySequence(selectCounterPayments(context.db, getActorMerchantId(actor)), 'sequence', query, (record) =>
       buildPaymentView(record, 'merchant'),
     ),
   async 'POST /merchant/payments/{paymentId}/refunds'(request) {
@@ -83,14 +65,15 @@ export const MERCHANT_PAYMENT_HANDLERS = {
       params: { paymentId },
       body,
     } = request;
+    const merchantId = getActorMerchantId(actor);
     await runCommand(request, paymentId, async (transaction) => {
-      await getCounterPayment(transaction.db, actor, paymentId);
-      await refundPayment(transaction, await lockPayment(transaction, paymentId), {
+      await getCounterPayment(transaction.db, paymentId, merchantId);
+      await refundPayer(transaction, paymentId, {
         ...body,
         createdBy: actor.userId,
-        fundingAccount: { account: 'merchant', ownerId: getActorMerchantId(actor) },
+        fundingAccount: { account: 'merchant', ownerId: merchantId },
       });
     });
-    return buildPaymentView(await getCounterPayment(context.db, actor, paymentId), 'merchant');
+    return buildPaymentView(await getCounterPayment(context.db, paymentId, merchantId), 'merchant');
   },
 } satisfies Partial<RouteHandlers>;

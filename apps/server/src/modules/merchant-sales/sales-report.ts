@@ -11,6 +11,7 @@ const TOTAL_BY_LINE_TYPE: Partial<Record<StatementLineType, keyof SalesReport['t
   refund: 'refunds',
   payout: 'payouts',
   debt_collection: 'payouts',
+  settlement_reversal: 'payouts',
 };
 
 export async function getSalesReport(db: Database, period: StatementPeriod): Promise<SalesReport> {

@@ -38,6 +38,7 @@ export function selectStatementLines({
     SELECT entry.sequence, entry.amount, entry.created_at, orders.number AS order_number,
       CASE kind
         WHEN 'order_settlement' THEN 'order'
+        WHEN 'settlement_reversal' THEN kind
         WHEN 'capture' THEN CASE WHEN amount > 0 THEN 'counter_payment' ELSE 'cashback' END
         WHEN 'refund' THEN CASE WHEN amount > 0 THEN 'cashback_reversal' ELSE 'refund' END
         ELSE CASE WHEN amount > 0 THEN 'debt_collection' ELSE 'payout' END

@@ -35,7 +35,12 @@ export async function endOrder(
   actor: OrderActor,
   changes: OrderChanges = {},
 ): Promise<void> {
-  const order = await transitionOrder(transaction, activeOrder, action, actor, changes);
+  // The platform pays the merchant for a ready order, so a merchant and a customer could collude. Operations reviews each case.
+  const requiresReview = actor.role === 'customer' && activeOrder.readyAt !== null;
+  const order = await transitionOrder(transaction, activeOrder, action, actor, {
+    ...changes,
+    ...(requiresReview && { attentionReason: 'cancelled_when_ready' }),
+  });
   const isDelivered = order.status === 'delivered';
   const settlementAmount = isDelivered ? order.total : order.cancellationFee;
   const cashCollectorId = isDelivered ? order.courierId : null;

@@ -79,6 +79,7 @@ async function buildOrder(
     commissionBps: 0,
     cashbackBps: 0,
     ...draft.columns,
+    ...draft.getZoneColumns?.(zone),
     items: quote.items,
     pickup: normalizePlace(draft.pickup),
     dropoff: normalizePlace(request.dropoff),

@@ -83,6 +83,30 @@ export async function refundPayment(
   if (isCardRefund) transaction.enqueueJob({ name: 'send_refund', data: { refundId } });
 }
 
+/**
+ * A refund by an admin or a merchant. The share lock blocks the payer's deletion until the commit. A deleted payer can
+ * be refunded only to a card, and `reason` is dropped, because no later deletion would erase it. Returns the stored reason.
+ */
+export async function refundPayer(
+  transaction: Transaction,
+  paymentId: string,
+  request: RefundRequest,
+): Promise<string> {
+  const { db } = transaction;
+  const { deleted } = await db
+    .selectFrom('users')
+    .select('deleted')
+    .where('id', '=', db.selectFrom('payments').select('userId').where('payments.id', '=', paymentId))
+    .forShare()
+    .executeTakeFirstOrThrow();
+  const payment = await lockPayment(transaction, paymentId);
+  if (deleted && !requiresGateway(payment))
+    throw new DomainError('recipient_deleted', `The payer of paymentId=${paymentId} is deleted and has no wallet`);
+  const reason = deleted ? '' : request.reason;
+  await refundPayment(transaction, payment, { ...request, reason });
+  return reason;
+}
+
 /** Job: sends a card refund to the gateway. If the gateway refuses it, the amount goes to the wallet. */
 export async function sendRefund(context: ServerContext, refundId: string): Promise<void> {
   const { status, paymentId, amount } = await context.db

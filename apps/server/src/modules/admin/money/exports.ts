@@ -3,9 +3,10 @@ import type { RouteQuery } from '@superapp/domain/contract/index.ts';
 import type { Page } from '@superapp/domain/contract/primitives.ts';
 import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
 import { getRangeBounds } from '@superapp/domain/date-range.ts';
-import { SETTLEMENT_KINDS, type SettlementKind } from '@superapp/domain/enums.ts';
+import { SETTLEMENT_AUDIT_ACTIONS } from '@superapp/domain/enums.ts';
 import { getWallClock } from '@superapp/domain/local-time.ts';
 import { formatDecimalAmount } from '@superapp/domain/money.ts';
+import { isSettlementKind } from '@superapp/domain/settlement.ts';
 import type { ServerContext } from '../../../context.ts';
 import type { RawResponse } from '../../../http/route-handlers.ts';
 import { createCsvResponse } from '../../../spreadsheets/write-csv.ts';
@@ -24,6 +25,10 @@ const TEXTS = {
     debt_collection: 'Debt collected',
     float_issue: 'Float issued',
     cash_remittance: 'Cash remitted',
+    payout_reversed: 'Payout reversed',
+    debt_collection_reversed: 'Debt collection reversed',
+    float_issue_reversed: 'Float reversed',
+    cash_remittance_reversed: 'Cash remittance reversed',
   },
   es: {
     balanceHeader: ['Tipo', 'Nombre', 'Contacto o código', 'Moneda', 'Saldo', 'Efectivo en mano'],
@@ -34,6 +39,10 @@ const TEXTS = {
     debt_collection: 'Deuda cobrada',
     float_issue: 'Fondo entregado',
     cash_remittance: 'Efectivo recibido',
+    payout_reversed: 'Pago anulado',
+    debt_collection_reversed: 'Cobro de deuda anulado',
+    float_issue_reversed: 'Entrega de fondo anulada',
+    cash_remittance_reversed: 'Recepción de efectivo anulada',
   },
 };
 
@@ -89,11 +98,11 @@ export async function exportSettlements(
   const { startsAt, endsAt } = getRangeBounds(query, country);
   const entries = await selectAuditRows(db)
     .where('country', '=', country)
-    .where('action', 'in', SETTLEMENT_KINDS)
+    .where('action', 'in', SETTLEMENT_AUDIT_ACTIONS)
     .where('createdAt', '>=', startsAt)
     .where('createdAt', '<', endsAt)
     .orderBy('sequence')
-    .$narrowType<{ action: SettlementKind }>()
+    .$narrowType<{ action: (typeof SETTLEMENT_AUDIT_ACTIONS)[number] }>()
     .execute();
   return createCsvResponse(`settlements-${country}.csv`, [
     texts.settlementHeader,
@@ -103,7 +112,7 @@ export async function exportSettlements(
       entry.merchantId ? texts.merchant : texts.courier,
       entry.label ?? entry.userName,
       getCountry(country).currency,
-      formatDecimalAmount(entry.amount ?? 0),
+      formatDecimalAmount((isSettlementKind(entry.action) ? 1 : -1) * (entry.amount ?? 0)),
       entry.note,
       entry.adminName,
     ]),

@@ -3,11 +3,15 @@ import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
 import type { SettlementKind } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { sumAmounts } from '@superapp/domain/money.ts';
-import { getMaxSettlementAmount } from '@superapp/domain/settlement.ts';
+import { getMaxSettlementAmount, isSettlementKind } from '@superapp/domain/settlement.ts';
+import { requireColumn } from '../../../require-field.ts';
+import { acquireNamedLock } from '../../../transaction.ts';
 import { selectAccountBalance, selectCourierCashBalance } from '../../ledger/balances.ts';
+import type { LedgerEntry } from '../../ledger/ledger-entry.ts';
 import { postLedgerTransaction } from '../../ledger/post-ledger-transaction.ts';
 import { ORDER_TYPE_POLICIES } from '../../orders/policies/index.ts';
 import type { AdminActions, AdminTransaction, AuditRecord } from '../admin-action.ts';
+import { selectAuditRows } from '../audit-log.ts';
 import { getMerchant, lockCourier } from '../partners/partner-queries.ts';
 import { lockActiveOrders } from '../partners/suspension.ts';
 
@@ -25,6 +29,17 @@ interface LockedPartner {
   country: CountryCode;
   /** Cash that a courier's current job needs, and that cannot be remitted. */
   reservedCash?: number;
+}
+
+function createBankTransferEntries(
+  account: LockedPartner['account'] | 'courier_cash',
+  ownerId: string,
+  amount: number,
+): LedgerEntry[] {
+  return [
+    { account, ownerId, amount },
+    { account: 'bank', amount: -amount },
+  ];
 }
 
 async function recordSettlement(
@@ -59,12 +74,49 @@ async function recordSettlement(
     kind,
     referenceId: transaction.auditEntryId,
     currency,
-    entries: [
-      { account: rule.account ?? account, ownerId, amount: rule.sign * amount },
-      { account: 'bank', amount: -rule.sign * amount },
-    ],
+    entries: createBankTransferEntries(rule.account ?? account, ownerId, rule.sign * amount),
   });
   return { action: kind, country, amount, note: reference };
+}
+
+/** Posts the opposite entries. No balance limits it, because it records that the money never moved. */
+async function reverseSettlement(
+  transaction: AdminTransaction,
+  settlementId: string,
+  reason: string,
+): Promise<AuditRecord> {
+  const { db } = transaction;
+  await acquireNamedLock(transaction, `settlement:${settlementId}`);
+  const settlement = await selectAuditRows(db).where('id', '=', settlementId).executeTakeFirst();
+  if (!settlement || !isSettlementKind(settlement.action))
+    throw new DomainError('not_found', `settlementId=${settlementId} is not a settlement`);
+  if (settlement.isReversed)
+    throw new DomainError('already_processed', `settlementId=${settlementId} is already reversed`);
+
+  const { country, userId, merchantId, label, amount } = settlement;
+  const isCourierDeleted = userId !== null && (await lockCourier(transaction, userId)).deleted;
+  const rule = POSTING_RULES[settlement.action];
+  await postLedgerTransaction(transaction, {
+    kind: 'settlement_reversal',
+    referenceId: settlementId,
+    currency: getCountry(country).currency,
+    entries: createBankTransferEntries(
+      rule.account ?? (merchantId ? 'merchant' : 'courier'),
+      merchantId ?? requireColumn(settlement, 'userId'),
+      -rule.sign * requireColumn(settlement, 'amount'),
+    ),
+  });
+  const note = isCourierDeleted ? null : reason;
+  return {
+    action: `${settlement.action}_reversed`,
+    country,
+    userId,
+    merchantId,
+    label,
+    amount,
+    recordId: settlementId,
+    note,
+  };
 }
 
 export const SETTLEMENT_ACTIONS = {
@@ -85,4 +137,7 @@ export const SETTLEMENT_ACTIONS = {
     );
     return { ...record, userId: courierId, note: deleted ? null : record.note };
   },
+
+  'POST /admin/settlements/{settlementId}/reverse': (transaction, { params, body }) =>
+    reverseSettlement(transaction, params.settlementId, body.reason),
 } satisfies Partial<AdminActions>;

@@ -1,16 +1,16 @@
 import type { LiveMap, OrderSummary, Workload } from '@superapp/domain/contract/admin-orders.ts';
 import type { RouteQuery } from '@superapp/domain/contract/index.ts';
 import type { Page } from '@superapp/domain/contract/primitives.ts';
-import { COUNTRY_CODES, type CountryCode } from '@superapp/domain/countries.ts';
+import type { CountryCode } from '@superapp/domain/countries.ts';
 import type { AttentionReason } from '@superapp/domain/enums.ts';
 import { addMilliseconds, MINUTE_MS, POSITION_DISPATCH_MAX_AGE_MS } from '@superapp/domain/timeouts.ts';
 import { sql, type NotNull, type RawBuilder, type SqlBool } from 'kysely';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { ServerContext } from '../../../context.ts';
 import { matchAnyId, type Database } from '../../../db/database.ts';
 import { fetchPageBySequence } from '../../../db/pagination.ts';
+import { normalizeTypedCode } from '../../../random-codes.ts';
 import { requireColumn } from '../../../require-field.ts';
-import { selectUserName } from '../contacts.ts';
+import { findUserIdsByContact, selectUserName } from '../contacts.ts';
 
 /** A ready order is flagged after this long without an offer. */
 const NO_OFFER_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -34,16 +34,9 @@ function buildFlaggedCondition(now: Date): RawBuilder<SqlBool> {
     UNION ALL SELECT id FROM orders WHERE ${buildUnofferedCondition(now)}))`;
 }
 
-/** A phone number without a calling code is read in the numbering plan of each country. */
 async function buildOrderSearchCondition(db: Database, search: string): Promise<RawBuilder<SqlBool>> {
-  const phones = COUNTRY_CODES.map((country) => parsePhoneNumberFromString(search, country)?.number ?? '');
-  const users = await db
-    .selectFrom('users')
-    .select('id')
-    .where(({ or, eb }) => or([eb('phone', 'in', phones), eb('email', '=', search.toLowerCase())]))
-    .execute();
-  const anyUserId = matchAnyId(users.map(({ id }) => id));
-  const orderNumber = search.replace(/[#\s-]/g, '').toUpperCase();
+  const anyUserId = matchAnyId(await findUserIdsByContact(db, search));
+  const orderNumber = normalizeTypedCode(search);
   return sql`id = ANY(ARRAY(
     SELECT id FROM orders WHERE number = ${orderNumber} OR customer_id = ${anyUserId} OR courier_id = ${anyUserId}))`;
 }

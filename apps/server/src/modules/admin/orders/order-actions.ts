@@ -8,9 +8,8 @@ import { postLedgerTransaction } from '../../ledger/post-ledger-transaction.ts';
 import { endOrder } from '../../orders/end-order.ts';
 import type { OrderRow } from '../../orders/policies/order-type-policy.ts';
 import { lockOrder, transitionOrder, updateOrder } from '../../orders/transition-order.ts';
-import { requiresGateway } from '../../payments/payment-methods.ts';
 import { lockPayment } from '../../payments/payment-records.ts';
-import { refundPayment } from '../../payments/refund-payment.ts';
+import { refundPayer } from '../../payments/refund-payment.ts';
 import type { AdminActions, AuditRecord } from '../admin-action.ts';
 import { getFailedDeliveryCharge } from './order-detail.ts';
 import { reassignOrder } from './reassignment.ts';
@@ -32,10 +31,6 @@ async function lockOrderWithCustomer(
     .forShare()
     .executeTakeFirst();
   return { order: await lockOrder(transaction, orderId), isCustomerDeleted: customer?.deleted === true };
-}
-
-function createCustomerDeletedError(order: OrderRow): DomainError {
-  return new DomainError('recipient_deleted', `The customer of orderId=${order.id} is deleted and has no wallet`);
 }
 
 function getFundingAccount(order: OrderRow, bearer: RefundBearer): AccountReference {
@@ -69,18 +64,15 @@ export const ORDER_ACTIONS = {
   async 'POST /admin/orders/{orderId}/refunds'(transaction, { params, body }) {
     const { admin } = transaction;
     const { paymentId, amount, bearer } = body;
-    const { order, isCustomerDeleted } = await lockOrderWithCustomer(transaction, params.orderId);
+    const { order } = await lockOrderWithCustomer(transaction, params.orderId);
     const payment = await lockPayment(transaction, paymentId);
     if (payment.orderId !== order.id)
       throw new DomainError('not_found', `paymentId=${paymentId} is not a payment of orderId=${order.id}`, {
         field: 'paymentId',
       });
-    if (isCustomerDeleted && !requiresGateway(payment)) throw createCustomerDeletedError(order);
-    // No later deletion would erase the text.
-    const reason = isCustomerDeleted ? '' : body.reason;
-    await refundPayment(transaction, payment, {
+    const reason = await refundPayer(transaction, paymentId, {
       amount,
-      reason,
+      reason: body.reason,
       createdBy: admin.userId,
       fundingAccount: getFundingAccount(order, bearer),
     });
@@ -103,7 +95,8 @@ export const ORDER_ACTIONS = {
     const charge = await getFailedDeliveryCharge(transaction.db, order);
     if (!charge) throw new DomainError('invalid_transition', `orderId=${orderId} is not a chargeable failed delivery`);
     if (charge.isCharged) throw new DomainError('already_processed', `orderId=${orderId} is already charged`);
-    if (isCustomerDeleted) throw createCustomerDeletedError(order);
+    if (isCustomerDeleted)
+      throw new DomainError('recipient_deleted', `The customer of orderId=${orderId} is deleted and has no wallet`);
     const { amount } = charge;
     await postLedgerTransaction(transaction, {
       kind: 'failed_delivery_charge',

@@ -33,6 +33,7 @@ export const CASH_POLICY: OrderTypePolicy = {
     return {
       pickup: request.dropoff,
       columns: { type: 'cash', cashAmount },
+      getZoneColumns: (zone) => ({ dailyCashLimit: zone.cashLimits.dailyMaximum }),
       calculateCharges(zone) {
         assertAmountInRange('cashAmount', cashAmount, zone.cashLimits, currency);
         return calculateTariffCharges(zone, 'cash', 0, cashAmount);

@@ -25,6 +25,8 @@ export interface OrderSpecification {
   /** It selects the zone. */
   pickup: Place;
   columns: Pick<OrderRow, 'type'> & Partial<Pick<OrderRow, TypeSpecificColumn>>;
+  /** The zone settings of which an order of this type keeps a copy. */
+  getZoneColumns?(zone: Zone): Partial<Pick<OrderRow, 'dailyCashLimit'>>;
   /** Throws if the request is outside the zone's limits. */
   calculateCharges(zone: Zone, distanceMeters: number): OrderCharges;
   /** Throws if the customer has used up an allowance. In a transaction, it reserves the allowance until the commit. */
