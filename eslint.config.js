@@ -1,7 +1,9 @@
 import javascript from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { join } from 'node:path';
 import typescript from 'typescript-eslint';
+import { listDirectoryCycles } from './scripts/list-directory-cycles.js';
 
 const SERVER_SOURCES = [
   'packages/**/*.ts',
@@ -24,6 +26,9 @@ const IMPORT_BOUNDARIES = [
     target: ['api', 'i18n', 'platform', 'state', 'ui'].map((name) => `./apps/mobile/src/${name}`),
     from: './apps/mobile/src/features',
   },
+  ...['apps/server/src/modules', 'apps/mobile/src/features'].flatMap((path) =>
+    listDirectoryCycles(join(import.meta.dirname, path)),
+  ),
 ];
 
 const BUNDLE_RESTRICTIONS = [

@@ -1,4 +1,5 @@
 import { DomainError } from '@superapp/domain/errors.ts';
+import type { Point } from '@superapp/domain/geo.ts';
 
 /** Returns a request field that the contract marks optional but that this case needs. */
 export function requireField<Input, Field extends keyof Input & string>(
@@ -18,4 +19,9 @@ export function requireColumn<SourceRow extends { id: string }, Column extends k
   const value = row[column];
   if (value === undefined || value === null) throw new Error(`Column ${column} of row id=${row.id} is null`);
   return value;
+}
+
+export function getOptionalPoint(query: Partial<Point>): Point | undefined {
+  if (query.lat === undefined && query.lng === undefined) return undefined;
+  return { lat: requireField(query, 'lat'), lng: requireField(query, 'lng') };
 }

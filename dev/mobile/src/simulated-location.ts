@@ -10,7 +10,7 @@ import { gpsModeAtom, isDrivingAtom } from './dev-state.ts';
 const UPDATE_INTERVAL_MS = 2000;
 const DISTANCE_PER_UPDATE_KM = 0.12;
 
-/** A GPS that stands in the capital of the signed-in user's country, and obeys the dev panel. */
+/** A location provider that the dev panel controls. It defaults to the capital of the signed-in user's country. */
 export function createSimulatedLocation(
   { apiUrl, deviceCountry, location }: AppServices,
   store: Store,

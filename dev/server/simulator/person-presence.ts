@@ -3,7 +3,7 @@ import { calculateDistanceKm } from '@superapp/domain/geo.ts';
 import { POSITION_DISPATCH_MAX_AGE_MS } from '@superapp/domain/timeouts.ts';
 import type { ServerContext } from '@superapp/server/context.ts';
 import type { Row } from '@superapp/server/db/database.ts';
-import { getBearerToken } from '@superapp/server/http/register-routes.ts';
+import { getBearerToken } from '@superapp/server/http/bearer-token.ts';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import type { DemoCity } from '../demo/cities.ts';

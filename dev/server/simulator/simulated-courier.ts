@@ -100,7 +100,7 @@ export class SimulatedCourier extends SimulatedUser {
     const message = (await this.client.request('GET /orders/{orderId}/messages', { params })).items.at(-1);
     if (!courierId || !message || message.senderId === courierId) return;
     await this.client.request('POST /orders/{orderId}/messages/mark-read', { params, body: { messageId: message.id } });
-    const body = { courierId, text: CHAT_REPLIES[country === 'JM' ? 'en' : 'es'] };
+    const body = { courierId, text: CHAT_REPLIES[MARKETS[country].language] };
     await this.client.request('POST /orders/{orderId}/messages', { params, body });
   }
 

@@ -11,6 +11,8 @@ export interface OrderTypeTraits {
   allowsPhotoProof: boolean;
   /** `order`: subtotal and delivery fee. `delivery_fee`: the subtotal is the customer's own money. */
   discountScope: 'order' | 'delivery_fee' | 'none';
+  /** If false, the subtotal is cash that the courier pays out for the customer, and not a sale. */
+  isSubtotalSale: boolean;
   /** Whether the customer can create a link with which anyone follows the courier. */
   isShareable: boolean;
   /** If true, the order becomes `delivered` only after its payment has been captured. */
@@ -24,6 +26,7 @@ const MERCHANT_ORDER_TRAITS: OrderTypeTraits = {
   codeStep: 'deliver',
   allowsPhotoProof: true,
   discountScope: 'order',
+  isSubtotalSale: true,
   isShareable: true,
   requiresCaptureBeforeDelivery: false,
 };
@@ -32,7 +35,7 @@ export const ORDER_TYPE_TRAITS: Record<OrderType, OrderTypeTraits> = {
   delivery: MERCHANT_ORDER_TRAITS,
   shop: MERCHANT_ORDER_TRAITS,
   ride: { ...MERCHANT_ORDER_TRAITS, hasMerchantStep: false, codeStep: 'pickup', allowsPhotoProof: false },
-  errand: { ...MERCHANT_ORDER_TRAITS, hasMerchantStep: false, discountScope: 'delivery_fee' },
+  errand: { ...MERCHANT_ORDER_TRAITS, hasMerchantStep: false, discountScope: 'delivery_fee', isSubtotalSale: false },
   cash: {
     hasMerchantStep: false,
     hasPickupLeg: false,
@@ -40,6 +43,7 @@ export const ORDER_TYPE_TRAITS: Record<OrderType, OrderTypeTraits> = {
     codeStep: 'deliver',
     allowsPhotoProof: false,
     discountScope: 'none',
+    isSubtotalSale: false,
     // A forwarded link would reveal where a courier who carries cash is.
     isShareable: false,
     requiresCaptureBeforeDelivery: true,

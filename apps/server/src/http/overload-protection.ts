@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Redis } from 'ioredis';
 import type pg from 'pg';
 import type { ServerContext } from '../context.ts';
-import { getBearerToken } from './register-routes.ts';
+import { getBearerToken } from './bearer-token.ts';
 
 /** These arrive without a token from many phones behind one carrier address, or from the acquirer. */
 const UNLIMITED_ROUTES = new Set<string | undefined>([

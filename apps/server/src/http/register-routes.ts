@@ -9,6 +9,7 @@ import Type from 'typebox';
 import type { Command } from '../command.ts';
 import type { Actor, ServerContext } from '../context.ts';
 import { authenticateToken } from '../modules/auth/sessions.ts';
+import { getBearerToken } from './bearer-token.ts';
 import { RawResponse, type RouteHandlers } from './route-handlers.ts';
 
 const ErrorResponse = Type.Object(
@@ -27,10 +28,6 @@ const IdempotencyHeaders = Type.Object({
     }),
   ),
 });
-
-export function getBearerToken(request: FastifyRequest): string | undefined {
-  return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-}
 
 function buildSchema(
   path: string,

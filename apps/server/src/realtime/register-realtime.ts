@@ -14,7 +14,7 @@ export async function registerRealtime(app: FastifyInstance, context: ServerCont
     options: { maxPayload: context.config.maxSocketMessageBytes },
     // A protocol violation is the client's fault, and `ws` has already closed the socket with the matching code.
     errorHandler: (error, _socket, request) => request.log.info({ err: error }, 'Socket failed'),
-    // Waiting for a phone on a dead link to answer a close frame would stall the shutdown.
+    // Waiting for an unreachable client to answer a close frame would stall the shutdown.
     preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
   app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) =>

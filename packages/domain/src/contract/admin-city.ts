@@ -2,6 +2,7 @@ import Type, { type Static } from 'typebox';
 import { ORDER_TYPES, PROMOTION_KINDS, PROMOTION_ORDER_TYPES, type OrderType } from '../enums.ts';
 import { LIMITS } from '../limits.ts';
 import { BASIS_POINTS_PER_UNIT } from '../money.ts';
+import { TARIFF_NAMES, type TariffName } from '../pricing.ts';
 import { PROMO_CODE_PATTERN } from '../promotions.ts';
 import { ADMIN_ACTION, AdminListQuery, CountryQuery } from './audit.ts';
 import {
@@ -22,18 +23,16 @@ import { ADMIN, type RouteDefinitions } from './route.ts';
 
 const Tariff = createInput({ base: Amount, perKm: Amount, serviceFee: Amount });
 
+const TARIFF_FIELDS = Object.fromEntries(TARIFF_NAMES.map((name) => [name, Tariff])) as Record<
+  TariffName,
+  typeof Tariff
+>;
+
 const ZoneInput = createInput({
   name: createText(LIMITS.nameLength),
   area: Type.Array(createInput(POINT_FIELDS), { minItems: 3, maxItems: LIMITS.zoneVertices }),
   services: Type.Array(createEnum(ORDER_TYPES), { uniqueItems: true, maxItems: ORDER_TYPES.length }),
-  tariffs: createInput({
-    delivery: Tariff,
-    shop: Tariff,
-    errand: Tariff,
-    cash: Tariff,
-    standard: Tariff,
-    luxury: Tariff,
-  }),
+  tariffs: createInput(TARIFF_FIELDS),
   cashLimits: createInput({
     step: PositiveAmount,
     minimum: PositiveAmount,

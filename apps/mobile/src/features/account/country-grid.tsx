@@ -6,7 +6,10 @@ import { RadioCard } from '../../ui/radio-card.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Flag } from '../sign-in/country-sheet.tsx';
 
-const COUNTRY_ROWS = [COUNTRIES.slice(0, 3), COUNTRIES.slice(3)];
+const COLUMN_COUNT = 3;
+const COUNTRY_ROWS = Array.from({ length: Math.ceil(COUNTRIES.length / COLUMN_COUNT) }, (_, rowIndex) =>
+  COUNTRIES.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+);
 
 interface CountryGridProps {
   label: string;

@@ -1,5 +1,6 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
+import { isPassengerOrder } from '@superapp/domain/order-types.ts';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
@@ -13,7 +14,7 @@ export function OrderAmounts({ order }: { order: PricedOrder }): ReactNode {
   const translate = useOrderTexts();
   const formatAmount = (amount: number): string => formatMoney(amount, order.currency);
   const subtotalLabel = translate(typeof order.receiptAmount === 'number' ? 'receiptAmount' : `subtotal.${order.type}`);
-  const feeLabel = translate(order.type === 'ride' ? 'baseFare' : 'deliveryFee');
+  const feeLabel = translate(isPassengerOrder(order) ? 'baseFare' : 'deliveryFee');
   return (
     <Stack gap={8}>
       {order.subtotal > 0 && <ValueRow label={subtotalLabel} value={formatAmount(order.subtotal)} />}

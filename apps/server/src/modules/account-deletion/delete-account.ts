@@ -45,7 +45,7 @@ async function findDeletionBlocker(
     .having(sumColumn('amount'), '<', 0)
     .executeTakeFirst();
   if (heldCash) return 'courier_holds_cash';
-  // A top-up that completed after the deletion would credit a wallet that nobody can reach.
+  // A top-up that completed after the deletion would credit a closed wallet.
   const unfinishedPayment = await db
     .selectFrom('payments')
     .select('id')

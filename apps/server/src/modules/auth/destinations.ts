@@ -3,7 +3,7 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { EMAIL_RULE } from '@superapp/domain/field-rules.ts';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { createHmac } from 'node:crypto';
-import type { ServerContext } from '../../context.ts';
+import type { ServerContext, Transaction } from '../../context.ts';
 
 /** Where a sign-in code goes. `kind` is also the column of `users` that stores `address`. */
 export interface Destination {
@@ -51,4 +51,18 @@ export function createKeyedHash(
   value: string,
 ): string {
   return createHmac('sha256', config.hashSecret).update(`${purpose}:${value}`).digest('base64url');
+}
+
+/** Returns when the block on a deleted account's destination ends, or undefined if it is not blocked. */
+export async function findDeletionBlockEnd(
+  { context, db, now }: Transaction,
+  { address }: Destination,
+): Promise<Date | undefined> {
+  const deletion = await db
+    .selectFrom('deletedDestinations')
+    .select('expiresAt')
+    .where('destinationHash', '=', createKeyedHash(context, 'destination', address))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  return deletion?.expiresAt;
 }

@@ -1,4 +1,3 @@
-import { getCountry, type Country } from '@superapp/domain/countries.ts';
 import type { UserRole } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { addMilliseconds, SESSION_TTL_MS } from '@superapp/domain/timeouts.ts';
@@ -44,10 +43,4 @@ export async function authenticateToken(
 export async function revokeSession({ db, eventBus }: ServerContext, actor: Actor): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', actor.sessionId).execute();
   eventBus.publish({ type: 'account', userId: actor.userId });
-}
-
-export function getActorCountry(actor: Actor): Country {
-  if (!actor.country)
-    throw new DomainError('country_required', `userId=${actor.userId} has no country; set it with PATCH /me`);
-  return getCountry(actor.country);
 }

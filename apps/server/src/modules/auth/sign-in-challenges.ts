@@ -3,7 +3,7 @@ import { LIMITS } from '@superapp/domain/limits.ts';
 import { SECOND_MS, SIGN_IN_FAILURE_WINDOW_MS } from '@superapp/domain/timeouts.ts';
 import type { ServerContext, Transaction } from '../../context.ts';
 import type { Row } from '../../db/database.ts';
-import { createKeyedHash, type Destination } from './destinations.ts';
+import { createKeyedHash, findDeletionBlockEnd, type Destination } from './destinations.ts';
 
 export function hashSignInCode(context: ServerContext, destination: Destination, code: string): string {
   return createKeyedHash(context, 'code', `${destination.address}:${code}`);
@@ -56,17 +56,12 @@ export async function consumeSignInCode(
   }
   await challengeUpdate.set({ codeHash: null, failureCount: 0, lastFailureAt: null }).execute();
 
-  const deletion = await db
-    .selectFrom('deletedDestinations')
-    .select('expiresAt')
-    .where('destinationHash', '=', destinationHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+  const blockEnd = await findDeletionBlockEnd(transaction, destination);
   return (
-    deletion &&
+    blockEnd &&
     new DomainError(
       'account_deleted',
-      `This ${destination.kind} belongs to a deleted account until ${deletion.expiresAt.toISOString()}`,
+      `This ${destination.kind} belongs to a deleted account until ${blockEnd.toISOString()}`,
     )
   );
 }

@@ -1,9 +1,10 @@
 import { REFERENCE_AMOUNTS } from '@superapp/domain/amount-rules.ts';
 import { getCountry, type Language } from '@superapp/domain/countries.ts';
 import { formatDecimalAmount } from '@superapp/domain/money.ts';
+import { getActorMerchantId } from '../../actor.ts';
 import type { RawResponse, RouteHandlers } from '../../http/route-handlers.ts';
 import { createCsvResponse } from '../../spreadsheets/write-csv.ts';
-import { getActorMerchantId, getOwnMerchant } from '../merchants/merchant-queries.ts';
+import { getOwnMerchant } from '../merchants/merchant-queries.ts';
 import { CATALOGUE_COLUMNS, formatItemRow } from './columns.ts';
 import { importCatalogue } from './import-catalogue.ts';
 import { listCatalogueItems } from './load-catalogue.ts';

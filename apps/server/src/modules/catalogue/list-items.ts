@@ -8,8 +8,9 @@ import type { Actor } from '../../context.ts';
 import { matchAnyId, type Database, type Row } from '../../db/database.ts';
 import { buildPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../db/pagination.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
+import { getOptionalPoint } from '../../require-field.ts';
 import { getImageUrl } from '../media/media-urls.ts';
-import { buildNearbyFilter, getOptionalPoint } from '../merchants/list-merchants.ts';
+import { buildNearbyFilter } from '../merchants/list-merchants.ts';
 import { listNearbyMerchants } from '../merchants/merchant-queries.ts';
 
 /** A search across merchants covers this many of the nearest matching ones. */

@@ -4,7 +4,8 @@ import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import type { Actor, ServerContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { defineBatchedOperation, defineLookup } from '../../db/statements.ts';
-import { getOptionalPoint } from '../merchants/list-merchants.ts';
+import { getOptionalPoint } from '../../require-field.ts';
+import { expireOpenOffers } from './open-offers.ts';
 import {
   JOB_PARTIES,
   writeCourierStates,
@@ -70,7 +71,7 @@ function parsePosition(report: PositionReport, nowMs: number): CourierStateChang
   return { lat: point.lat, lng: point.lng, heading: report.heading ?? 0, recordedAtMs: Math.min(reportedAtMs, nowMs) };
 }
 
-/** A report without `online` comes from the socket. Nobody awaits it, so it joins a larger batch. */
+/** A report without `online` comes from the socket. No client awaits its result, so it joins a larger batch. */
 export async function updateCourierState(
   { db, clock, eventBus }: ServerContext,
   { userId }: Pick<Actor, 'userId'>,
@@ -88,11 +89,7 @@ export async function updateCourierState(
   eventBus.publish({ type: 'courier_state', ...courier });
 
   if (online === false) {
-    await db
-      .updateTable('offers')
-      .set({ status: 'expired' })
-      .where(({ and }) => and({ courierId: userId, status: 'open' }))
-      .execute();
+    await expireOpenOffers(db, userId);
     eventBus.publish({ type: 'offers', userId });
   }
   return courier.state;

@@ -4,8 +4,8 @@ import { getStartOfLocalDay } from '@superapp/domain/local-time.ts';
 import { DAY_MS } from '@superapp/domain/timeouts.ts';
 import { sql } from 'kysely';
 import { selectLocalDate, sumColumn, type Database } from '../../db/database.ts';
+import { summarizeRating } from '../../view-fields.ts';
 import { selectAccountBalance, selectCourierCashBalance } from '../ledger/balances.ts';
-import { summarizeRating } from '../merchants/merchant-view.ts';
 
 const REPORTED_DAY_COUNT = 30;
 

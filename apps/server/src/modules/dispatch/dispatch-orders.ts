@@ -2,12 +2,12 @@ import { addMilliseconds, DISPATCH_TIMEOUT_MS, OFFER_TTL_MS } from '@superapp/do
 import { sql } from 'kysely';
 import type { ServerContext, Transaction } from '../../context.ts';
 import { runTransaction, tryAcquireNamedLock } from '../../transaction.ts';
+import { OPEN_STATUS } from '../couriers/open-offers.ts';
 import type { OrderRow } from '../orders/policies/order-type-policy.ts';
 import { lockOrder, updateOrder } from '../orders/transition-order.ts';
 import { getZone } from '../zones/zone-queries.ts';
 import type { Assignment } from './assignment-problem.ts';
 import { loadDispatchProblem } from './load-dispatch-problem.ts';
-import { OPEN_STATUS } from './offers.ts';
 import { planOffers } from './plan-offers.ts';
 
 /** Orders are not locked while a round is planned, so this omits those that have left dispatch meanwhile. */

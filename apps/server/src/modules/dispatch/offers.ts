@@ -3,11 +3,12 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { countMinutesUntil, estimateEta } from '@superapp/domain/eta.ts';
 import type { Point } from '@superapp/domain/geo.ts';
 import { isAwaitingCourier } from '@superapp/domain/order-transitions.ts';
-import { sql, type NotNull } from 'kysely';
+import type { NotNull } from 'kysely';
 import { estimateRoadDistanceMeters } from '../../adapters/route-estimator.ts';
 import { runCommand, type Command } from '../../command.ts';
 import type { ServerContext } from '../../context.ts';
-import { isUniqueViolation, type Database } from '../../db/database.ts';
+import { isUniqueViolation } from '../../db/database.ts';
+import { expireOpenOffers, OPEN_STATUS } from '../couriers/open-offers.ts';
 import { selectCourierCashBalance } from '../ledger/balances.ts';
 import { calculateCashToCollect, calculateCourierEarnings } from '../orders/order-amounts.ts';
 import { ORDER_TYPE_POLICIES } from '../orders/policies/index.ts';
@@ -17,9 +18,6 @@ import { buildPlannedOrder } from './load-dispatch-problem.ts';
 
 /** About 550 m. An offer reveals a private address only to this precision. */
 const APPROXIMATION_STEPS_PER_DEGREE = 200;
-
-/** A literal, so that the planner can use the partial index on open offers. */
-export const OPEN_STATUS = sql.lit('open' as const);
 
 function approximatePoint({ lat, lng }: Point): Point {
   const roundCoordinate = (degrees: number): number =>
@@ -90,15 +88,6 @@ export async function listOffers({ db, clock }: ServerContext, courierId: string
 
 function createOfferUnavailableError(orderId: string): DomainError {
   return new DomainError('offer_unavailable', `The caller has no open offer for orderId=${orderId}`);
-}
-
-export async function expireOpenOffers(db: Database, courierId: string): Promise<void> {
-  await db
-    .updateTable('offers')
-    .set({ status: 'expired' })
-    .where('courierId', '=', courierId)
-    .where('status', '=', OPEN_STATUS)
-    .execute();
 }
 
 export async function acceptOffer(command: Command, orderId: string): Promise<void> {

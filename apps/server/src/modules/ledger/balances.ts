@@ -12,7 +12,7 @@ const selectWallet = defineStatement<WalletKey, Row<'wallets'>>(
   (_db, { userId, currency }) => sql`SELECT * FROM wallets WHERE user_id = ${userId} AND currency = ${currency}`,
 );
 
-/** Stands in for a wallet that has no row yet. */
+/** The default values of a wallet that has no row yet. */
 export function createEmptyWallet(userId: string, currency: Currency): Row<'wallets'> {
   return { userId, currency, balance: 0, held: 0, outstandingBalance: 0, cashbackEarned: 0 };
 }

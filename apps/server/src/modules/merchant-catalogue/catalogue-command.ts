@@ -1,8 +1,8 @@
 import { DomainError } from '@superapp/domain/errors.ts';
+import { getActorMerchantId } from '../../actor.ts';
 import { runCommand, type Command, type CommandOutcome } from '../../command.ts';
 import type { Transaction } from '../../context.ts';
 import { acquireNamedLock } from '../../transaction.ts';
-import { getActorMerchantId } from '../merchants/merchant-queries.ts';
 
 export interface CatalogueTransaction extends Transaction {
   merchantId: string;

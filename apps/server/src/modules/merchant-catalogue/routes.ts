@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { getActorMerchantId } from '../../actor.ts';
 import { buildSinglePage } from '../../db/pagination.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
 import { listMerchantItems } from '../catalogue/list-items.ts';
 import { storeMerchantImage } from '../media/merchant-images.ts';
-import { getActorMerchantId, getOwnMerchant } from '../merchants/merchant-queries.ts';
+import { getOwnMerchant } from '../merchants/merchant-queries.ts';
 import { runCatalogueCommand } from './catalogue-command.ts';
 import { createItem, deleteItem, getItemView, updateItem } from './items.ts';
 import { createSection, deleteSection, getSection, listSectionsWithCounts, updateSection } from './sections.ts';

@@ -4,14 +4,14 @@ import type { Payment } from '@superapp/domain/contract/payments.ts';
 import { DomainError, type ErrorCode } from '@superapp/domain/errors.ts';
 import { applyRate } from '@superapp/domain/money.ts';
 import { decodePayCode } from '@superapp/domain/pay-code.ts';
-import { sql, type SqlBool } from 'kysely';
+import { getActorCountry } from '../../actor.ts';
 import type { Command } from '../../command.ts';
 import type { Actor, PaymentPurposePolicy } from '../../context.ts';
 import type { Database, Row } from '../../db/database.ts';
 import { requireColumn } from '../../require-field.ts';
-import { getActorCountry } from '../auth/sessions.ts';
 import { getCashbackBps } from '../merchants/merchant-queries.ts';
 import { chargeImmediately } from '../payments/charge-immediately.ts';
+import { IS_PAYMENT_EFFECTIVE } from '../payments/payment-records.ts';
 
 export const MERCHANT_PAYMENT_POLICY: PaymentPurposePolicy = {
   createCreditEntries: (_transaction, payment) => [
@@ -35,7 +35,7 @@ async function getOpenPaymentRequest(db: Database, code: string, now: Date): Pro
     .selectFrom('payments')
     .select('id')
     .where('paymentRequestId', '=', request.id)
-    .where(sql<SqlBool>`status IN ('pending', 'authorised', 'captured')`)
+    .where(IS_PAYMENT_EFFECTIVE)
     .executeTakeFirst();
   if (payment) throw createPayCodeError('pay_code_used', code, 'has already been paid');
   if (request.expiresAt <= now)

@@ -1,11 +1,10 @@
 import type { Merchant } from '@superapp/domain/contract/catalogue.ts';
 import type { RouteQuery } from '@superapp/domain/contract/index.ts';
 import type { Page } from '@superapp/domain/contract/primitives.ts';
-import type { Point } from '@superapp/domain/geo.ts';
+import { getActorCountry } from '../../actor.ts';
 import type { Actor, ServerContext } from '../../context.ts';
 import { buildPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../db/pagination.ts';
-import { requireField } from '../../require-field.ts';
-import { getActorCountry } from '../auth/sessions.ts';
+import { getOptionalPoint } from '../../require-field.ts';
 import { listZones } from '../zones/zone-queries.ts';
 import { listNearbyMerchants, type NearbyMerchant, type NearbyMerchantFilter } from './merchant-queries.ts';
 import { buildMerchantProfile, estimateDelivery } from './merchant-view.ts';
@@ -13,11 +12,6 @@ import { buildMerchantProfile, estimateDelivery } from './merchant-view.ts';
 /** The largest delivery radius, plus the error of the planar approximation. */
 const NEARBY_DISTANCE_KM = 52;
 const WHOLE_COUNTRY_DISTANCE_KM = 1000;
-
-export function getOptionalPoint(query: Partial<Point>): Point | undefined {
-  if (query.lat === undefined && query.lng === undefined) return undefined;
-  return { lat: requireField(query, 'lat'), lng: requireField(query, 'lng') };
-}
 
 /** Without a point, the filter covers the whole country and orders by distance from its capital. */
 export function buildNearbyFilter(actor: Actor, query: RouteQuery<'GET /items'>): NearbyMerchantFilter {

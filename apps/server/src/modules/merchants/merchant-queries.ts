@@ -3,16 +3,14 @@ import type { MerchantCategory, ShopCategory } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { KM_PER_DEGREE, type Point } from '@superapp/domain/geo.ts';
 import { sql, type SqlBool } from 'kysely';
+import { getActorCountry, getActorMerchantId } from '../../actor.ts';
 import type { Actor } from '../../context.ts';
 import { matchAnyId, type Database, type Row } from '../../db/database.ts';
+import { LONGITUDE_SCALE, PLANAR_LOCATION } from '../../db/planar-location.ts';
 import { defineLookup } from '../../db/statements.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
-import { getActorCountry } from '../auth/sessions.ts';
 
-/** Matches the expression of the index `merchants_location`. */
-const LONGITUDE_SCALE = 0.96;
 const COMMON_TEXT_MATCH_COUNT = 2000;
-const MERCHANT_LOCATION = sql`point(lng * ${sql.lit(LONGITUDE_SCALE)}, lat)`;
 
 const findMerchant = defineLookup('id', (db, anyId) => db.selectFrom('merchants').selectAll().where('id', '=', anyId));
 
@@ -32,11 +30,6 @@ export function requireVisibleMerchant<Merchant extends Pick<Row<'merchants'>, '
 
 export async function getVisibleMerchant(db: Database, actor: Actor, merchantId: string): Promise<Row<'merchants'>> {
   return requireVisibleMerchant(await findMerchant(db, merchantId), actor, merchantId);
-}
-
-export function getActorMerchantId({ userId, merchantId }: Actor): string {
-  if (!merchantId) throw new DomainError('forbidden', `userId=${userId} is not staff of a merchant`);
-  return merchantId;
 }
 
 export function getOwnMerchant(db: Database, actor: Actor): Promise<Row<'merchants'>> {
@@ -78,7 +71,7 @@ export async function listNearbyMerchants(
   after?: readonly [planarDistance: number, id: string],
 ): Promise<NearbyMerchant[]> {
   const originPoint = sql`point(${origin.lng * LONGITUDE_SCALE}, ${origin.lat})`;
-  const planarDistance = sql<number>`${MERCHANT_LOCATION} <-> ${originPoint}`;
+  const planarDistance = sql<number>`${PLANAR_LOCATION} <-> ${originPoint}`;
   let query = db
     .selectFrom('merchants')
     .selectAll()

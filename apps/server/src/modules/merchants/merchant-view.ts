@@ -1,5 +1,4 @@
 import type { Merchant } from '@superapp/domain/contract/catalogue.ts';
-import type { RatingSummary } from '@superapp/domain/contract/primitives.ts';
 import { getCountry } from '@superapp/domain/countries.ts';
 import { countMinutesUntil, estimateEta } from '@superapp/domain/eta.ts';
 import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
@@ -9,6 +8,7 @@ import { calculateDistanceFee } from '@superapp/domain/pricing.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { estimateRoadDistanceMeters } from '../../adapters/route-estimator.ts';
 import type { Row } from '../../db/database.ts';
+import { summarizeRating } from '../../view-fields.ts';
 import { getImageUrl } from '../media/media-urls.ts';
 import { findZone, type Zone } from '../zones/zone-queries.ts';
 
@@ -16,19 +16,6 @@ type DeliveryEstimate = Pick<Merchant, 'distanceKm' | 'isInRange' | 'deliveryFee
 
 export function getMerchantOrderType(merchant: Pick<Row<'merchants'>, 'category'>): 'shop' | 'delivery' {
   return merchant.category === 'shop' ? 'shop' : 'delivery';
-}
-
-export function summarizeRating({
-  ratingSum,
-  ratingCount,
-}: {
-  ratingSum: number | null;
-  ratingCount: number | null;
-}): RatingSummary {
-  return {
-    average: ratingCount ? Math.round((10 * (ratingSum ?? 0)) / ratingCount) / 10 : null,
-    count: ratingCount ?? 0,
-  };
 }
 
 /** The route's response schema removes the columns that the caller may not see. */

@@ -1,14 +1,16 @@
 import type { OwnMerchant } from '@superapp/domain/contract/merchant-counter.ts';
 import { getStartOfLocalDay } from '@superapp/domain/local-time.ts';
 import { BASIS_POINTS_PER_UNIT } from '@superapp/domain/money.ts';
+import { getActorMerchantId } from '../../actor.ts';
 import { runCommand } from '../../command.ts';
 import type { Actor, ServerContext } from '../../context.ts';
 import { encodeJson, sumColumn } from '../../db/database.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
+import { getOptionalPoint } from '../../require-field.ts';
 import { lockMerchantImage } from '../media/merchant-images.ts';
 import { listZones } from '../zones/zone-queries.ts';
-import { getOptionalPoint, listMerchants } from './list-merchants.ts';
-import { getActorMerchantId, getOwnMerchant, getVisibleMerchant } from './merchant-queries.ts';
+import { listMerchants } from './list-merchants.ts';
+import { getOwnMerchant, getVisibleMerchant } from './merchant-queries.ts';
 import { buildMerchantProfile, estimateDelivery } from './merchant-view.ts';
 
 async function getOwnMerchantView({ db, clock }: ServerContext, actor: Actor): Promise<OwnMerchant> {

@@ -5,6 +5,7 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { calculateCancellationFee } from '@superapp/domain/pricing.ts';
 import { sql, type SqlBool } from 'kysely';
 import { chargeImmediately, type Funding } from '../payments/charge-immediately.ts';
+import { IS_PAYMENT_EFFECTIVE } from '../payments/payment-records.ts';
 import { endOrder } from './end-order.ts';
 import { lockOrderForAction, type OrderCommand, type OrderStep } from './order-command.ts';
 import { updateOrder } from './transition-order.ts';
@@ -66,7 +67,7 @@ export function tipCourier(command: OrderCommand<Funding>): Promise<Payment> {
       .selectFrom('payments')
       .select('id')
       .where('orderId', '=', orderId)
-      .where(sql<SqlBool>`purpose = 'tip' AND status IN ('pending', 'authorised', 'captured')`)
+      .where(sql<SqlBool>`purpose = 'tip' AND ${IS_PAYMENT_EFFECTIVE}`)
       .executeTakeFirst();
     if (earlierTip) throw new DomainError('already_tipped', `orderId=${orderId} already has a tip`);
     return { purpose: 'tip', currency, orderId };

@@ -4,12 +4,12 @@ import type { Page } from '@superapp/domain/contract/primitives.ts';
 import type { OrderRelation, UserRole } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { getActorMerchantId } from '../../actor.ts';
 import type { Actor } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generated/schema.ts';
 import { fetchPageBySequence } from '../../db/pagination.ts';
 import { defineLookup } from '../../db/statements.ts';
-import { getActorMerchantId } from '../merchants/merchant-queries.ts';
 import { buildOrderView, type OrderRecord } from './order-view.ts';
 import { createOrderNotFoundError } from './transition-order.ts';
 

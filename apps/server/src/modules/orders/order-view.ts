@@ -4,11 +4,10 @@ import type { OrderRelation } from '@superapp/domain/enums.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import { isOrderActive } from '@superapp/domain/order-transitions.ts';
 import type { Actor } from '../../context.ts';
+import { abbreviateName, formatTimestamp, summarizeRating } from '../../view-fields.ts';
 import { getImageUrl, getPhotoUrl } from '../media/media-urls.ts';
-import { summarizeRating } from '../merchants/merchant-view.ts';
 import type { PaymentRow } from '../payments/payment-records.ts';
 import { calculateNetCashback } from '../payments/payment-view.ts';
-import { abbreviateName } from '../users/user-queries.ts';
 import { calculateCashToCollect, calculateCourierEarnings } from './order-amounts.ts';
 import type { OrderRow } from './policies/order-type-policy.ts';
 
@@ -39,10 +38,6 @@ export function isCodeLocked(order: OrderRow): boolean {
 
 export function requiresAgeCheck(order: OrderRow): boolean {
   return order.items.some((line) => line.ageRestricted);
-}
-
-export function formatTimestamp(date: Date | null): string | null {
-  return date?.toISOString() ?? null;
 }
 
 /** The field-level access rules of an order, for REST and WebSocket alike. Null if the actor has no relation to it. */

@@ -1,6 +1,6 @@
 import type { LedgerKind, PaymentStatus } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import type { Row } from '../../db/database.ts';
 import { defineStatement } from '../../db/statements.ts';
@@ -17,6 +17,9 @@ const PAYMENT_TRANSITIONS: Record<PaymentStatus, readonly PaymentStatus[]> = {
   capture_failed: [],
   voided: [],
 };
+
+/** The payment has succeeded or still can. Literals, so that the planner can use the partial unique indexes. */
+export const IS_PAYMENT_EFFECTIVE = sql<SqlBool>`status IN ('pending', 'authorised', 'captured')`;
 
 const MUTABLE_COLUMNS = [
   'status',

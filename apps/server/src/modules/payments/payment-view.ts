@@ -4,7 +4,7 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generated/schema.ts';
-import { abbreviateName } from '../users/user-queries.ts';
+import { abbreviateName } from '../../view-fields.ts';
 import type { PaymentRow } from './payment-records.ts';
 
 const RECEIPT_NUMBER_LENGTH = 6;

@@ -5,6 +5,7 @@ import { findNearestPlace, MAX_NEAREST_DISTANCE_KM } from '@superapp/domain/gaze
 import { calculateDistanceKm, KM_PER_DEGREE, type Point } from '@superapp/domain/geo.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { LONGITUDE_SCALE, PLANAR_LOCATION } from '../../db/planar-location.ts';
 import { defineStatement } from '../../db/statements.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
 
@@ -13,9 +14,6 @@ const MAX_SEARCH_RESULTS = 8;
 const GENERIC_PREFIX_PATTERN = '^(colonia|barrio|residencial|reparto|ensanche|urbanizacion) ';
 /** A landmark names only the points beside it. */
 const LANDMARK_RADIUS_KM = 0.1;
-/** Matches the expression of the index `places_location`. */
-const LONGITUDE_SCALE = 0.96;
-const PLACE_LOCATION = sql`point(lng * ${sql.lit(LONGITUDE_SCALE)}, lat)`;
 
 interface LookupTarget {
   point: Point;
@@ -29,7 +27,7 @@ export function searchImportedPlaces(
 ): Promise<ImportedPlace[]> {
   const name = sql`split_part(search_text, ',', 1)`;
   const searchText = sql`normalize_search_text(${search.trim()})`;
-  const distanceKm = sql`(${PLACE_LOCATION} <-> point(${lng * LONGITUDE_SCALE}, ${lat})) * ${KM_PER_DEGREE}`;
+  const distanceKm = sql`(${PLANAR_LOCATION} <-> point(${lng * LONGITUDE_SCALE}, ${lat})) * ${KM_PER_DEGREE}`;
   return db
     .selectFrom('places')
     .selectAll()
@@ -53,9 +51,9 @@ const selectNearestPlaces = defineStatement<
   (_db, { circlesJson, landmarkRadius }) => sql`
     SELECT (
       SELECT to_json(places) FROM places
-      WHERE places.country = target.country AND ${PLACE_LOCATION} <@ circle(center, radius)
-        AND (kind <> 'landmark' OR ${PLACE_LOCATION} <-> center < ${landmarkRadius})
-      ORDER BY ${PLACE_LOCATION} <-> center LIMIT 1
+      WHERE places.country = target.country AND ${PLANAR_LOCATION} <@ circle(center, radius)
+        AND (kind <> 'landmark' OR ${PLANAR_LOCATION} <-> center < ${landmarkRadius})
+      ORDER BY ${PLANAR_LOCATION} <-> center LIMIT 1
     ) AS place
     FROM jsonb_to_recordset(${circlesJson}::jsonb) AS target(index integer, country country_code, center point, radius float8)
     ORDER BY index`,

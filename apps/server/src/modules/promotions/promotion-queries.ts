@@ -4,11 +4,11 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { convertBpsToPercent } from '@superapp/domain/money.ts';
 import { findPromotionError, normalizePromoCode, type PromotionUse } from '@superapp/domain/promotions.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { getActorCountry } from '../../actor.ts';
 import type { Actor } from '../../context.ts';
 import type { Database, Row } from '../../db/database.ts';
 import type { DB } from '../../db/generated/schema.ts';
 import { acquireNamedLock } from '../../transaction.ts';
-import { getActorCountry } from '../auth/sessions.ts';
 
 const MAX_LISTED_PROMOTIONS = 20;
 

@@ -7,11 +7,11 @@ import { hash, randomBytes } from 'node:crypto';
 import { runCommand } from '../../command.ts';
 import type { Database } from '../../db/database.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
+import { abbreviateName, formatTimestamp } from '../../view-fields.ts';
 import { assertOrderRelation, getOrderAs } from '../orders/order-command.ts';
 import { getOrderRecord } from '../orders/order-queries.ts';
-import { formatTimestamp, type OrderRecord } from '../orders/order-view.ts';
+import type { OrderRecord } from '../orders/order-view.ts';
 import { lockOrder } from '../orders/transition-order.ts';
-import { abbreviateName } from '../users/user-queries.ts';
 
 const TOKEN_BYTE_COUNT = 16;
 

@@ -1,10 +1,10 @@
 import type { Business } from '@superapp/domain/contract/accounts.ts';
 import type { RouteBody } from '@superapp/domain/contract/index.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
+import { getActorCountry } from '../../actor.ts';
 import { runCommand, type Command } from '../../command.ts';
 import { requireField } from '../../require-field.ts';
 import { normalizePlace } from '../addresses/places.ts';
-import { getActorCountry } from '../auth/sessions.ts';
 
 function normalizeBusiness(business: Business): Business {
   return {

@@ -38,9 +38,3 @@ export function lockUser({ db }: Transaction, userId: string): Promise<Row<'user
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new DomainError('not_found', `userId=${userId} does not exist`));
 }
-
-/** The form of a name that other users see: `Carlos M.` */
-export function abbreviateName(fullName: string): string {
-  const [firstName = '', secondName] = fullName.split(/\s+/);
-  return secondName ? `${firstName} ${Array.from(secondName)[0]?.toUpperCase()}.` : firstName;
-}

@@ -1,9 +1,10 @@
 import { assertAmountInRange, getTopUpRange } from '@superapp/domain/amount-rules.ts';
+import { getActorCountry } from '../../actor.ts';
 import { fetchPageBySequence } from '../../db/pagination.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
-import { getActorCountry } from '../auth/sessions.ts';
 import { createEmptyWallet, lockWallet } from '../ledger/balances.ts';
 import { chargeImmediately } from '../payments/charge-immediately.ts';
+import { IS_PAYMENT_EFFECTIVE } from '../payments/payment-records.ts';
 import { buildPaymentView, selectPaymentRecords } from '../payments/payment-view.ts';
 
 export const WALLET_HANDLERS = {
@@ -47,7 +48,7 @@ export const WALLET_HANDLERS = {
     fetchPageBySequence(
       selectPaymentRecords(context.db)
         .where(({ and }) => and({ userId, purpose: query.purpose }))
-        .where('status', 'in', ['pending', 'authorised', 'captured']),
+        .where(IS_PAYMENT_EFFECTIVE),
       'sequence',
       query,
       (record) => buildPaymentView(record, 'payer'),

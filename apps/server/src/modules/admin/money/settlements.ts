@@ -12,8 +12,7 @@ import { postLedgerTransaction } from '../../ledger/post-ledger-transaction.ts';
 import { ORDER_TYPE_POLICIES } from '../../orders/policies/index.ts';
 import type { AdminActions, AdminTransaction, AuditRecord } from '../admin-action.ts';
 import { selectAuditRows } from '../audit-log.ts';
-import { getMerchant, lockCourier } from '../partners/partner-queries.ts';
-import { lockActiveOrders } from '../partners/suspension.ts';
+import { getMerchant, lockActiveOrders, lockCourier } from '../partners/partner-queries.ts';
 
 /** `sign` is that of the partner's entry. The bank account takes the opposite entry. */
 const POSTING_RULES: Record<SettlementKind, { sign: 1 | -1; account?: 'courier_cash' }> = {

@@ -14,7 +14,7 @@ export async function getFailedDeliveryCharge(
   db: Database,
   order: OrderRow,
 ): Promise<OrderDetail['failedDeliveryCharge']> {
-  const isSubtotalSpent = ORDER_TYPE_TRAITS[order.type].discountScope === 'order' || order.receiptAmount !== null;
+  const isSubtotalSpent = ORDER_TYPE_TRAITS[order.type].isSubtotalSale || order.receiptAmount !== null;
   const amount = isSubtotalSpent ? order.total : order.total - order.subtotal;
   if (amount === 0 || !DELIVERY_FAILURE_REASONS.some((reason) => reason === order.cancelReason)) return null;
   const entry = await db

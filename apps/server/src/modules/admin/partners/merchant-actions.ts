@@ -1,23 +1,9 @@
 import { DomainError } from '@superapp/domain/errors.ts';
 import { formatRate } from '@superapp/domain/money.ts';
-import type { Transaction } from '../../../context.ts';
-import { createKeyedHash, parseDestination, type Destination } from '../../auth/destinations.ts';
+import { findDeletionBlockEnd, parseDestination } from '../../auth/destinations.ts';
 import { upsertUser } from '../../users/sign-in.ts';
 import { listChanges, type AdminActions } from '../admin-action.ts';
 import { getMerchant } from './partner-queries.ts';
-
-async function assertDestinationNotDeleted(
-  { context, db, now }: Transaction,
-  { kind, address }: Destination,
-): Promise<void> {
-  const deletion = await db
-    .selectFrom('deletedDestinations')
-    .select('expiresAt')
-    .where('destinationHash', '=', createKeyedHash(context, 'destination', address))
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  if (deletion) throw new DomainError('recipient_deleted', `${kind} belongs to a deleted account`, { field: kind });
-}
 
 export const MERCHANT_ACTIONS = {
   async 'PUT /admin/merchants/{merchantId}/terms'({ db, publishEvent }, { params: { merchantId }, body }) {
@@ -38,7 +24,10 @@ export const MERCHANT_ACTIONS = {
     const destination = parseDestination({ ...body, country });
     if (status !== 'active')
       throw new DomainError('merchant_not_found', `merchantId=${merchantId} has status=${status}`);
-    await assertDestinationNotDeleted(transaction, destination);
+    if (await findDeletionBlockEnd(transaction, destination))
+      throw new DomainError('recipient_deleted', `${destination.kind} belongs to a deleted account`, {
+        field: destination.kind,
+      });
     const { id: userId, ...user } = await upsertUser(db, destination);
     if (user.role !== 'customer' || (user.country ?? country) !== country) {
       throw new DomainError(

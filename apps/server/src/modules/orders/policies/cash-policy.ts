@@ -1,10 +1,10 @@
 import { assertAmountInRange } from '@superapp/domain/amount-rules.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { getStartOfLocalDay } from '@superapp/domain/local-time.ts';
+import { getActorCountry } from '../../../actor.ts';
 import { sumColumn, type Database } from '../../../db/database.ts';
 import { requireField } from '../../../require-field.ts';
 import { acquireNamedLock } from '../../../transaction.ts';
-import { getActorCountry } from '../../auth/sessions.ts';
 import type { Zone } from '../../zones/zone-queries.ts';
 import { calculateTariffCharges, GOODS_POLICY_DEFAULTS, type OrderTypePolicy } from './order-type-policy.ts';
 

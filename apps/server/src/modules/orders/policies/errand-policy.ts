@@ -1,7 +1,7 @@
 import { assertAmountInRange } from '@superapp/domain/amount-rules.ts';
 import { isPurchaseErrand } from '@superapp/domain/order-types.ts';
+import { getActorCountry } from '../../../actor.ts';
 import { requireField } from '../../../require-field.ts';
-import { getActorCountry } from '../../auth/sessions.ts';
 import { calculateTariffCharges, GOODS_POLICY_DEFAULTS, type OrderTypePolicy } from './order-type-policy.ts';
 
 export const ERRAND_POLICY: OrderTypePolicy = {
