@@ -1,4 +1,4 @@
-export interface SignInLimits {
+interface SignInLimits {
   resendIntervalSeconds: number;
   sendsPerDestinationPerHour: number;
   sendsPerIpPerHour: number;

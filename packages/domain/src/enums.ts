@@ -16,7 +16,6 @@ export const SHOP_CATEGORIES = [
 export type ShopCategory = (typeof SHOP_CATEGORIES)[number];
 
 export const MERCHANT_STATUSES = ['pending', 'active', 'suspended'] as const;
-export type MerchantStatus = (typeof MERCHANT_STATUSES)[number];
 
 export const RIDE_CLASSES = ['standard', 'luxury'] as const;
 export type RideClass = (typeof RIDE_CLASSES)[number];
@@ -148,21 +147,19 @@ export type SettlementKind = (typeof SETTLEMENT_KINDS)[number];
 /** The audit actions that record or reverse a settlement. */
 export const SETTLEMENT_AUDIT_ACTIONS = SETTLEMENT_KINDS.flatMap((kind) => [kind, `${kind}_reversed`] as const);
 
-export const LEDGER_KINDS = [
-  'hold',
-  'release',
-  'capture',
-  'capture_failure',
-  'order_settlement',
-  'outstanding_collection',
-  'refund',
-  'refund_result',
-  'account_closure',
-  'failed_delivery_charge',
-  'settlement_reversal',
-  ...SETTLEMENT_KINDS,
-] as const;
-export type LedgerKind = (typeof LEDGER_KINDS)[number];
+export type LedgerKind =
+  | 'hold'
+  | 'release'
+  | 'capture'
+  | 'capture_failure'
+  | 'order_settlement'
+  | 'outstanding_collection'
+  | 'refund'
+  | 'refund_result'
+  | 'account_closure'
+  | 'failed_delivery_charge'
+  | 'settlement_reversal'
+  | SettlementKind;
 
 /** Android notification channels. The app creates each one; Android drops a message for any other. */
 export const NOTIFICATION_CHANNELS = ['orders', 'requests', 'messages'] as const;

@@ -42,7 +42,7 @@ export function formatDecimalAmount(amount: number): string {
   return (amount / MINOR_UNITS_PER_MAJOR).toFixed(2);
 }
 
-export type MoneyParseError = 'invalid' | 'ambiguous' | 'foreign_currency';
+type MoneyParseError = 'invalid' | 'ambiguous' | 'foreign_currency';
 export type ParsedMoney = { amount: number; error?: undefined } | { amount?: undefined; error: MoneyParseError };
 
 /** Lowercase, without periods or spaces. */

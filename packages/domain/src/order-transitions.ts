@@ -1,6 +1,8 @@
 import {
   ACTIVE_ORDER_STATUSES,
   COURIER_JOB_STATUSES,
+  DELIVERY_FAILURE_REASONS,
+  type CancelReason,
   type OrderActorRole,
   type OrderStatus,
   type OrderType,
@@ -84,4 +86,8 @@ export function hasActiveCourier(order: { status: OrderStatus }): boolean {
 
 export function isOrderShareable(order: OrderState): boolean {
   return ORDER_TYPE_TRAITS[order.type].isShareable && isOrderActive(order) && order.status !== 'payment_pending';
+}
+
+export function hasDeliveryFailed({ cancelReason }: { cancelReason: CancelReason | null }): boolean {
+  return DELIVERY_FAILURE_REASONS.some((reason) => reason === cancelReason);
 }

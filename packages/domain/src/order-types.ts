@@ -1,4 +1,10 @@
-import { PAYMENT_METHODS, type ErrandKind, type OrderType, type PaymentMethod } from './enums.ts';
+import {
+  PAYMENT_METHODS,
+  type ErrandKind,
+  type MerchantCategory,
+  type OrderType,
+  type PaymentMethod,
+} from './enums.ts';
 
 /** The traits of an order type that the app and the server both read. The server adds an `OrderTypePolicy`. */
 export interface OrderTypeTraits {
@@ -69,4 +75,8 @@ export function requiresConnection(
 ): boolean {
   if (step === 'pickup') return isPurchaseErrand(order.errandKind);
   return step === 'deliver' && ORDER_TYPE_TRAITS[order.type].requiresCaptureBeforeDelivery;
+}
+
+export function getCategoryOrderType(category: MerchantCategory | undefined): 'delivery' | 'shop' {
+  return category === 'shop' ? 'shop' : 'delivery';
 }

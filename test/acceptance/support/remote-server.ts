@@ -1,7 +1,4 @@
-const { controlUrl, fetch, zoneId } = globalThis.testEnvironment;
-
-/** The id of the zone that every test database starts with. */
-export const ZONE_ID = zoneId;
+const { controlUrl, fetch } = globalThis.testEnvironment;
 
 function createRemoteMember(path: string[]) {
   async function callMember(...args) {

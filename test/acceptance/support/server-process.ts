@@ -21,5 +21,4 @@ process.once('disconnect', async () => {
 process.send({
   apiUrl: server.url,
   controlUrl: await controlApp.listen({ host: '127.0.0.1', port: 0 }),
-  zoneId: server.zone.id,
 });

@@ -8,7 +8,7 @@ import { ApiError } from './api-error.ts';
 const REQUEST_TIMEOUT_MS = 25_000;
 const FILE_TIMEOUT_MS = 120_000;
 
-export interface RequestOptions {
+interface RequestOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
   onUploadProgress?: (fraction: number) => void;

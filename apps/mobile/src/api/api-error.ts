@@ -26,3 +26,7 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && error.isTransient;
+}

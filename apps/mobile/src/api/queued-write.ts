@@ -1,4 +1,5 @@
 import type { Contract, RouteInput, RouteKey } from '@superapp/domain/contract/index.ts';
+import { UUID_PATTERN } from '@superapp/domain/protocol.ts';
 import type { ApiError } from './api-error.ts';
 
 /** An upload needs no idempotency key: repeating it only leaves an unreferenced copy, which the server deletes. */
@@ -69,9 +70,9 @@ export function addWrite(writes: QueuedWrite[], write: QueuedWrite, replacedId: 
   ];
 }
 
-const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const UUID_REGEXP = new RegExp(UUID_PATTERN, 'g');
 
 /** Replaces the provisional ids anywhere in a JSON value. */
 export function replaceIds<Value>(value: Value, idsByProvisionalId: Record<string, string>): Value {
-  return JSON.parse(JSON.stringify(value).replace(UUID_PATTERN, (id) => idsByProvisionalId[id] ?? id)) as Value;
+  return JSON.parse(JSON.stringify(value).replace(UUID_REGEXP, (id) => idsByProvisionalId[id] ?? id)) as Value;
 }

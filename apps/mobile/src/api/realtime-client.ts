@@ -100,11 +100,11 @@ export class RealtimeClient {
     };
   }
 
-  /** Returns false unless the socket was recently alive. Android suspends the heartbeat's timer in the background. */
+  /** Returns false unless the socket recently received a message. Android suspends the heartbeat's timer in the background. */
   trySendPosition(report: PositionReport): boolean {
-    const isAlive = this.isSocketOpen && Date.now() - this.lastMessageAtMs < 1.5 * HEARTBEAT_INTERVAL_MS;
-    if (isAlive) this.sendMessage({ type: 'position', ...report });
-    return isAlive;
+    const isResponsive = this.isSocketOpen && Date.now() - this.lastMessageAtMs < 1.5 * HEARTBEAT_INTERVAL_MS;
+    if (isResponsive) this.sendMessage({ type: 'position', ...report });
+    return isResponsive;
   }
 
   private sendMessage(message: ClientMessage): void {

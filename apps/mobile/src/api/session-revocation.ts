@@ -1,7 +1,7 @@
 import type { AppServices } from '../platform/services.ts';
 import { SIGNED_OUT_TOKEN_STORAGE_KEY } from '../state/persistence.ts';
 import { createApiClient } from './api-client.ts';
-import { ApiError } from './api-error.ts';
+import { isTransientError } from './api-error.ts';
 
 /** Revokes the session that was last signed out on this device, unless the server has already confirmed that. */
 export async function sendPendingRevocation(services: AppServices): Promise<void> {
@@ -10,7 +10,7 @@ export async function sendPendingRevocation(services: AppServices): Promise<void
   try {
     await createApiClient({ services, token, onUnauthenticated: () => undefined }).request('POST /auth/sign-out');
   } catch (error) {
-    if (error instanceof ApiError && error.isTransient) return;
+    if (isTransientError(error)) return;
   }
   await services.secureStorage.removeItem(SIGNED_OUT_TOKEN_STORAGE_KEY);
 }

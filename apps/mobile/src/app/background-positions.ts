@@ -1,7 +1,7 @@
 import { ACTIVE_POSITION_INTERVAL_MS, MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { focusManager } from '@tanstack/react-query';
 import { createApiClient, type ApiClient } from '../api/api-client.ts';
-import { ApiError } from '../api/api-error.ts';
+import { isTransientError } from '../api/api-error.ts';
 import { sendPosition } from '../api/position-reports.ts';
 import type { AppServices, DevicePosition } from '../platform/services.ts';
 import { SESSION_STORAGE_KEY, type Store } from '../state/persistence.ts';
@@ -21,7 +21,7 @@ async function isOnlineWithJob(apiClient: ApiClient, courierId: string): Promise
     ]);
     return state.online && jobs.items.length > 0;
   } catch (error) {
-    return error instanceof ApiError && error.isTransient;
+    return isTransientError(error);
   }
 }
 

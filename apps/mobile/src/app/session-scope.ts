@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { atom } from 'jotai';
 import { createApiClient } from '../api/api-client.ts';
-import { ApiError } from '../api/api-error.ts';
+import { isTransientError } from '../api/api-error.ts';
 import { applyUserChannelData } from '../api/cache-updates.ts';
 import type { Connection } from '../api/connection.ts';
 import { createIdempotentSender } from '../api/idempotent-sender.ts';
@@ -47,8 +47,7 @@ export async function openSessionScope(
     defaultOptions: {
       queries: {
         staleTime: DEFAULT_STALE_TIME_MS,
-        retry: (failureCount, error) =>
-          failureCount < MAX_QUERY_RETRIES && error instanceof ApiError && error.isTransient,
+        retry: (failureCount, error) => failureCount < MAX_QUERY_RETRIES && isTransientError(error),
       },
     },
   });

@@ -12,7 +12,7 @@ export interface MapMarker {
   onDragEnd?: (point: Point) => void;
 }
 
-export interface MapPolygon {
+interface MapPolygon {
   id: string;
   vertices: readonly Point[];
   isHighlighted: boolean;

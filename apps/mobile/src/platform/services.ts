@@ -70,7 +70,7 @@ export interface Photo {
   bytes: Uint8Array;
 }
 
-export interface PhotoPicker {
+interface PhotoPicker {
   pickPhoto(source: 'camera' | 'library'): Promise<Photo | 'cancelled' | 'denied'>;
 }
 

@@ -3,7 +3,7 @@ import type { DeclineReason } from '@superapp/domain/enums.ts';
 import type { CardFields } from '@superapp/domain/field-rules.ts';
 import type { IncomingHttpHeaders } from 'node:http';
 
-export interface Declined {
+interface Declined {
   status: 'declined';
   reason: DeclineReason;
 }

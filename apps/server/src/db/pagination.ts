@@ -1,5 +1,6 @@
-import { UUID_PATTERN, type Page, type PageQuery } from '@superapp/domain/contract/primitives.ts';
+import type { Page, PageQuery } from '@superapp/domain/contract/primitives.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
+import { UUID_PATTERN } from '@superapp/domain/protocol.ts';
 import type { SelectQueryBuilder, StringReference } from 'kysely';
 
 export const DEFAULT_PAGE_SIZE = 50;

@@ -1,6 +1,6 @@
-import { UUID_PATTERN } from '@superapp/domain/contract/primitives.ts';
 import type { ChannelDataByPrefix, ChannelPrefix } from '@superapp/domain/contract/realtime.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
+import { UUID_PATTERN } from '@superapp/domain/protocol.ts';
 import type { Actor } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { getCourierState } from '../modules/couriers/courier-state.ts';

@@ -1,6 +1,7 @@
 import Type, { type Static } from 'typebox';
 import { MERCHANT_CATEGORIES, MERCHANT_STATUSES, ORDER_TYPES, PROMOTION_KINDS, SHOP_CATEGORIES } from '../enums.ts';
 import { LIMITS } from '../limits.ts';
+import { UUID_PATTERN } from '../protocol.ts';
 import {
   Amount,
   CountrySchema,
@@ -20,7 +21,6 @@ import {
   POINT_FIELDS,
   RatingSummary,
   Timestamp,
-  UUID_PATTERN,
 } from './primitives.ts';
 import { SIGNED_IN, type RouteDefinitions } from './route.ts';
 

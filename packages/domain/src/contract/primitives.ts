@@ -9,6 +9,7 @@ import Type, {
 } from 'typebox';
 import { COUNTRY_CODES, CURRENCIES, LANGUAGES } from '../countries.ts';
 import { LIMITS } from '../limits.ts';
+import { UUID_PATTERN } from '../protocol.ts';
 
 /** Excludes NUL and unpaired surrogates, which PostgreSQL cannot store. */
 const STORABLE_CHARACTERS = '[^\\u0000\\p{Cs}]*$';
@@ -57,7 +58,6 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export const UUID_PATTERN = '[0-9a-f]{8}-(?:[0-9a-f]{4}-){3}[0-9a-f]{12}';
 export const Id = Type.String({ pattern: `^${UUID_PATTERN}$`, description: 'UUID' });
 export const Timestamp = Type.String({ description: 'ISO 8601 timestamp' });
 export const TimestampInput = Type.String({ format: 'date-time', pattern: '^[12]\\d{3}-.{6}\\d\\d:\\d\\d:[0-5]' });

@@ -58,7 +58,7 @@ function CountryButton(): ReactNode {
   );
 }
 
-export interface ConsoleSection {
+interface ConsoleSection {
   label: string;
   component: ComponentType;
   badgeCount?: number;

@@ -1,9 +1,10 @@
 import { formatMoney } from '@superapp/domain/money.ts';
+import { calculateSubtotal } from '@superapp/domain/pricing.ts';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import type { Cart } from '../../state/cart.ts';
 import { Button } from '../../ui/button.tsx';
-import { calculateSubtotal, countUnits } from './cart-line.ts';
+import { countUnits } from './cart-line.ts';
 import { useCartTexts } from './texts.ts';
 
 export function CartButton({ cart, label }: { cart: Cart; label?: string }): ReactNode {

@@ -16,7 +16,3 @@ export function createCartLine(item: Item, optionIds: readonly string[], qty: nu
 export function countUnits(lines: readonly { qty: number }[]): number {
   return sumAmounts(lines.map(({ qty }) => qty));
 }
-
-export function calculateSubtotal(lines: readonly CartLine[]): number {
-  return sumAmounts(lines.map(({ qty, unitPrice }) => qty * unitPrice));
-}

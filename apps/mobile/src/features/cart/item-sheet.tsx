@@ -1,7 +1,8 @@
 import type { Item } from '@superapp/domain/contract/catalogue.ts';
-import { findUnsatisfiedGroup, type OptionGroup } from '@superapp/domain/item-options.ts';
+import { findUnsatisfiedGroup, listGroupOptions, type OptionGroup } from '@superapp/domain/item-options.ts';
 import { LIMITS, MINIMUM_PURCHASE_AGE } from '@superapp/domain/limits.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
+import { calculateSubtotal } from '@superapp/domain/pricing.ts';
 import { useState, type ReactNode } from 'react';
 import { listOptionIds, type CartLine } from '../../state/cart.ts';
 import { Badge } from '../../ui/badge.tsx';
@@ -13,7 +14,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
-import { calculateSubtotal, createCartLine } from './cart-line.ts';
+import { createCartLine } from './cart-line.ts';
 import { useCartTexts } from './texts.ts';
 
 function getRuleTextKey({
@@ -35,7 +36,7 @@ interface OptionGroupFieldProps {
 function OptionGroupField({ item, group, optionIds, onChange }: OptionGroupFieldProps): ReactNode {
   const translate = useCartTexts();
   const { minSelections: minimum, maxSelections: maximum } = group;
-  const options = item.options.filter(({ groupId }) => groupId === group.id);
+  const options = listGroupOptions(item, group);
   const selectedIds = options.map(({ id }) => id).filter((id) => optionIds.includes(id));
   const isRadioGroup = minimum === 1 && maximum === 1;
   const requiredTone = selectedIds.length < minimum ? 'highlight' : 'primary';

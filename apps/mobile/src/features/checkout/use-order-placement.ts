@@ -4,7 +4,7 @@ import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ApiError } from '../../api/api-error.ts';
+import { isTransientError } from '../../api/api-error.ts';
 import { useServerTimeMs } from '../../api/connection.ts';
 import { KEY_TTL_MS } from '../../api/idempotent-sender.ts';
 import { useOrderCommand } from '../../api/orders.ts';
@@ -82,7 +82,7 @@ export function useOrderPlacement({
       onPlaced();
     },
     onError: (error) => {
-      if (error instanceof ApiError && error.isTransient) return;
+      if (isTransientError(error)) return;
       setAttempt(undefined);
       invalidateRoutes(
         queryClient,

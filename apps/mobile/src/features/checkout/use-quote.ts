@@ -1,7 +1,7 @@
 import type { Quote, QuoteRequest } from '@superapp/domain/contract/order-schemas.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
-import { ApiError } from '../../api/api-error.ts';
+import { ApiError, isTransientError } from '../../api/api-error.ts';
 import { useApiQuery } from '../../api/queries.ts';
 import { usePromoCode } from './use-promo-code.ts';
 
@@ -32,7 +32,7 @@ export function useQuote(request: QuoteRequest | null): QuoteResult {
     discounted.error instanceof ApiError && discounted.error.code.startsWith('promotion_') ? discounted.error : null;
   const { data, error, isPlaceholderData, refetch } = hasPromoCode && !promoError ? discounted : undiscounted;
   // A failed refresh leaves the quote usable, because placement verifies its total.
-  const blockingError = data && error instanceof ApiError && error.isTransient ? null : error;
+  const blockingError = data && isTransientError(error) ? null : error;
   return {
     quote: blockingError ? undefined : (data ?? undiscounted.data),
     isUpdating: request !== null && !blockingError && (isPlaceholderData || !data),

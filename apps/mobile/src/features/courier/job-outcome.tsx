@@ -1,7 +1,6 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
-import { DELIVERY_FAILURE_REASONS } from '@superapp/domain/enums.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import { isOrderActive } from '@superapp/domain/order-transitions.ts';
+import { hasDeliveryFailed, isOrderActive } from '@superapp/domain/order-transitions.ts';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Flag from 'lucide-react-native/icons/flag';
@@ -44,7 +43,7 @@ export function findJobOutcome(order: Order, courierId: string, jobWrites: Queue
   if (order.status !== 'cancelled' && listSendableWrites(jobWrites).some(isWaitingFinalStep)) return 'unconfirmed';
   if (order.status !== 'cancelled') return order.codeVerifiedAt ? 'wait' : undefined;
   if (order.cancelReason === 'capture_declined') return 'declined';
-  return DELIVERY_FAILURE_REASONS.some((reason) => reason === order.cancelReason) ? 'failed' : 'cancelled';
+  return hasDeliveryFailed(order) ? 'failed' : 'cancelled';
 }
 
 function JobAmounts({ order }: { order: Order }): ReactNode {

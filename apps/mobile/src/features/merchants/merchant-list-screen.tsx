@@ -1,4 +1,5 @@
 import { MERCHANT_CATEGORIES } from '@superapp/domain/enums.ts';
+import { getCategoryOrderType } from '@superapp/domain/order-types.ts';
 import { useAtomValue } from 'jotai';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +18,7 @@ import { CategoryPicker } from './category-picker.tsx';
 import { DiscoveryScreen } from './discovery-screen.tsx';
 import { ProductTile } from './item-cards.tsx';
 import { MerchantCard } from './merchant-card.tsx';
-import { getCategoryIllustration, getCategoryOrderType } from './merchant-categories.ts';
+import { getCategoryIllustration } from './merchant-categories.ts';
 import { NoMerchants } from './no-merchants.tsx';
 import { useMerchantTexts } from './texts.ts';
 import { useDiscoveryFilters } from './use-discovery-filters.ts';

@@ -1,5 +1,6 @@
 import type { Item, MerchantDetail } from '@superapp/domain/contract/catalogue.ts';
 import { isOptionSelectionValid } from '@superapp/domain/item-options.ts';
+import { getCategoryOrderType } from '@superapp/domain/order-types.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +18,6 @@ import { createCartLine } from '../cart/cart-line.ts';
 import { CartPanel } from '../cart/cart-panel.tsx';
 import { ItemSheet } from '../cart/item-sheet.tsx';
 import { useFillCart } from '../cart/use-fill-cart.ts';
-import { getCategoryOrderType } from './merchant-categories.ts';
 import { MerchantMenu } from './merchant-menu.tsx';
 import { useMerchantTexts } from './texts.ts';
 import { useMenuItems } from './use-menu-items.ts';

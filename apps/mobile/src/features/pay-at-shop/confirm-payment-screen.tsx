@@ -1,7 +1,13 @@
 import { getMerchantPaymentRange } from '@superapp/domain/amount-rules.ts';
 import type { PayCodeDetails } from '@superapp/domain/contract/payments.ts';
 import { createMoneyRule } from '@superapp/domain/field-rules.ts';
-import { applyRate, formatDecimalAmount, formatMoney, parseMoney } from '@superapp/domain/money.ts';
+import {
+  applyRate,
+  convertBpsToPercent,
+  formatDecimalAmount,
+  formatMoney,
+  parseMoney,
+} from '@superapp/domain/money.ts';
 import { useQueryClient } from '@tanstack/react-query';
 import Joi from 'joi';
 import Coins from 'lucide-react-native/icons/coins';
@@ -69,7 +75,7 @@ function PaymentForm({ payCode, details }: { payCode: string; details: PayCodeDe
           {details.merchantName}
         </Heading>
         {cashbackRateBps > 0 && (
-          <Badge tone="highlight" label={translate('cashbackRate', { rate: cashbackRateBps / 100 })} />
+          <Badge tone="highlight" label={translate('cashbackRate', { rate: convertBpsToPercent(cashbackRateBps) })} />
         )}
       </Stack>
       {details.amount === null ? (

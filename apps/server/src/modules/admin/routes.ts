@@ -12,7 +12,7 @@ import { getDailyReport } from './money/daily-report.ts';
 import { exportBalances, exportSettlements } from './money/exports.ts';
 import { SETTLEMENT_ACTIONS } from './money/settlements.ts';
 import { getLiveMap, listAdminOrders, listWorkloads } from './orders/live-board.ts';
-import { ORDER_ACTIONS } from './orders/order-actions.ts';
+import { ADMIN_ORDER_ACTIONS } from './orders/order-actions.ts';
 import { getOrderDetail } from './orders/order-detail.ts';
 import { listEligibleCouriers } from './orders/reassignment.ts';
 import { APPLICATION_ACTIONS, listApplications } from './partners/applications.ts';
@@ -49,7 +49,7 @@ export const ADMIN_HANDLERS = {
     ...ZONE_ACTIONS,
     ...PROMOTION_ACTIONS,
     ...PLACE_ACTIONS,
-    ...ORDER_ACTIONS,
+    ...ADMIN_ORDER_ACTIONS,
     ...SETTLEMENT_ACTIONS,
     ...COUNTER_PAYMENT_ACTIONS,
   }),

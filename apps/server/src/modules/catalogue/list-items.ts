@@ -3,13 +3,13 @@ import type { RouteQuery } from '@superapp/domain/contract/index.ts';
 import type { Page } from '@superapp/domain/contract/primitives.ts';
 import { getCountry, type Currency } from '@superapp/domain/countries.ts';
 import { calculateDistanceKm } from '@superapp/domain/geo.ts';
+import { getImageUrl } from '@superapp/domain/media-urls.ts';
 import { sql } from 'kysely';
 import type { Actor } from '../../context.ts';
 import { matchAnyId, type Database, type Row } from '../../db/database.ts';
 import { buildPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../db/pagination.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
 import { getOptionalPoint } from '../../require-field.ts';
-import { getImageUrl } from '../media/media-urls.ts';
 import { buildNearbyFilter } from '../merchants/list-merchants.ts';
 import { listNearbyMerchants } from '../merchants/merchant-queries.ts';
 

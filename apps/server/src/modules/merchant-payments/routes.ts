@@ -1,6 +1,7 @@
 import { assertAmountInRange, getMerchantPaymentRange } from '@superapp/domain/amount-rules.ts';
 import { getCountry } from '@superapp/domain/countries.ts';
 import { findNearestPlace } from '@superapp/domain/gazetteer.ts';
+import { getImageUrl } from '@superapp/domain/media-urls.ts';
 import { encodePayCode, REQUEST_CODE_LENGTH, type PayCodeContent } from '@superapp/domain/pay-code.ts';
 import { addMilliseconds, PAYMENT_REQUEST_TTL_MS } from '@superapp/domain/timeouts.ts';
 import { getActorMerchantId } from '../../actor.ts';
@@ -9,7 +10,6 @@ import type { Row } from '../../db/database.ts';
 import { fetchPageBySequence } from '../../db/pagination.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
 import { generateAlphanumericCode } from '../../random-codes.ts';
-import { getImageUrl } from '../media/media-urls.ts';
 import { getCashbackBps, getOwnMerchant } from '../merchants/merchant-queries.ts';
 import { buildPaymentView } from '../payments/payment-view.ts';
 import { refundPayer } from '../payments/refund-payment.ts';

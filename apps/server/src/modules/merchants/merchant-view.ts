@@ -2,21 +2,18 @@ import type { Merchant } from '@superapp/domain/contract/catalogue.ts';
 import { getCountry } from '@superapp/domain/countries.ts';
 import { countMinutesUntil, estimateEta } from '@superapp/domain/eta.ts';
 import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
+import { getImageUrl } from '@superapp/domain/media-urls.ts';
 import { BASIS_POINTS_PER_UNIT } from '@superapp/domain/money.ts';
 import { getOpeningState } from '@superapp/domain/opening-hours.ts';
+import { getCategoryOrderType } from '@superapp/domain/order-types.ts';
 import { calculateDistanceFee } from '@superapp/domain/pricing.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { estimateRoadDistanceMeters } from '../../adapters/route-estimator.ts';
 import type { Row } from '../../db/database.ts';
 import { summarizeRating } from '../../view-fields.ts';
-import { getImageUrl } from '../media/media-urls.ts';
 import { findZone, type Zone } from '../zones/zone-queries.ts';
 
 type DeliveryEstimate = Pick<Merchant, 'distanceKm' | 'isInRange' | 'deliveryFee' | 'etaMinutes'>;
-
-export function getMerchantOrderType(merchant: Pick<Row<'merchants'>, 'category'>): 'shop' | 'delivery' {
-  return merchant.category === 'shop' ? 'shop' : 'delivery';
-}
 
 /** The route's response schema removes the columns that the caller may not see. */
 export function buildMerchantProfile(merchant: Row<'merchants'>, now: Date): Omit<Merchant, keyof DeliveryEstimate> {
@@ -43,7 +40,7 @@ export function estimateDelivery(
   if (!dropoff) return { distanceKm: null, isInRange: null, deliveryFee: null, etaMinutes: null };
   const exactDistanceKm = calculateDistanceKm(merchant, dropoff);
   const distanceKm = Math.round(exactDistanceKm * 100) / 100;
-  const orderType = getMerchantOrderType(merchant);
+  const orderType = getCategoryOrderType(merchant.category);
   const zone =
     exactDistanceKm <= merchant.deliveryRadiusKm && findZone(zones, dropoff) ? findZone(zones, merchant) : undefined;
   if (!zone?.services.includes(orderType)) return { distanceKm, isInRange: false, deliveryFee: null, etaMinutes: null };

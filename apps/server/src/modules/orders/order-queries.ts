@@ -50,9 +50,9 @@ const RELATED_RECORDS = [
     FROM order_events WHERE order_id = orders.id)`.as('events'),
 ];
 
-export type OrderRecordQuery = SelectQueryBuilder<DB, 'orders', OrderRecord>;
+type OrderRecordQuery = SelectQueryBuilder<DB, 'orders', OrderRecord>;
 
-export function selectOrderRecords(db: Database): OrderRecordQuery {
+function selectOrderRecords(db: Database): OrderRecordQuery {
   return db.selectFrom('orders').selectAll().select(RELATED_RECORDS);
 }
 

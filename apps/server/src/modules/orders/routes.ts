@@ -20,7 +20,7 @@ import { quoteOrder } from './quote-order.ts';
 import { getServiceArea } from './service-area.ts';
 
 /** A handler that performs one step and responds with the caller's view of the order. */
-export function createStepHandler<Body>(
+function createStepHandler<Body>(
   relation: OrderRelation,
   action: OrderAction,
   performStep: (step: OrderStep, body: Body) => Promise<unknown>,

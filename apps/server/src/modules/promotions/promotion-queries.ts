@@ -27,7 +27,7 @@ function selectPromotions(db: Database, actor: Actor): SelectQueryBuilder<DB, 'p
     .where('country', '=', getActorCountry(actor).code);
 }
 
-export function buildPromotionView(promotion: Row<'promotions'>): Promotion {
+function buildPromotionView(promotion: Row<'promotions'>): Promotion {
   return {
     ...promotion,
     currency: getCountry(promotion.country).currency,

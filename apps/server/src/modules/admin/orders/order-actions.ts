@@ -45,7 +45,7 @@ function generateDifferentCode(previousCode: string): string {
   return code === previousCode ? generateDifferentCode(previousCode) : code;
 }
 
-export const ORDER_ACTIONS = {
+export const ADMIN_ORDER_ACTIONS = {
   async 'POST /admin/orders/{orderId}/reassign'(transaction, { params, body: { courierId } }) {
     const order = await reassignOrder(transaction, params.orderId, courierId);
     return { ...createOrderRecord(courierId ? 'order_assigned' : 'order_released', order), userId: courierId };

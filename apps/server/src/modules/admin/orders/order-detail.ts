@@ -1,5 +1,5 @@
 import type { OrderDetail } from '@superapp/domain/contract/admin-orders.ts';
-import { DELIVERY_FAILURE_REASONS } from '@superapp/domain/enums.ts';
+import { hasDeliveryFailed } from '@superapp/domain/order-transitions.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import type { Command } from '../../../command.ts';
 import { matchAnyId, type Database } from '../../../db/database.ts';
@@ -16,7 +16,7 @@ export async function getFailedDeliveryCharge(
 ): Promise<OrderDetail['failedDeliveryCharge']> {
   const isSubtotalSpent = ORDER_TYPE_TRAITS[order.type].isSubtotalSale || order.receiptAmount !== null;
   const amount = isSubtotalSpent ? order.total : order.total - order.subtotal;
-  if (amount === 0 || !DELIVERY_FAILURE_REASONS.some((reason) => reason === order.cancelReason)) return null;
+  if (amount === 0 || !hasDeliveryFailed(order)) return null;
   const entry = await db
     .selectFrom('ledgerEntries')
     .select('kind')

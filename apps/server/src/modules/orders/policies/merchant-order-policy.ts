@@ -3,12 +3,12 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
 import { calculateUnitPrice, isOptionSelectionValid, listSelectedOptions } from '@superapp/domain/item-options.ts';
 import { getOpeningState } from '@superapp/domain/opening-hours.ts';
+import { getCategoryOrderType } from '@superapp/domain/order-types.ts';
 import { calculateSubtotal } from '@superapp/domain/pricing.ts';
 import type { Database, Row } from '../../../db/database.ts';
 import { defineLookup } from '../../../db/statements.ts';
 import { requireField } from '../../../require-field.ts';
 import { getCashbackBps, getVisibleMerchant } from '../../merchants/merchant-queries.ts';
-import { getMerchantOrderType } from '../../merchants/merchant-view.ts';
 import { calculateTariffCharges, GOODS_POLICY_DEFAULTS, type OrderTypePolicy } from './order-type-policy.ts';
 
 const findItem = defineLookup('id', (db, anyId) =>
@@ -82,7 +82,7 @@ export const MERCHANT_ORDER_POLICY: OrderTypePolicy = {
     const merchant = await getVisibleMerchant(db, actor, requireField(request, 'merchantId'));
     assertMerchantCanDeliver(merchant, request.dropoff, now);
     const items = await priceLines(db, merchant.id, requestedLines);
-    const type = getMerchantOrderType(merchant);
+    const type = getCategoryOrderType(merchant.category);
     const { lat, lng, addressText, preparationMinutes, commissionBps } = merchant;
     return {
       pickup: { lat, lng, text: addressText },
