@@ -85,6 +85,8 @@ test('serves the web app with a content security policy, and metrics only on the
   const response = await fetch(`${url}/app/orders/any-screen`);
   expect(await response.text()).toContain('Web app');
   expect(response.headers.get('content-security-policy')).toMatch(/default-src 'self'.*frame-ancestors 'none'/);
+  // The first screen's URL is /app, which a worker at /app/sw.js controls only with this header.
+  expect((await fetch(`${url}/app/sw.js`)).headers.get('service-worker-allowed')).toBe('/app');
   for (const [path, status] of [
     ['/ready', 200],
     ['/metrics', 404],

@@ -8,9 +8,10 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 function createQueue({ storage = createMemoryStorage(), isOnline = () => true } = {}) {
+  const files = { readFile: storage.getItem, writeFile: storage.setItem, deleteFile: storage.removeItem };
   const request = vi.fn(async () => ({}));
   const queue = new WriteQueue({
-    services: { storage, createUuid: randomUUID, monitoring: { captureError: () => undefined } },
+    services: { storage, files, createUuid: randomUUID, monitoring: { captureError: () => undefined } },
     apiClient: { requestUntyped: request, getServerTimeMs: Date.now },
     storageKey: 'queue',
     isOnline,
@@ -78,4 +79,21 @@ test("two browser tabs keep each other's writes", async () => {
   queue.sendWrites();
   await vi.runAllTimersAsync();
   expect(listSentLabels()).toEqual(['write 0', 'write 1', 'write 2']);
+});
+
+test('keeps a photo as a file, outside the stored queue, and erases both', async () => {
+  const storage = createMemoryStorage();
+  const { queue } = createQueue({ storage, isOnline: () => false });
+  const body = new Uint8Array(10_000);
+  const { id } = await queue.enqueueWrite({
+    label: 'Photo',
+    routeKey: 'POST /photos',
+    input: { body },
+    invalidates: [],
+  });
+  expect(storage.valuesByKey.get(id)).toBe(body);
+  expect(storage.valuesByKey.get('queue').length).toBeLessThan(500);
+
+  await queue.eraseWrites();
+  expect(storage.valuesByKey.size).toBe(0);
 });

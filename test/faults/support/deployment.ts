@@ -38,6 +38,7 @@ export async function setUpDeployment() {
   const bundledPaths = await bundleServer(directory);
   await mkdir(join(directory, 'web'));
   await writeFile(join(directory, 'web/index.html'), '<title>Web app</title>');
+  await writeFile(join(directory, 'web/sw.js'), '');
 
   const environment = {
     DATABASE_URL: server.databaseUrl,

@@ -86,7 +86,7 @@ export const useCommonTexts = defineTexts('common', {
     decrease: 'Menos: {{label}}',
     errorTitle: 'No pudimos cargar esto',
     offlineBanner: 'Sin conexión. Para pedir y pagar necesitas internet.',
-    offlineBanner_courier: 'Sin conexión. Tus pasos se guardan para después.',
+    offlineBanner_courier: 'Sin conexión. Tus pasos se guardan.',
     reconnectingBanner: 'Reconectando… Los cambios pueden tardar.',
     'writeStatus.waiting': 'Por enviar',
     'writeStatus.refused': 'No se aceptó',

@@ -37,6 +37,8 @@ export async function registerWebApp(
     for (const path of ['/', '/app']) scope.get(path, routeOptions, (_request, reply) => reply.redirect('/app/'));
     scope.get<{ Params: { '*': string } }>('/app/*', routeOptions, ({ params: { '*': path } }, reply) => {
       if (HASHED_PATH_PATTERN.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+      // The URL of the first screen has no trailing slash, so it lies outside the worker's default scope.
+      if (path === 'sw.js') reply.header('service-worker-allowed', '/app');
       // Any other path is the URL of a screen.
       return reply.sendFile(FILE_PATH_PATTERN.test(path) ? path : 'index.html');
     });
