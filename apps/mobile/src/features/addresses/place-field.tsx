@@ -40,12 +40,12 @@ export function PlaceInput({
   const translate = useAddressTexts();
   const user = useUser();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const valueText = value?.text ?? translate('choosePlace');
+  const valueText = value?.text ?? placeholder ?? translate('choosePlace');
   const caption = value && joinDetails(placeholder, value.note);
   return (
     <>
       <Touchable
-        aria-label={`${label}: ${valueText}`}
+        aria-label={`${label}: ${joinDetails(valueText, caption)}`}
         onPress={() => setIsPickerOpen(true)}
         direction="row"
         gap={10}
@@ -59,7 +59,7 @@ export function PlaceInput({
         <Icon icon={icon} color={value ? 'primary' : 'mutedText'} />
         <Stack flex={1}>
           <Text variant={value ? 'label' : 'body'} color={value ? 'text' : 'mutedText'} numberOfLines={2}>
-            {value?.text ?? placeholder ?? valueText}
+            {valueText}
           </Text>
           {caption ? (
             <Text variant="caption" numberOfLines={1}>
