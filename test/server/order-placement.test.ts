@@ -43,16 +43,19 @@ test('holds the total on the card and stores a copy of prices and notes', async 
   expect(gateway.listCalls(order.paymentId)).toEqual(['authorise 12000']);
 });
 
-test('refuses a stale total with the new quote and holds nothing', async () => {
-  await setPrice(8000);
-  const request = await buildRequest();
-  await setPrice(9500);
-  expect((await placeOrder(request)).body).toMatchObject({
-    code: 'total_changed',
-    details: { amount: 11_500, quote: { subtotal: 9500 } },
-  });
-  expect(gateway.calls).toEqual([]);
-});
+test.each([9500, 7000])(
+  'refuses a stale total after a price change to %i, with the new quote, and holds nothing',
+  async (price) => {
+    await setPrice(8000);
+    const request = await buildRequest();
+    await setPrice(price);
+    expect((await placeOrder(request)).body).toMatchObject({
+      code: 'total_changed',
+      details: { amount: price + 2000, quote: { subtotal: price } },
+    });
+    expect(gateway.calls).toEqual([]);
+  },
+);
 
 test('refuses an order after closing time, with the next opening, and while paused', async () => {
   await server.updateRow('merchants', merchant.id, {

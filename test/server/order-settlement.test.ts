@@ -160,3 +160,13 @@ test('pays the merchant from the platform for an order cancelled after it was re
   await cancelOrder(fixture, 0);
   expect(await sumEntriesByAccount(fixture.order.id)).toMatchObject({ merchant: 8500, platform: -8500 });
 });
+
+test('credits no cashback when the discount exceeds the subtotal', async () => {
+  const { order } = await server.createOrder({
+    status: 'delivered',
+    merchant: await server.createMerchant({ cashbackBps: 500 }),
+    promoCode: (await server.createPromotion({ kind: 'fixed', value: 11_000 })).code,
+  });
+  await server.runPendingJobs();
+  expect(await sumEntriesByAccount(order.id)).toMatchObject({ gateway: -1000, merchant: 8500, platform: -9100 });
+});

@@ -46,6 +46,12 @@ test('credits 100 of cashback for a QR payment of 2000 and pages the history', a
   });
 });
 
+test("gives the merchant's own staff no cashback", async () => {
+  customer = await server.createCustomer({ walletBalance: 2000, role: 'merchant_staff', merchantId: merchant.id });
+  expect((await payMerchant()).body).toMatchObject({ status: 'captured', cashback: 0 });
+  expect(await getWallet()).toMatchObject({ balance: 0, cashbackEarned: 0 });
+});
+
 test('credits a timed-out top-up only when it resolves, and a refused one never', async () => {
   gateway.scriptOutcomes('authorise', 'lose_response');
   const { body: payment } = await topUpWallet(5000);
