@@ -1,5 +1,6 @@
 /** Writes countries.json, the gazetteer and the land outlines. docs/data-credits.md lists the sources and licences. */
 import { getCountryByCode } from '@countrystatecity/countries';
+import { COUNTRY_CODES, type CountryCode } from '@superapp/domain/countries.ts';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { readGeoNamesRecords } from './geo/geonames.ts';
 import { getOutline, getRegionOutlines } from './geo/outlines.ts';
@@ -7,8 +8,15 @@ import { collectPlaces, getLocalName } from './geo/places.ts';
 
 const OUTPUT_DIRECTORY = `${import.meta.dirname}/../packages/domain/src`;
 /** The source has an ambiguous "$" for three of the currencies. */
-const CURRENCY_SYMBOLS = { SV: '$', HN: 'L', GT: 'Q', NI: 'C$', DO: 'RD$', JM: 'J$' };
-const EMERGENCY_NUMBERS: Record<string, string> = { SV: '911', HN: '911', GT: '110', NI: '118', DO: '911', JM: '119' };
+const CURRENCY_SYMBOLS: Record<CountryCode, string> = { SV: '$', HN: 'L', GT: 'Q', NI: 'C$', DO: 'RD$', JM: 'J$' };
+const EMERGENCY_NUMBERS: Record<CountryCode, string> = {
+  SV: '911',
+  HN: '911',
+  GT: '110',
+  NI: '118',
+  DO: '911',
+  JM: '119',
+};
 /** Also drawn on the offline map. */
 const NEIGHBOUR_CODES = ['MX', 'BZ', 'CR', 'PA', 'HT', 'CU'];
 const CAPITAL_FEATURE_CODE = 'PPLC';
@@ -32,7 +40,7 @@ const geoNamesRecords = await readGeoNamesRecords();
 
 const countryRows = [];
 const placeSections = [];
-for (const [code, symbol] of Object.entries(CURRENCY_SYMBOLS)) {
+for (const code of COUNTRY_CODES) {
   const country = await loadCountry(code);
   const records = geoNamesRecords.filter((record) => record.countryCode === code);
   const capital = records.find((record) => record.featureCode === CAPITAL_FEATURE_CODE);
@@ -43,7 +51,7 @@ for (const [code, symbol] of Object.entries(CURRENCY_SYMBOLS)) {
     code,
     emergencyNumber: EMERGENCY_NUMBERS[code],
     currency: country.currency,
-    symbol,
+    symbol: CURRENCY_SYMBOLS[code],
     flag: country.emoji,
     callingCode: country.phonecode,
     utcOffsetMinutes: timezone.gmtOffset / 60,

@@ -2,6 +2,7 @@ import Joi from 'joi';
 import type { Currency } from './countries.ts';
 import { DomainError } from './errors.ts';
 import { LIMITS } from './limits.ts';
+import { REFERENCE_AMOUNTS } from './regional-settings.ts';
 
 export interface AmountRange {
   minimum: number;
@@ -9,16 +10,6 @@ export interface AmountRange {
   /** The amount must be a multiple of this value. */
   step?: number;
 }
-
-/** A round amount worth about one US dollar, in minor units. Limits and suggested amounts are multiples of it. */
-export const REFERENCE_AMOUNTS: Record<Currency, number> = {
-  USD: 100,
-  HNL: 2500,
-  GTQ: 1000,
-  NIO: 4000,
-  DOP: 5000,
-  JMD: 15_000,
-};
 
 export const PRICE_RANGE: AmountRange = { minimum: 0, maximum: LIMITS.amount };
 

@@ -1,4 +1,5 @@
 import { getCurrencySymbol, type Currency } from './countries.ts';
+import { CURRENCY_MARKERS } from './regional-settings.ts';
 
 /** All six currencies have ISO 4217 exponent 2. */
 export const MINOR_UNITS_PER_MAJOR = 100;
@@ -45,15 +46,6 @@ export function formatDecimalAmount(amount: number): string {
 type MoneyParseError = 'invalid' | 'ambiguous' | 'foreign_currency';
 export type ParsedMoney = { amount: number; error?: undefined } | { amount?: undefined; error: MoneyParseError };
 
-/** Lowercase, without periods or spaces. */
-const CURRENCY_MARKERS: Record<Currency, readonly string[]> = {
-  USD: ['usd', '$', 'us$'],
-  HNL: ['hnl', 'l', 'lps', 'lempiras'],
-  GTQ: ['gtq', 'q', 'quetzales'],
-  NIO: ['nio', 'c$', 'córdobas', 'cordobas'],
-  DOP: ['dop', 'rd$', '$', 'pesos'],
-  JMD: ['jmd', 'j$', 'ja$', '$'],
-};
 const ALL_CURRENCY_MARKERS = Object.values(CURRENCY_MARKERS).flat();
 const MARKED_AMOUNT_PATTERN = /^(?:([a-zó]*\$|[a-zó]+)(?:(?<!\$)\.)?)?([\d.,]+)([a-zó$]+)?\.?$/;
 /** Each pattern captures the integer part and the fraction. */

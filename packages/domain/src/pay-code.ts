@@ -2,6 +2,7 @@ import type { CountryCode, Currency } from './countries.ts';
 import type { MerchantCategory } from './enums.ts';
 import { DomainError } from './errors.ts';
 import { formatDecimalAmount } from './money.ts';
+import { NUMERIC_CURRENCY_CODES } from './regional-settings.ts';
 import { removeDiacritics } from './text.ts';
 
 /** Codec for EMVCo merchant-presented QR payloads (EMV QRCPS MPM 1.1). */
@@ -24,14 +25,6 @@ const REFERENCE_TAG = '05';
 const SCHEME_ID = 'app.superapp.pay';
 const CHECKSUM_PREFIX = `${TAG.checksum}04`;
 
-const NUMERIC_CURRENCY_CODES: Record<Currency, string> = {
-  USD: '840',
-  HNL: '340',
-  GTQ: '320',
-  NIO: '558',
-  DOP: '214',
-  JMD: '388',
-};
 /** ISO 18245 merchant category codes. */
 const CATEGORY_CODES: Record<MerchantCategory, string> = {
   restaurant: '5812',

@@ -5,29 +5,9 @@ import { calculatePolygonAreaKm2, listRemainingVertices, type Point } from './ge
 import { LIMITS } from './limits.ts';
 import { MINOR_UNITS_PER_MAJOR } from './money.ts';
 import type { Tariff } from './pricing.ts';
+import { MARKET_ESTIMATES } from './regional-settings.ts';
 
 const MIN_AREA_KM2 = 0.0001;
-
-interface MarketEstimates {
-  /** An approximate exchange rate, in major units. */
-  unitsPerUsd: number;
-  /** The smallest coin in everyday use, in minor units. */
-  roundingStep: number;
-  /** The banknote of cash requests, in minor units. */
-  cashStep: number;
-  roadFactor: number;
-  /** The cost of transport in US dollars, relative to the other countries. */
-  tariffMultiplier?: number;
-}
-
-const MARKET_ESTIMATES: Record<CountryCode, MarketEstimates> = {
-  SV: { unitsPerUsd: 1, roundingStep: 5, cashStep: 1000, roadFactor: 1.36 },
-  HN: { unitsPerUsd: 26, roundingStep: 100, cashStep: 10_000, roadFactor: 1.4 },
-  GT: { unitsPerUsd: 7.7, roundingStep: 100, cashStep: 5000, roadFactor: 1.59 },
-  NI: { unitsPerUsd: 36.6, roundingStep: 100, cashStep: 10_000, roadFactor: 1.24 },
-  DO: { unitsPerUsd: 62, roundingStep: 500, cashStep: 50_000, roadFactor: 1.32 },
-  JM: { unitsPerUsd: 158, roundingStep: 1000, cashStep: 100_000, roadFactor: 1.51, tariffMultiplier: 1.8 },
-};
 
 /** Returns minor units of the country's currency, rounded to a multiple of `step`. For suggested values only. */
 export function estimateLocalAmount(usd: number, country: CountryCode, step: number): number {

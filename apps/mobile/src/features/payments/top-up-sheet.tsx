@@ -1,6 +1,7 @@
-import { getTopUpRange, REFERENCE_AMOUNTS } from '@superapp/domain/amount-rules.ts';
+import { getTopUpRange } from '@superapp/domain/amount-rules.ts';
 import { createMoneyRule } from '@superapp/domain/field-rules.ts';
 import { formatDecimalAmount, formatMoney, parseMoney } from '@superapp/domain/money.ts';
+import { REFERENCE_AMOUNTS } from '@superapp/domain/regional-settings.ts';
 import Joi from 'joi';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

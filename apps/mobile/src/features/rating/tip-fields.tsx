@@ -1,6 +1,6 @@
-import { REFERENCE_AMOUNTS } from '@superapp/domain/amount-rules.ts';
 import type { Currency } from '@superapp/domain/countries.ts';
 import { formatDecimalAmount, formatMoney } from '@superapp/domain/money.ts';
+import { REFERENCE_AMOUNTS } from '@superapp/domain/regional-settings.ts';
 import { useState, type ReactNode } from 'react';
 import { ChipGroup, type Choice } from '../../ui/chips.tsx';
 import { FormMoneyField } from '../../ui/form-fields.tsx';

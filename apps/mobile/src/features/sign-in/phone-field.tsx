@@ -1,4 +1,5 @@
 import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
+import { EXAMPLE_PHONE_NUMBERS } from '@superapp/domain/regional-settings.ts';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import type { Control, Path } from 'react-hook-form';
@@ -10,15 +11,6 @@ import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { CountrySheet, Flag } from './country-sheet.tsx';
 import { useSignInTexts } from './texts.ts';
-
-const EXAMPLE_NUMBERS: Record<CountryCode, string> = {
-  SV: '7012 3456',
-  HN: '9123 4567',
-  GT: '5123 4567',
-  NI: '8123 4567',
-  DO: '809 234 5678',
-  JM: '876 210 1234',
-};
 
 interface PhoneFieldProps<Input extends { phone: string }, Output> {
   control: Control<Input, unknown, Output>;
@@ -42,7 +34,7 @@ export function PhoneField<Input extends { phone: string }, Output>({
         {...fieldProps}
         name={'phone' as Path<Input>}
         label={translate('phone')}
-        placeholder={EXAMPLE_NUMBERS[country]}
+        placeholder={EXAMPLE_PHONE_NUMBERS[country]}
         inputMode="tel"
         autoComplete="tel"
         leading={

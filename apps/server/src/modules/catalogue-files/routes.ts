@@ -1,6 +1,6 @@
-import { REFERENCE_AMOUNTS } from '@superapp/domain/amount-rules.ts';
 import { getCountry, type Language } from '@superapp/domain/countries.ts';
 import { formatDecimalAmount } from '@superapp/domain/money.ts';
+import { REFERENCE_AMOUNTS } from '@superapp/domain/regional-settings.ts';
 import { getActorMerchantId } from '../../actor.ts';
 import type { RawResponse, RouteHandlers } from '../../http/route-handlers.ts';
 import { createCsvResponse } from '../../spreadsheets/write-csv.ts';
