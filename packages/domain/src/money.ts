@@ -22,6 +22,11 @@ export function convertBpsToPercent(rateBps: number): number {
   return rateBps / BASIS_POINTS_PER_PERCENT;
 }
 
+/** 0.043 becomes 4.3. */
+export function convertFractionToPercent(fraction: number): number {
+  return convertBpsToPercent(Math.round(fraction * BASIS_POINTS_PER_UNIT));
+}
+
 export function formatRate(rateBps: number): string {
   return `${convertBpsToPercent(rateBps)}%`;
 }

@@ -1,3 +1,4 @@
+import type { VehicleClass } from '@superapp/domain/enums.ts';
 import type { Point } from '@superapp/domain/geo.ts';
 
 export interface MapMarker {
@@ -31,4 +32,8 @@ export interface MapViewProps {
   /** Called when the user finishes panning or zooming, never for a change of `framedPoints`. */
   onCenterChange?: (center: Point) => void;
   onPress?: (point: Point) => void;
+}
+
+export function getVehicleMarkerKind(vehicleClass: VehicleClass | undefined): MapMarker['kind'] {
+  return vehicleClass === 'motorcycle' ? 'motorcycle' : 'car';
 }

@@ -1,15 +1,13 @@
 import { COUNTRIES, type CountryCode } from '@superapp/domain/countries.ts';
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
+import { splitIntoRows } from '../../ui/card-layout.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { RadioCard } from '../../ui/radio-card.tsx';
 import { Text } from '../../ui/text.tsx';
 import { Flag } from '../sign-in/country-sheet.tsx';
 
-const COLUMN_COUNT = 3;
-const COUNTRY_ROWS = Array.from({ length: Math.ceil(COUNTRIES.length / COLUMN_COUNT) }, (_, rowIndex) =>
-  COUNTRIES.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
-);
+const COUNTRY_ROWS = splitIntoRows(COUNTRIES, 3);
 
 interface CountryGridProps {
   label: string;

@@ -2,7 +2,7 @@ import { calculateDistanceKm, createCircle, type Point } from '@superapp/domain/
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import type { MapMarker, MapViewProps } from '../../platform/map.ts';
+import { getVehicleMarkerKind, type MapMarker, type MapViewProps } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
 import { ChipGroup } from '../../ui/chips.tsx';
 import { Stack } from '../../ui/layout.tsx';
@@ -65,7 +65,7 @@ export function LiveMapPanel(): ReactNode {
   }));
   const courierMarkers = liveMap.couriers.map(({ id, name, vehicleClass, orderId, ...point }): MapMarker => {
     const label = translate(orderId ? 'busyCourier' : 'freeCourier', { name });
-    const kind = vehicleClass === 'motorcycle' ? 'motorcycle' : 'car';
+    const kind = getVehicleMarkerKind(vehicleClass);
     return { id, point, kind, label, onPress: () => (orderId ? openOrder(orderId) : showToast(label)) };
   });
   return (

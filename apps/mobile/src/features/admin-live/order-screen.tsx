@@ -12,7 +12,7 @@ import { useApiQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
-import type { MapMarker } from '../../platform/map.ts';
+import { getVehicleMarkerKind, type MapMarker } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
 import { Columns } from '../../ui/columns.tsx';
 import { OrderPhoto } from '../../ui/images.tsx';
@@ -46,7 +46,7 @@ function RouteCard({ order }: { order: Order }): ReactNode {
 
   const markers: MapMarker[] = [...stops];
   if (order.courier && courierState && courierState.lat !== null && courierState.lng !== null) {
-    const kind = order.courier.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';
+    const kind = getVehicleMarkerKind(order.courier.vehicle.class);
     markers.push({
       id: courierState.courierId,
       kind,

@@ -20,7 +20,7 @@ export function CounterPaymentTable(): ReactNode {
   const translateCommon = useCommonTexts();
   const { searchField, query } = useListSearch(translate('searchPayments'));
   const { formatDayAndTime } = useTimeFormatters(query.country);
-  const payments = usePagedQuery('GET /admin/counter-payments', { query }, { keepsPreviousData: true });
+  const payments = usePagedQuery('GET /admin/counter-payments', { query }, { keepsPreviousData: true, staleTime: 0 });
   const refundPayment = useAdminAction('POST /admin/counter-payments/{paymentId}/refunds');
   const [selectedPayment, setSelectedPayment] = useState<Payment>();
 

@@ -1,6 +1,6 @@
 import { Suspense, type ReactNode } from 'react';
 import { getCourierPoint, useOwnCourierState } from '../../api/courier-state.ts';
-import type { MapMarker } from '../../platform/map.ts';
+import { getVehicleMarkerKind, type MapMarker } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
 import { useCountry } from '../../state/session.ts';
 import type { JobStops } from './job-steps.ts';
@@ -16,7 +16,7 @@ export function CourierMap(stops: JobStops): ReactNode {
 
   const markers: MapMarker[] = [];
   if (position) {
-    const kind = state?.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';
+    const kind = getVehicleMarkerKind(state?.vehicle.class);
     markers.push({ id: 'courier', kind, point: position, label: translate('yourPosition') });
   }
   for (const kind of ['pickup', 'dropoff'] as const) {

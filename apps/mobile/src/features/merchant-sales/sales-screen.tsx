@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { OwnMerchant } from '@superapp/domain/contract/merchant-counter.ts';
 import type { SalesReport } from '@superapp/domain/contract/merchant-sales.ts';
-import { formatMoney, sumAmounts } from '@superapp/domain/money.ts';
+import { convertFractionToPercent, formatMoney, sumAmounts } from '@superapp/domain/money.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
@@ -20,10 +20,6 @@ import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
 import { useSalesTexts } from './texts.ts';
 
 const TOTAL_NAMES = ['openingBalance', 'sales', 'commission', 'cashback', 'refunds', 'payouts'] as const;
-
-function convertToPercent(rate: number): number {
-  return Number((100 * rate).toFixed(2));
-}
 
 function SalesFigures({ report: { days, totals, balance, currency } }: { report: SalesReport }): ReactNode {
   const translate = useSalesTexts();
@@ -101,8 +97,8 @@ function SalesOverview({
                 />
                 <Text variant="caption">
                   {translate('rates', {
-                    commission: convertToPercent(commissionRate),
-                    cashback: convertToPercent(cashbackRate),
+                    commission: convertFractionToPercent(commissionRate),
+                    cashback: convertFractionToPercent(cashbackRate),
                   })}
                 </Text>
                 <Button

@@ -1,5 +1,5 @@
 import type { Merchant } from '@superapp/domain/contract/catalogue.ts';
-import { formatMoney } from '@superapp/domain/money.ts';
+import { convertFractionToPercent, formatMoney } from '@superapp/domain/money.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { formatDistance, joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import type { IllustrationName } from '../../ui/images.tsx';
@@ -43,7 +43,6 @@ export function useMerchantLabels(merchant: Merchant): MerchantLabels {
     illustration: shopCategory ?? getCategoryIllustration(category),
     delivery: describeDelivery(),
     opening: describeOpening(),
-    cashback:
-      cashbackRate > 0 ? translate('cashback', { percent: Number((cashbackRate * 100).toFixed(2)) }) : undefined,
+    cashback: cashbackRate > 0 ? translate('cashback', { percent: convertFractionToPercent(cashbackRate) }) : undefined,
   };
 }

@@ -12,7 +12,7 @@ import { useShowErrorToast } from '../../ui/toast.tsx';
 import { applyChanges } from './apply-changes.ts';
 
 function applySettingsWrite(merchant: OwnMerchant, write: QueuedWrite): OwnMerchant {
-  return write.routeKey === 'PATCH /merchant' ? applyChanges(merchant, write.input.body) : merchant;
+  return write.routeKey === 'PATCH /merchant' && !write.refusal ? applyChanges(merchant, write.input.body) : merchant;
 }
 
 /** Includes unsent changes. Refetched periodically, because `isOpen` and today's totals change with the time. */

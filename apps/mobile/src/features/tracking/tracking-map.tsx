@@ -4,7 +4,7 @@ import { listRemainingVertices, type Point } from '@superapp/domain/geo.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import type { ReactNode } from 'react';
 import { getCourierPoint } from '../../api/courier-state.ts';
-import type { MapMarker } from '../../platform/map.ts';
+import { getVehicleMarkerKind, type MapMarker } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
 import type { TrackedOrder } from './order-phase.ts';
 import { useTrackingTexts } from './texts.ts';
@@ -28,7 +28,7 @@ export function OrderMap({ order, merchantName, position }: OrderMapProps): Reac
   if (pickup) markers.push({ id: 'pickup', kind: 'pickup', point: pickup, label: merchantName ?? translate('pickup') });
   if (dropoff) markers.push({ id: 'dropoff', kind: 'dropoff', point: dropoff, label: translate('dropoff') });
   if (position && courier) {
-    const kind = courier.vehicle.class === 'motorcycle' ? 'motorcycle' : 'car';
+    const kind = getVehicleMarkerKind(courier.vehicle.class);
     markers.push({ id: 'courier', kind, point: position, label: translate('courierMarker', { name: courier.name }) });
   }
   const trip = [pickup, order.route, dropoff].flatMap((part) => part ?? []);
