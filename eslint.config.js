@@ -111,5 +111,7 @@ export default defineConfig(
       ],
     },
   },
+  // Only Metro inlines environment variables.
+  { ignores: MOBILE_SOURCES, rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 );

@@ -36,8 +36,8 @@ export function createPool(databaseUrl: string, { poolSize = 10, onConnectionErr
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
-    // Compiling a query takes longer than any query of this server runs.
-    onConnect: (client) => client.query('SET jit = off'),
+    // Compiling a query takes longer than any query of this server runs. pg-pool awaits the hook, although it is typed `void`.
+    onConnect: (client): unknown => client.query('SET jit = off'),
   });
   const handleConnectionError = (error: Error): void => onConnectionError?.(error);
   pool.on('error', handleConnectionError);
