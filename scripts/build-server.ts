@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
 const BUNDLED_WORKSPACES = ['apps/server', 'packages/domain'];
+/** Each consists of hundreds of modules, whose separate loading costs start-up time and memory. */
+const BUNDLED_LIBRARIES = ['typebox', 'kysely', 'libphonenumber-js'];
 
 interface Lockfile {
   packages: Record<string, { dependencies?: Record<string, string>; engines?: object; link?: boolean }>;
@@ -17,7 +19,9 @@ async function readJson<Content>(path: string): Promise<Content> {
 async function listDependencies(): Promise<Record<string, string>> {
   const { packages } = await readJson<Lockfile>('package-lock.json');
   const entries = BUNDLED_WORKSPACES.flatMap((workspace) => Object.entries(packages[workspace]?.dependencies ?? {}));
-  return Object.fromEntries(entries.filter(([name]) => !name.startsWith('@superapp/')));
+  return Object.fromEntries(
+    entries.filter(([name]) => !name.startsWith('@superapp/') && !BUNDLED_LIBRARIES.includes(name)),
+  );
 }
 
 /** Bundles the server's own code into `main.js`. Returns the paths of the source files that it contains. */
@@ -25,7 +29,8 @@ export async function bundleServer(outputDirectory: string): Promise<string[]> {
   const { metafile } = await build({
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints: ['apps/server/src/main.ts'],
-    outfile: join(outputDirectory, 'main.js'),
+    outdir: outputDirectory,
+    splitting: true,
     external: Object.keys(await listDependencies()),
     bundle: true,
     platform: 'node',
@@ -33,7 +38,7 @@ export async function bundleServer(outputDirectory: string): Promise<string[]> {
     format: 'esm',
     metafile: true,
   });
-  return Object.keys(metafile.inputs);
+  return Object.keys(metafile.inputs).filter((path) => !path.includes('node_modules'));
 }
 
 /** Writes a manifest and a lockfile that hold only the server's dependencies, at the versions that the tests ran with. */

@@ -243,6 +243,13 @@ describe('proof', () => {
     expect((await sendCourierStep(fixture, 'deliver')).body.status).toBe('delivered');
   });
 
+  test('keeps a ride locked when its driver releases it', async () => {
+    const fixture = await server.createOrder({ type: 'ride', status: 'courier_assigned' });
+    await runConcurrently(5, () => sendCourierStep(fixture, 'pickup', { deliveryCode: getWrongCode(fixture) }));
+    await sendCourierStep(fixture, 'release');
+    expect(await getOrder(fixture)).toMatchObject({ status: 'placed', isCodeLocked: true });
+  });
+
   test('holds the maximum of a buy errand and captures the receipt amount', async () => {
     const fixture = await server.createOrder({
       type: 'errand',

@@ -34,7 +34,7 @@ const ORDER_TRANSITIONS = {
   record_receipt: { from: { picked_up: ['courier'] } },
   deliver: { from: { picked_up: ['courier', 'system'] }, to: 'delivered' },
   fail_delivery: { from: { picked_up: ['courier'] }, to: 'cancelled' },
-  reissue_code: { from: { courier_assigned: ['admin'], picked_up: ['admin'] } },
+  reissue_code: { from: { [DISPATCHABLE]: ['admin'], courier_assigned: ['admin'], picked_up: ['admin'] } },
   cancel: {
     from: {
       payment_pending: CANCELLING_ROLES,

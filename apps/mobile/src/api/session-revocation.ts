@@ -15,8 +15,10 @@ export async function sendPendingRevocation(services: AppServices): Promise<void
   await services.secureStorage.removeItem(SIGNED_OUT_TOKEN_STORAGE_KEY);
 }
 
-/** The token is kept until the server is reachable, because its session receives push notifications until then. */
-export async function revokeSession(services: AppServices, token: string): Promise<void> {
-  await services.secureStorage.setItem(SIGNED_OUT_TOKEN_STORAGE_KEY, token);
-  await sendPendingRevocation(services);
+/**
+ * The signed-out scope then sends the revocation. The token is kept until the server is reachable, because its session
+ * receives push notifications until then.
+ */
+export function scheduleRevocation(services: AppServices, token: string): Promise<void> {
+  return services.secureStorage.setItem(SIGNED_OUT_TOKEN_STORAGE_KEY, token);
 }

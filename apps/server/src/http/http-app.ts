@@ -12,6 +12,7 @@ import type { ServerConfig } from '../config.ts';
 import type { ServerContext } from '../context.ts';
 import { handleError } from './error-handler.ts';
 import { createLoggerOptions } from './logger-options.ts';
+import { compileSerializer } from './serialization.ts';
 import { compileValidator } from './validation.ts';
 
 /** The time allowed for receiving a whole request, which covers a photo on a weak network. */
@@ -32,6 +33,7 @@ export function createHttpApp(config: ServerConfig, errorReporter: ErrorReporter
     done();
   });
   app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
     handleError(new DomainError('not_found', `No route matches ${request.method} ${request.url}`), request, reply),

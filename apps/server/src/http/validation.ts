@@ -1,7 +1,7 @@
 import { DomainError } from '@superapp/domain/errors.ts';
 import type { FastifySchemaCompiler } from 'fastify';
 import type { TObject } from 'typebox';
-import { Compile } from 'typebox/compile';
+import { Compile, type Validator } from 'typebox/compile';
 import type { TLocalizedValidationError } from 'typebox/error';
 
 const MAX_NESTING_DEPTH = 16;
@@ -44,8 +44,9 @@ function convertQueryValues(schema: TObject, query: Record<string, unknown>): Re
 
 /** Validates without coercing bodies. An absent body counts as `{}`. Errors name the offending field. */
 export const compileValidator: FastifySchemaCompiler<TObject> = ({ schema, httpPart = 'body' }) => {
-  const validator = Compile(schema);
+  let validator: Validator | undefined;
   return (input: Record<string, unknown> | null) => {
+    validator ??= Compile(schema);
     if (httpPart === 'body' && exceedsDepth(input, MAX_NESTING_DEPTH)) {
       return {
         error: new DomainError('invalid_input', `body is nested more than ${MAX_NESTING_DEPTH} levels deep`, {

@@ -1,5 +1,5 @@
 import { useAtom } from 'jotai';
-import { revokeSession } from '../../api/session-revocation.ts';
+import { scheduleRevocation } from '../../api/session-revocation.ts';
 import { useServices } from '../../platform/services.ts';
 import { sessionAtom } from '../../state/session.ts';
 
@@ -8,7 +8,9 @@ export function useSignOut(): () => void {
   const services = useServices();
   const [session, setSession] = useAtom(sessionAtom);
   return () => {
-    if (session) revokeSession(services, session.token).catch(services.monitoring.captureError);
-    setSession(null);
+    if (!session) return;
+    void scheduleRevocation(services, session.token)
+      .catch(services.monitoring.captureError)
+      .then(() => setSession(null));
   };
 }

@@ -175,7 +175,5 @@ export async function releaseCourier({
   await transitionOrder(transaction, order, 'release_courier', actor, {
     courierId: null,
     arrivedAtPickupAt: null,
-    codeFailureCount: 0,
-    attentionReason: null,
   });
 }
