@@ -2,6 +2,7 @@ import type { Language } from '@superapp/domain/countries.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import { addMilliseconds, HOUR_MS, SECOND_MS, SIGN_IN_CODE_TTL_MS } from '@superapp/domain/timeouts.ts';
+import pLimit from 'p-limit';
 import type { ServerContext, Transaction } from '../../context.ts';
 import { generateNumericCode } from '../../random-codes.ts';
 import { acquireNamedLock, runTransaction } from '../../transaction.ts';
@@ -19,6 +20,16 @@ const MESSAGE_TEXTS: Record<Language, { subject: string; createText(code: string
     createText: (code) => `${code} is your Superapp code. Don't share it with anyone.`,
   },
 };
+
+const limitConcurrency = pLimit(2);
+
+/** Sends share one lock. Queueing them here keeps a burst of sign-ins from occupying every pooled connection. */
+function runSendTransaction<Result>(
+  context: ServerContext,
+  execute: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return limitConcurrency(() => runTransaction<Result>(context, execute));
+}
 
 async function assertWithinSendLimits(
   { context, db, now }: Transaction,
@@ -74,11 +85,9 @@ export async function sendSignInCode(
   const destinationHash = createKeyedHash(context, 'destination', destination.address);
   const ipHash = createKeyedHash(context, 'ip', ip);
 
-  const send = await runTransaction(context, async (transaction) => {
+  const send = await runSendTransaction(context, async (transaction) => {
     const { db, now } = transaction;
-    await acquireNamedLock(transaction, 'sign-in-sends');
     await lockChallenge(transaction, destinationHash);
-    await assertWithinSendLimits(transaction, destinationHash, ipHash);
     const challenge = {
       codeHash: hashSignInCode(context, destination, code),
       expiresAt: addMilliseconds(now, SIGN_IN_CODE_TTL_MS),
@@ -88,6 +97,8 @@ export async function sendSignInCode(
       .values({ destinationHash, ...challenge })
       .onConflict((conflict) => conflict.column('destinationHash').doUpdateSet(challenge))
       .execute();
+    await acquireNamedLock(transaction, 'sign-in-sends');
+    await assertWithinSendLimits(transaction, destinationHash, ipHash);
     return db
       .insertInto('signInSends')
       .values({ destinationHash, ipHash, createdAt: now })
