@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { SHARED_ORDER_SCREEN } from '../features/shared-order/routes.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { joinDetails } from '../i18n/formatters.ts';
@@ -25,6 +25,16 @@ interface RoleNavigatorProps {
   children?: ReactNode;
 }
 
+/** On the web, a visited tab stays rendered under the focused one. `inert` takes its controls out of the tab order. */
+function TabLayout({ children }: { children: ReactNode }): ReactNode {
+  const webProps = { inert: !useIsFocused() };
+  return (
+    <View {...webProps} style={{ flex: 1 }}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </View>
+  );
+}
+
 function TabNavigator({
   tabs,
   sidebarHeader,
@@ -36,7 +46,7 @@ function TabNavigator({
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false, tabBarPosition: useIsWideLayout() ? 'left' : 'bottom' }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
       tabBar={(props) => <TabBar {...props} tabs={tabs} sidebarHeader={sidebarHeader} />}
     >
       {tabs.map(({ name, component }) => (

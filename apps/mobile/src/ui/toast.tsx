@@ -5,7 +5,7 @@ import { useDescribeError } from '../i18n/describe-error.ts';
 import { createRequiredContext } from '../platform/create-required-context.ts';
 import { Stack } from './layout.tsx';
 import { Text } from './text.tsx';
-import { CONTENT_WIDTHS, SCREEN_MARGIN } from './theme.ts';
+import { CONTENT_WIDTHS, SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -21,6 +21,8 @@ export function useShowErrorToast(): (error: unknown) => void {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
+  // A wide header has free space in its middle. A narrow one does not, so the toast goes below it.
+  const offset = useIsWideLayout() ? 16 : 72;
   const [toast, setToast] = useState<{ message: string }>();
   const showToast = useCallback((message: string) => setToast({ message }), []);
 
@@ -38,7 +40,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         role="status"
         align="center"
         paddingX={SCREEN_MARGIN}
-        style={{ position: 'absolute', top: top + 72, left: 0, right: 0, pointerEvents: 'none' }}
+        style={{ position: 'absolute', top: top + offset, left: 0, right: 0, pointerEvents: 'none' }}
       >
         {toast && (
           <Stack
