@@ -1,10 +1,16 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { pressControl, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
 import { renderApp } from './support/render-app.tsx';
 
 async function findOrderInColumn(columnName, order) {
   return within(await screen.findByLabelText(columnName)).findByText(`#${order.number}`);
+}
+
+function isPressIgnored(element) {
+  if (!element) return false;
+  return StyleSheet.flatten(element.props.style)?.pointerEvents === 'none' || isPressIgnored(element.parent);
 }
 
 test('shows a dropped socket, and alerts for the order placed and reports the one cancelled meanwhile', async () => {
@@ -37,6 +43,7 @@ test('accepts with a preparation time, marks ready, rejects with a reason and pa
   await pressControl('More: Preparation time');
   await screen.findByRole('radio', { name: '35 min', checked: true });
   await pressControl('Accept');
+  await waitFor(() => expect(isPressIgnored(screen.getByRole('button', { name: 'Mark ready' }))).toBe(false));
   await pressControl('Mark ready');
   await findOrderInColumn('Ready', order);
   expect(await getOrder(order)).toMatchObject({ status: 'accepted', preparationMinutes: 35 });

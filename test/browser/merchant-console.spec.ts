@@ -3,6 +3,7 @@ import { getDemoEmail } from '@superapp/dev-server/demo/demo-accounts.ts';
 import { TEST_CARD_NUMBERS } from '@superapp/dev-server/fakes/fake-payment-gateway.ts';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { createPlace } from '../support/fixture-values.ts';
 import { expectAccessible } from './support/accessibility.ts';
 import { expectText, fillField, pressButton } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
@@ -74,22 +75,53 @@ test('a merchant imports, edits and exports its catalogue on a desktop', async (
   await expectText(page, 'Your catalogue already matches this file.');
 });
 
-test('a merchant reads its sales and opens its settings on a phone', async ({ openPage, server }) => {
-  const { payCode } = await (await server.signIn(STAFF_EMAIL)).client.request('GET /merchant/pay-code');
+test('a merchant answers orders, reads its sales and opens its settings on a phone', async ({ openPage, server }) => {
+  const { client: staff } = await server.signIn(STAFF_EMAIL);
+  const { payCode } = await staff.request('GET /merchant/pay-code');
   const { client } = await server.signIn(getDemoEmail('customer', 'HN'));
   await client.request('POST /cards', { body: { number: TEST_CARD_NUMBERS.approves, expiry: '12/39', cvc: '123' } });
-  await client.request('POST /merchant-payments', { body: { payCode, amount: 12_345, paymentMethod: 'card' } });
+  const { number } = await client.request('POST /merchant-payments', {
+    body: { payCode, amount: 12_345, paymentMethod: 'card' },
+  });
 
-  const page = await openPage(STAFF_EMAIL, { path: '/sales' });
+  const [{ id: itemId, merchantId }] = (await staff.request('GET /merchant/items')).items;
+  const request = { type: 'delivery', merchantId, items: [{ itemId, qty: 1 }], dropoff: createPlace(1) };
+  const { total } = await client.request('POST /orders/quote', { body: request });
+  const body = { ...request, paymentMethod: 'card', expectedTotal: total };
+  await client.request('POST /orders', { body });
+  const secondOrder = await client.request('POST /orders', { body });
+
+  const page = await openPage(STAFF_EMAIL);
+  const acceptButtons = page.getByRole('button', { name: 'Accept' });
+  await expect(acceptButtons).toHaveCount(2);
+  // Records whether the second order's button could take a press at the moment that it replaces the first one.
+  await acceptButtons.evaluateAll(([firstButton, secondButton]) =>
+    new MutationObserver(() => {
+      if (!firstButton.isConnected) window.pointerEventsAfterMove ??= getComputedStyle(secondButton).pointerEvents;
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+  await acceptButtons.first().click();
+  await expect.poll(() => page.evaluate(() => window.pointerEventsAfterMove)).toBe('none');
+  await pressButton(page, 'Reject');
+  await fillField(page, 'Reason', 'No power');
+  await expectAccessible(page);
+  await pressButton(page, 'Reject order');
+  await pressButton(page, 'Past orders');
+  await expectText(page, `#${secondOrder.number} ·`);
+  await expectAccessible(page);
+  await pressButton(page, 'Back');
+
+  await page.getByRole('tab', { name: 'Sales' }).click();
+  await expect(page.locator('[inert]').getByText('Pause orders')).toBeAttached();
   await expectText(page, 'L 123.45 · 1 sale');
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Dates' }).click();
   await expectAccessible(page);
   await pressButton(page, /^Apply/);
   await pressButton(page, 'View transactions');
-  await expectText(page, /^QR payment$/);
+  await expectText(page, `QR payment · #${number}`);
   await expectAccessible(page);
-  expect(String(await downloadFile(page, 'Export CSV'))).toContain('QR payment,,123.45,0.00,123.45,123.45');
+  expect(String(await downloadFile(page, 'Export CSV'))).toContain(`QR payment,#${number},123.45,0.00,123.45,123.45`);
 
   await page.goto('/settings');
   await expectText(page, 'Cover photo');

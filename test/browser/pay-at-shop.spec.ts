@@ -45,6 +45,12 @@ test("the customer scans the merchant's QR image, pays once, and the merchant se
     path: '/counter',
     viewport: { width: 1280, height: 800 },
   });
+  const [download] = await Promise.all([
+    merchantPage.waitForEvent('download'),
+    pressButton(merchantPage, 'Save to print'),
+  ]);
+  expect(await sharp(await download.path()).metadata()).toMatchObject({ format: 'png', width: 1024 });
+  await expectAccessible(merchantPage);
   await merchantPage.getByRole('radio', { name: 'Charge an amount' }).click();
   await fillField(merchantPage, 'Amount', '20');
   await pressButton(merchantPage, 'Show QR code');

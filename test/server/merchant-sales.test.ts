@@ -67,15 +67,27 @@ test('sales and the statement account for every amount, by local day', async () 
     'cashback -500',
     'order 8500',
   ]);
+  expect(firstPage.items.map((line) => line.referenceNumber)).toEqual([null, ...Array(3).fill(payment.number)]);
 
   const csvLines = String(await call(staff, 'GET /merchant/statement/export', { query: { ...query, language: 'en' } }))
     .trim()
     .split('\r\n');
   expect([csvLines[0], csvLines[1], csvLines.at(-1)]).toEqual([
-    'Date,Type,Order,Sale,Commission,Amount,Balance',
+    'Date,Type,Number,Sale,Commission,Amount,Balance',
     `2027-01-08 23:00,Order,#${order.number},100.00,-15.00,85.00,85.00`,
     '2027-01-09 00:00,Payout to you,,0.00,0.00,-60.00,34.25',
   ]);
+});
+
+test("today's total keeps an order that was cancelled after it was ready", async () => {
+  const merchant = await server.createMerchant();
+  for (const isReady of [true, false]) {
+    const { params, customer } = await server.createOrder({ merchant });
+    await call(merchant.staff, 'POST /orders/{orderId}/accept', { params, body: { preparationMinutes: 10 } });
+    if (isReady) await call(merchant.staff, 'POST /orders/{orderId}/mark-ready', { params });
+    await call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 0 } });
+  }
+  expect((await call(merchant.staff, 'GET /merchant')).today).toEqual({ orderCount: 1, sales: 10_000 });
 });
 
 test.each([

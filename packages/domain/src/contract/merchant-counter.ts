@@ -23,7 +23,7 @@ export const OwnMerchant = Type.Object({
   hasItems: Type.Boolean(),
   today: Type.Object(
     { orderCount: Type.Integer(), sales: SignedAmount },
-    { description: 'Accepted orders and their subtotals' },
+    { description: "The orders in today's sales report and the accepted orders in progress, with their subtotals" },
   ),
 });
 export type OwnMerchant = Static<typeof OwnMerchant>;

@@ -44,7 +44,7 @@ export type SalesReport = Static<typeof SalesReport>;
 const StatementLine = Type.Object({
   id: Type.String(),
   type: createEnum(STATEMENT_LINE_TYPES),
-  orderNumber: createNullable(Type.String()),
+  referenceNumber: createNullable(Type.String(), "The order's number, or the counter payment's receipt number"),
   sales: SignedAmount,
   commission: SignedAmount,
   amount: Type.Integer({ description: "The change of the merchant's balance" }),

@@ -27,7 +27,7 @@ function FixedCode({ merchantName }: { merchantName: string }): ReactNode {
   return (
     <QueryContent query={query} skeleton={<Skeleton height={440} />}>
       {(codes) => (
-        <PayCodeCard {...codes} title={merchantName}>
+        <PayCodeCard {...codes} title={merchantName} canSaveImage>
           <Text variant="caption" align="center">
             {translate('fixedHint')}
           </Text>

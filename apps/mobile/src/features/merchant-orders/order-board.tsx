@@ -1,15 +1,19 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { Illustration, type IllustrationName } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { useOrderStatusLabel } from '../orders/use-order-status-label.ts';
 import { BOARD_COLUMNS, findBoardColumn, type BoardColumn } from './board-columns.ts';
 import { OrderCard } from './order-card.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+const MIN_COLUMN_HEIGHT = 280;
 const EMPTY_ILLUSTRATIONS: Record<BoardColumn, IllustrationName> = {
   new: 'bell',
   preparing: 'cooking',
@@ -50,10 +54,28 @@ function CollectedOrders({ orders }: { orders: readonly Order[] }): ReactNode {
     ));
 }
 
-/** `orders` is newest first. Each column shows its oldest order first, so that cards never move under a finger. */
+/** True just after a card leaves its column, when the second press of a double tap would hit another card's button. */
+function useHasCardMoved(orders: readonly Order[]): boolean {
+  const cardKeys = orders.flatMap((order) => findBoardColumn(order)?.concat(order.id) ?? []).join();
+  const previousCardKeys = useDebouncedValue(cardKeys, DOUBLE_TAP_INTERVAL_MS);
+  return previousCardKeys.split(',').some((cardKey) => !cardKeys.includes(cardKey));
+}
+
+/** Side by side, each column scrolls by itself, so that a long one does not take the others out of view. */
+function ColumnContent({ children }: { children: ReactNode }): ReactNode {
+  if (!useIsWideLayout()) return children;
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={{ height: MIN_COLUMN_HEIGHT }}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** `orders` is newest first. Each column shows its oldest order first, so that a new order moves no card. */
 export function OrderBoard({ orders }: { orders: readonly Order[] }): ReactNode {
   const translate = useMerchantOrderTexts();
   const isWideLayout = useIsWideLayout();
+  const hasCardMoved = useHasCardMoved(orders);
   return (
     <Stack direction={isWideLayout ? 'row' : 'column'} align="stretch" gap={12} style={{ flexGrow: 1 }}>
       {BOARD_COLUMNS.map((column) => {
@@ -78,11 +100,15 @@ export function OrderBoard({ orders }: { orders: readonly Order[] }): ReactNode 
                 </Text>
               </Stack>
             </Row>
-            {columnOrders.length === 0 && <EmptyColumn column={column} />}
-            {columnOrders.map((order) => (
-              <OrderCard key={order.id} order={order} column={column} />
-            ))}
-            {column === 'ready' && <CollectedOrders orders={orders} />}
+            <ColumnContent>
+              <Stack gap={12} style={hasCardMoved && { pointerEvents: 'none' }}>
+                {columnOrders.length === 0 && <EmptyColumn column={column} />}
+                {columnOrders.map((order) => (
+                  <OrderCard key={order.id} order={order} column={column} />
+                ))}
+                {column === 'ready' && <CollectedOrders orders={orders} />}
+              </Stack>
+            </ColumnContent>
           </Stack>
         );
       })}

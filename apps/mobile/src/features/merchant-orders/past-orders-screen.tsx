@@ -6,6 +6,7 @@ import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Divider, Stack } from '../../ui/layout.tsx';
 import { ListRow, ValueRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
@@ -15,13 +16,18 @@ import { OrderLines } from '../orders/order-lines.tsx';
 import { useOrderStatusLabel } from '../orders/use-order-status-label.ts';
 import { useMerchantOrderTexts } from './texts.ts';
 
+function isPaidCancellation({ status, readyAt }: Order): boolean {
+  return status === 'cancelled' && readyAt !== null;
+}
+
 function PastOrderRow({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {
+  const translate = useMerchantOrderTexts();
   const getStatusLabel = useOrderStatusLabel();
   const { formatDayAndTime } = useTimeFormatters(order.country);
   return (
     <ListRow
       title={joinDetails(`#${order.number}`, order.customerName)}
-      subtitle={formatDayAndTime(order.createdAt)}
+      subtitle={joinDetails(formatDayAndTime(order.createdAt), isPaidCancellation(order) && translate('stillPaid'))}
       trailing={
         <Stack align="flex-end" gap={2}>
           <Text variant="label" isNumeric>
@@ -41,6 +47,10 @@ function PastOrderSheet({ order, onClose }: { order: Order; onClose: () => void 
   const { formatDayAndTime } = useTimeFormatters(order.country);
   return (
     <Sheet title={translate('orderLabel', { number: order.number })} onClose={onClose}>
+      {isPaidCancellation(order) && <Notice tone="primary" message={translate('stillPaidNotice')} />}
+      {order.cancelReason === 'merchant_timeout' && (
+        <Notice message={translate('timedOutNotice', { number: order.number })} />
+      )}
       <Stack gap={8}>
         <ValueRow label={translate('status')} value={getStatusLabel(order)} />
         {order.cancelNote ? <ValueRow label={translate('reason')} value={order.cancelNote} /> : null}

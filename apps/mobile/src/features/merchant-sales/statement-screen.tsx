@@ -32,7 +32,7 @@ function StatementTable({
     {
       title: translate('transaction'),
       flex: 2,
-      renderCell: ({ type, orderNumber }) => joinDetails(lineNames[type], orderNumber && `#${orderNumber}`),
+      renderCell: ({ type, referenceNumber }) => joinDetails(lineNames[type], referenceNumber && `#${referenceNumber}`),
     },
     { title: translate('date'), flex: 2, renderCell: (line) => formatDayAndTime(line.createdAt) },
     { title: translate('sale'), isNumeric: true, renderCell: (line) => formatOrderAmount(line, line.sales) },

@@ -7,6 +7,7 @@ import {
 } from 'expo-image-picker';
 import { ApiError } from '../../api/api-error.ts';
 import type { Photo } from '../services.ts';
+import { decodeBase64 } from '../decode-base64.ts';
 
 const MAX_SIDE_PX = 1280;
 const JPEG_QUALITY = 0.75;
@@ -17,7 +18,7 @@ async function downscalePhoto({ uri, width, height }: ImagePickerAsset): Promise
     context.resize(width > height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX });
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
-  return { uri: result.uri, bytes: Uint8Array.from(atob(result.base64 ?? ''), (character) => character.charCodeAt(0)) };
+  return { uri: result.uri, bytes: decodeBase64(result.base64 ?? '') };
 }
 
 /** Rejects with `invalid_image`, as the server would, if the chosen file cannot be decoded. */

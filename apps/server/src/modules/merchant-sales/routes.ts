@@ -11,8 +11,8 @@ import { getSalesReport } from './sales-report.ts';
 import { createStatementPeriod, getBalances, selectStatementLines, type StatementPeriod } from './statement-lines.ts';
 
 const EXPORT_TITLES = {
-  en: ['Date', 'Type', 'Order', 'Sale', 'Commission', 'Amount', 'Balance'],
-  es: ['Fecha', 'Tipo', 'Pedido', 'Venta', 'Comisión', 'Monto', 'Saldo'],
+  en: ['Date', 'Type', 'Number', 'Sale', 'Commission', 'Amount', 'Balance'],
+  es: ['Fecha', 'Tipo', 'Número', 'Venta', 'Comisión', 'Monto', 'Saldo'],
 };
 
 async function getRequestedPeriod({ context, actor, query }: Command & { query: DateRange }): Promise<StatementPeriod> {
@@ -52,13 +52,13 @@ export const MERCHANT_SALES_HANDLERS = {
       .orderBy('createdAt')
       .orderBy('sequence')
       .execute();
-    const rows = lines.map(({ createdAt, type, orderNumber, sales, commission, amount }) => {
+    const rows = lines.map(({ createdAt, type, referenceNumber, sales, commission, amount }) => {
       balance += amount;
       return [
         getWallClock(createdAt, period.merchant.country).format('YYYY-MM-DD HH:mm'),
         STATEMENT_LINE_NAMES[language][type],
         // Without the sign, a spreadsheet application would read a number such as 12E4 as 120000.
-        orderNumber && `#${orderNumber}`,
+        referenceNumber && `#${referenceNumber}`,
         ...[sales, commission, amount, balance].map(formatDecimalAmount),
       ];
     });

@@ -3,6 +3,7 @@ import { getRangeBounds, listDates, type DateRange } from '@superapp/domain/date
 import type { StatementLineType } from '@superapp/domain/statement-lines.ts';
 import { sql, type AliasedRawBuilder } from 'kysely';
 import { sumColumn, type Database, type Row } from '../../db/database.ts';
+import { selectReceiptNumber } from '../payments/payment-view.ts';
 
 type StatementMerchant = Pick<Row<'merchants'>, 'id' | 'country'>;
 
@@ -17,7 +18,7 @@ export interface StatementPeriod {
 interface LineRow {
   sequence: number;
   type: StatementLineType;
-  orderNumber: string | null;
+  referenceNumber: string | null;
   sales: number;
   commission: number;
   amount: number;
@@ -35,7 +36,8 @@ export function selectStatementLines({
   endsAt,
 }: StatementPeriod): AliasedRawBuilder<LineRow, 'line'> {
   return sql<LineRow>`(
-    SELECT entry.sequence, entry.amount, entry.created_at, orders.number AS order_number,
+    SELECT entry.sequence, entry.amount, entry.created_at,
+      coalesce(orders.number, ${selectReceiptNumber('entry.paymentId')}) AS reference_number,
       CASE kind
         WHEN 'order_settlement' THEN 'order'
         WHEN 'settlement_reversal' THEN kind

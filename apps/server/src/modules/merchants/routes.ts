@@ -21,7 +21,8 @@ async function getOwnMerchantView({ db, clock }: ServerContext, actor: Actor): P
     .select(({ fn }) => [fn.countAll<number>().as('orderCount'), sumColumn('subtotal').as('sales')])
     .where('merchantId', '=', merchant.id)
     .where((builder) => builder('endedAt', 'is', null).or('endedAt', '>=', getStartOfLocalDay(now, merchant.country)))
-    .where('status', 'in', ['accepted', 'courier_assigned', 'picked_up', 'delivered'])
+    // A ready order is paid even if it is cancelled, so it stays in the total, as it does in the sales report.
+    .where((builder) => builder('status', 'in', ['accepted', 'courier_assigned']).or('readyAt', 'is not', null))
     .executeTakeFirstOrThrow();
   const anyItem = await db
     .selectFrom('items')

@@ -1,7 +1,7 @@
 import type { Payment } from '@superapp/domain/contract/payments.ts';
 import type { DeclineReason } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generated/schema.ts';
 import { abbreviateName } from '../../view-fields.ts';
@@ -10,7 +10,9 @@ import type { PaymentRow } from './payment-records.ts';
 const RECEIPT_NUMBER_LENGTH = 6;
 
 /** Matches the expression of the index `counter_payments_by_number`. */
-export const RECEIPT_NUMBER = sql<string>`upper(right(id::text, ${sql.lit(RECEIPT_NUMBER_LENGTH)}))`;
+export function selectReceiptNumber(paymentIdColumn: string): RawBuilder<string> {
+  return sql`upper(right(${sql.ref(paymentIdColumn)}::text, ${sql.lit(RECEIPT_NUMBER_LENGTH)}))`;
+}
 
 export type PaymentRecord = PaymentRow & { customerName: string | null; merchantName: string | null };
 

@@ -9,14 +9,14 @@ import { buildSearchCondition } from '../../../db/text-search.ts';
 import { normalizeTypedCode } from '../../../random-codes.ts';
 import { requireColumn } from '../../../require-field.ts';
 import { getCounterPayment, selectCounterPayments } from '../../merchant-payments/counter-payments.ts';
-import { buildPaymentView, RECEIPT_NUMBER } from '../../payments/payment-view.ts';
+import { buildPaymentView, selectReceiptNumber } from '../../payments/payment-view.ts';
 import { refundPayer } from '../../payments/refund-payment.ts';
 import type { AdminActions } from '../admin-action.ts';
 import { findUserIdsByContact } from '../contacts.ts';
 import { getMerchant } from '../partners/partner-queries.ts';
 
 async function buildPaymentSearchCondition(db: Database, search: string): Promise<RawBuilder<SqlBool>> {
-  return sql`(${RECEIPT_NUMBER} = ${normalizeTypedCode(search)}
+  return sql`(${selectReceiptNumber('id')} = ${normalizeTypedCode(search)}
     OR user_id = ${matchAnyId(await findUserIdsByContact(db, search))}
     OR merchant_id = ANY(ARRAY(SELECT id FROM merchants WHERE ${buildSearchCondition('searchText', search)})))`;
 }
