@@ -47,14 +47,20 @@ test('finds an order by phone, reassigns it, issues a new code and cancels it', 
 
 test('adds staff to a merchant, suspends it and reinstates it', async () => {
   await server.createMerchant({ name: 'Café Neblina' });
-  await openConsole('Partners', 'Merchants');
+  const { device, listItems } = await openConsole('Partners', 'Merchants');
   await pressControl(/Café Neblina/);
   await typeText('Phone or e-mail', 'cajero@');
   await pressControl('Add to staff');
   expect(await screen.findByRole('alert')).toHaveTextContent(/e-mail/);
   await typeText('Phone or e-mail', '9999-0002');
   await pressControl('Add to staff');
-  await screen.findByText('+50499990002');
+  await screen.findByText('+504 9999 0002');
+  await pressControl('Call +50499990002');
+  expect(device.openedUrls).toEqual(['tel:+50499990002']);
+  expect((await listItems('GET /admin/audit-entries'))[0]).toMatchObject({
+    action: 'staff_added',
+    userName: '+50499990002',
+  });
 
   await pressControl('Suspend');
   await typeText('Reason', 'Expired permit');

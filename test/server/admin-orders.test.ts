@@ -99,6 +99,7 @@ test('a new code unlocks delivery and reaches only the customer', async () => {
   const deliverOrder = (deliveryCode) =>
     server.send(courier, 'POST /orders/{orderId}/deliver', { params, body: { deliveryCode } });
   await runConcurrently(5, () => deliverOrder(order.deliveryCode === '0000' ? '0001' : '0000'));
+  await expect(call('POST /admin/orders/{orderId}/resolve', { params })).rejects.toThrow('invalid_transition');
   expect(await findFlag(params)).toBe('code_locked');
 
   await call('POST /admin/orders/{orderId}/reissue-code', { params });

@@ -22,6 +22,7 @@ import {
   Id,
   NullableId,
   NullableString,
+  NullableTimestamp,
   POINT_FIELDS,
   PositiveAmount,
   Timestamp,
@@ -40,6 +41,7 @@ const OrderSummary = Type.Object({
   courierName: NullableString,
   dropoffArea: Type.String(),
   attentionReason: createNullable(createEnum(ATTENTION_REASONS)),
+  readyAt: NullableTimestamp,
   createdAt: Timestamp,
 });
 export type OrderSummary = Static<typeof OrderSummary>;

@@ -57,6 +57,8 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
   const area = field.value;
   const isWideLayout = useIsWideLayout();
   const [isMapExpanded, setIsMapExpanded] = useState(false);
+  // On a phone's small map the corners of a saved outline overlap, and a stray press would change it.
+  const isOutlineEditable = isWideLayout || isMapExpanded || !zone;
   const [previousAreas, setPreviousAreas] = useState<Point[][]>([]);
   const [framedPoints, setFramedPoints] = useState(
     area.length >= 3 ? area : createCircle(capital, INITIAL_VIEW_RADIUS_KM, 4),
@@ -98,8 +100,8 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
             ...otherZones.map(({ id, area: vertices }) => ({ id, vertices, isHighlighted: false })),
             { id: draftKey, vertices: area, isHighlighted: true },
           ]}
-          markers={markers}
-          onPress={(point) => changeArea(insertVertex(area, point))}
+          markers={isOutlineEditable ? markers : []}
+          onPress={(point) => (isOutlineEditable ? changeArea(insertVertex(area, point)) : setIsMapExpanded(true))}
         />
       }
       mapControls={
@@ -148,10 +150,10 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
         </Heading>
         {area.length >= 3 && !isSelfIntersecting && <Text color="mutedText">{formatArea(area)}</Text>}
       </Row>
+      <Notice tone="primary" message={translate(isOutlineEditable ? 'drawingHint' : 'editingHint')} />
       {!isMapExpanded && (
         <>
           <DraftNotice draftKey={draftKey} onDiscard={() => form.reset(savedFields)} />
-          <Notice tone="primary" message={translate('drawingHint')} />
           {!zone && <TownSearch country={country} onSelect={suggestArea} />}
           <FormTextField control={form.control} name="name" label={translate('name')} autoCapitalize="words" />
           <ZoneSettingFields control={form.control} currency={currency} />

@@ -56,13 +56,13 @@ export function LiveMapPanel(): ReactNode {
   if (!framedZone) return <NoZonesState />;
 
   const openOrder = (orderId: string): void => navigation.navigate('AdminOrder', { orderId });
-  const orderMarkers = liveMap.orders.map(({ id, number, isPickedUp, ...point }): MapMarker => ({
-    id,
-    point,
-    kind: isPickedUp ? 'dropoff' : 'pickup',
-    label: `#${number}`,
-    onPress: () => openOrder(id),
-  }));
+  // Orders at one merchant would hide each other, so the oldest gets the marker and its label counts the others.
+  const orderMarkers = liveMap.orders.flatMap(({ id, number, isPickedUp, ...point }): MapMarker[] => {
+    const ordersAtPoint = liveMap.orders.filter(({ lat, lng }) => lat === point.lat && lng === point.lng);
+    if (ordersAtPoint.at(-1)?.id !== id) return [];
+    const label = ordersAtPoint.length > 1 ? `#${number} +${ordersAtPoint.length - 1}` : `#${number}`;
+    return [{ id, point, kind: isPickedUp ? 'dropoff' : 'pickup', label, onPress: () => openOrder(id) }];
+  });
   const courierMarkers = liveMap.couriers.map(({ id, name, vehicleClass, orderId, ...point }): MapMarker => {
     const label = translate(orderId ? 'busyCourier' : 'freeCourier', { name });
     const kind = getVehicleMarkerKind(vehicleClass);

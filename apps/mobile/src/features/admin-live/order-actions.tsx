@@ -1,7 +1,7 @@
 import type { OrderDetail } from '@superapp/domain/contract/admin-orders.ts';
 import type { AttentionReason } from '@superapp/domain/enums.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import { isOrderActionAllowed, type OrderAction } from '@superapp/domain/order-transitions.ts';
+import { isOrderActionAllowed, isOrderActive, type OrderAction } from '@superapp/domain/order-transitions.ts';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Check from 'lucide-react-native/icons/check';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -85,8 +85,7 @@ export function OrderActions({ detail: { order, failedDeliveryCharge } }: { deta
       variant: order.isCodeLocked ? 'primary' : 'secondary',
     });
   if (failedDeliveryCharge?.isCharged === false) buttons.push(createConfirmedAction('charge'));
-  // A derived flag disappears by itself with the next offer.
-  if (attentionReason && attentionReason !== 'no_eligible_courier')
+  if (attentionReason && !isOrderActive(order))
     buttons.push({
       label: translate('resolve'),
       icon: Check,

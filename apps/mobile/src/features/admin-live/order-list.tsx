@@ -10,9 +10,11 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { ChipGroup } from '../../ui/chips.tsx';
 import { FilterBar } from '../../ui/data-table.tsx';
 import { Icon } from '../../ui/icon.tsx';
-import { Row, Touchable } from '../../ui/layout.tsx';
+import { Row, Stack, Touchable } from '../../ui/layout.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Text } from '../../ui/text.tsx';
+import { SCREEN_MARGIN } from '../../ui/theme.ts';
 import { useConsoleWorkload, useListSearch, usePollingOptions } from '../admin/admin-queries.ts';
 import { ListEmptyState } from '../admin/console-parts.tsx';
 import { OrderStatusBadge } from './order-status-badge.tsx';
@@ -90,6 +92,11 @@ export function OrderList(): ReactNode {
       <FilterBar search={searchField}>
         {!query.search && <ChipGroup label={translate('orders')} choices={choices} value={state} onChange={setState} />}
       </FilterBar>
+      {orders.data && orders.error ? (
+        <Stack padding={SCREEN_MARGIN} style={{ paddingTop: 0 }}>
+          <Notice tone="danger" message={translate('staleList')} />
+        </Stack>
+      ) : null}
       <PagedList
         query={orders}
         data={orders.data}

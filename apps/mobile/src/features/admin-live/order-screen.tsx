@@ -18,10 +18,12 @@ import { Columns } from '../../ui/columns.tsx';
 import { OrderPhoto } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { ErrorNotice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryContent } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePollingOptions } from '../admin/admin-queries.ts';
+import { CallButton } from '../admin/call-button.tsx';
 import { formatContactDetails, TitleCell, TitledCard, useFormatContactName } from '../admin/console-parts.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
 import { OrderAmounts } from '../orders/order-amounts.tsx';
@@ -86,12 +88,13 @@ function PeopleCard({ detail: { order, customer, courier } }: { detail: OrderDet
           icon={User}
           title={formatContactName(customer)}
           subtitle={joinDetails(translate('customer'), formatContactDetails(customer))}
+          trailing={<CallButton contact={customer} />}
         />
         {merchant && merchantId ? (
           <ListRow
             icon={Store}
             title={merchant.name}
-            subtitle={translate('merchant')}
+            subtitle={joinDetails(translate('merchant'), translateOrder('viewStaff'))}
             onPress={() => navigation.navigate('AdminMerchant', { merchantId })}
           />
         ) : null}
@@ -100,6 +103,7 @@ function PeopleCard({ detail: { order, customer, courier } }: { detail: OrderDet
             icon={Bike}
             title={formatContactName(courier)}
             subtitle={joinDetails(translate('courier'), order.courier?.vehicle.plate, formatContactDetails(courier))}
+            trailing={<CallButton contact={courier} />}
           />
         )}
       </Stack>
@@ -167,6 +171,7 @@ export function OrderScreen({ route: { params } }: ScreenProps<'AdminOrder'>): R
       <QueryContent query={query}>
         {(detail) => (
           <>
+            <ErrorNotice error={query.error} />
             <OrderActions detail={detail} />
             <Columns weights={[3, 2]}>
               <>

@@ -14,6 +14,7 @@ import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAdminAction } from '../admin/admin-queries.ts';
+import { CallButton } from '../admin/call-button.tsx';
 import { formatContactDetails, TitledCard, useFormatContactName } from '../admin/console-parts.tsx';
 import { usePartnerTexts } from './texts.ts';
 
@@ -64,11 +65,14 @@ export function StaffCard({ merchant: { id: merchantId, staff } }: { merchant: A
             title={formatContactName(member)}
             subtitle={formatContactDetails(member)}
             trailing={
-              <IconButton
-                icon={UserMinus}
-                label={getRemovalLabel(member)}
-                onPress={() => void confirmRemoval(member)}
-              />
+              <>
+                <CallButton contact={member} />
+                <IconButton
+                  icon={UserMinus}
+                  label={getRemovalLabel(member)}
+                  onPress={() => void confirmRemoval(member)}
+                />
+              </>
             }
           />
         ))}

@@ -7,6 +7,7 @@ import { FigureCard } from '../../ui/figure-card.tsx';
 import { Card, Row, Stack } from '../../ui/layout.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
+import { formatPhone } from '../sign-in/format-phone.ts';
 import { useAdminTexts } from './texts.ts';
 
 export function FigureRow({ figures }: { figures: readonly ComponentProps<typeof FigureCard>[] }): ReactNode {
@@ -50,7 +51,7 @@ export function ListEmptyState({
 }
 
 export function formatContactDetails({ phone, email }: Contact): string {
-  return joinDetails(phone, email);
+  return joinDetails(phone && formatPhone(phone), email);
 }
 
 export function useFormatContactName(): (contact: Contact) => string {

@@ -12,7 +12,9 @@ import { selectUserName } from './contacts.ts';
 type AuditRow = Row<'auditEntries'> & Pick<AuditEntry, 'adminName' | 'userName' | 'isReversed'>;
 
 const ADMIN_NAME = selectUserName('auditEntries.adminId');
-const USER_NAME = selectUserName('auditEntries.userId');
+/** Staff who have not signed in have no name yet. A deleted account has none of the three columns. */
+const USER_NAME = sql<string | null>`(
+  SELECT coalesce(nullif(name, ''), phone, email, '') FROM users WHERE users.id = audit_entries.user_id)`;
 const IS_REVERSED = sql<boolean>`(
   SELECT count(*) > 0 FROM ledger_entries WHERE reference_id = audit_entries.id AND kind = 'settlement_reversal')`;
 const SEARCH_TEXT = sql`normalize_search_text(concat_ws(' ', label, note, ${ADMIN_NAME}, ${USER_NAME}))`;

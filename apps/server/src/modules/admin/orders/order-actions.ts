@@ -1,6 +1,7 @@
 import type { RefundBearer } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
+import { isOrderActive } from '@superapp/domain/order-transitions.ts';
 import type { Transaction } from '../../../context.ts';
 import { generateNumericCode } from '../../../random-codes.ts';
 import type { AccountReference } from '../../ledger/ledger-entry.ts';
@@ -115,6 +116,9 @@ export const ADMIN_ORDER_ACTIONS = {
   async 'POST /admin/orders/{orderId}/resolve'(transaction, { params }) {
     const order = await lockOrder(transaction, params.orderId);
     if (!order.attentionReason) throw new DomainError('already_processed', `orderId=${order.id} has no stored flag`);
+    // The flag is the only sign that an active order is blocked. It is cleared by the action that unblocks the order.
+    if (isOrderActive(order))
+      throw new DomainError('invalid_transition', `orderId=${order.id} is active with status=${order.status}`);
     await updateOrder(transaction, order, { attentionReason: null });
     return createOrderRecord('flag_resolved', order);
   },
