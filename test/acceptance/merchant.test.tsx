@@ -13,6 +13,13 @@ function isPressIgnored(element) {
   return StyleSheet.flatten(element.props.style)?.pointerEvents === 'none' || isPressIgnored(element.parent);
 }
 
+/** Waits for the end of the board's double-tap interval, then presses the button. */
+async function pressCardButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await waitFor(() => expect(isPressIgnored(button)).toBe(false));
+  await pressControl(name);
+}
+
 test('shows a dropped socket, and alerts for the order placed and reports the one cancelled meanwhile', async () => {
   const { merchant, customer, params, order: cancelledOrder } = await server.createOrder({ status: 'accepted' });
   const device = await renderApp({ user: merchant.staff });
@@ -43,13 +50,12 @@ test('accepts with a preparation time, marks ready, rejects with a reason and pa
   await pressControl('More: Preparation time');
   await screen.findByRole('radio', { name: '35 min', checked: true });
   await pressControl('Accept');
-  await waitFor(() => expect(isPressIgnored(screen.getByRole('button', { name: 'Mark ready' }))).toBe(false));
-  await pressControl('Mark ready');
+  await pressCardButton('Mark ready');
   await findOrderInColumn('Ready', order);
   expect(await getOrder(order)).toMatchObject({ status: 'accepted', preparationMinutes: 35 });
 
   const { order: rejectedOrder } = await server.createOrder({ merchant });
-  await pressControl('Reject');
+  await pressCardButton('Reject');
   await pressControl("We're too busy", 'radio');
   await pressControl('Reject order');
   await screen.findByText('New orders appear here with a sound.');
