@@ -65,6 +65,8 @@ test('adds staff to a merchant, suspends it and reinstates it', async () => {
   await pressControl('Suspend');
   await typeText('Reason', 'Expired permit');
   pressSheetButton('Suspend');
+  await screen.findByText('Suspended');
+  expect(screen.queryAllByLabelText('Phone or e-mail').length).toBe(0);
   await pressControl('Reinstate');
   await screen.findByText('Open');
 });

@@ -22,7 +22,11 @@ const STAFF_SCHEMA = Joi.object<{ contact: string }>({
   contact: Joi.alternatives().conditional(Joi.string().pattern(/[@a-z]/i), { then: EMAIL_RULE, otherwise: PHONE_RULE }),
 });
 
-export function StaffCard({ merchant: { id: merchantId, staff } }: { merchant: AdminMerchantDetail }): ReactNode {
+export function StaffCard({
+  merchant: { id: merchantId, staff, isSuspended },
+}: {
+  merchant: AdminMerchantDetail;
+}): ReactNode {
   const translate = usePartnerTexts();
   const translateCommon = useCommonTexts();
   const formatContactName = useFormatContactName();
@@ -77,17 +81,21 @@ export function StaffCard({ merchant: { id: merchantId, staff } }: { merchant: A
           />
         ))}
       </Stack>
-      <FormTextField
-        control={form.control}
-        name="contact"
-        label={translate('staffContact')}
-        hint={translate('staffContactHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
-      />
-      <SubmitButton form={form} variant="tinted" size="small" label={translate('addStaff')} />
+      {!isSuspended && (
+        <>
+          <FormTextField
+            control={form.control}
+            name="contact"
+            label={translate('staffContact')}
+            hint={translate('staffContactHint')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onSubmitEditing={form.submit}
+          />
+          <SubmitButton form={form} variant="tinted" size="small" label={translate('addStaff')} />
+        </>
+      )}
     </TitledCard>
   );
 }
