@@ -81,7 +81,10 @@ test('with location denied, saves an unnamed point with directions, then renames
   device.isLocationPermitted = false;
   await pressControl('Set your address');
   await screen.findByText(/^Location is off for this app/);
-  await typeText('Search a neighbourhood or town', 'san pedro sula');
+  await typeText('Search a neighbourhood or town', 'xyz');
+  await pressControl('Choose on the map');
+  await screen.findByLabelText('Directions');
+  await typeText('Search a neighbourhood or town', 'sanpedro sula');
   await pressControl('San Pedro Sula, Honduras');
   expect(screen.getByTestId('map').props.framedPoints[0].lat).toBeCloseTo(15.5, 1);
 

@@ -52,6 +52,21 @@ test('shows both ride fares with the nearest car of each class, and books the ch
   expect(screen.getByLabelText(`Trip code: ${order.deliveryCode}`)).toBeOnTheScreen();
 });
 
+test('distinguishes ride stops of the same name, and names a tapped stop after an imported place', async () => {
+  const landmark = createPlace(-1, { text: 'Estadio Añil, Tegucigalpa' });
+  await server.call(await server.createUser({ role: 'admin' }), 'POST /admin/places/import', {
+    query: { country: 'HN' },
+    body: Buffer.from(JSON.stringify([landmark])),
+  });
+  await openService('Rides', { address: createPlace(0, { text: 'Tegucigalpa, Honduras' }) });
+
+  fireEvent(await screen.findByLabelText(/^Trip map/), 'press', offsetPoint(CITY_CENTER, -0.3, 0.3));
+  await screen.findByText('Drop-off · Northwest of the pickup');
+  fireEvent(screen.getByLabelText(/^Trip map/), 'press', offsetPoint(CITY_CENTER, 0, -1));
+
+  expect(await screen.findByText(landmark.text)).toBeOnTheScreen();
+});
+
 test('validates a purchase errand, keeps its text through a restart and holds the maximum plus the fees', async () => {
   const { customer, device } = await openService('Errands');
   await pressControl('Buy', 'radio');

@@ -51,6 +51,8 @@ function hasPrefix(words: string[], prefix: string): boolean {
 function calculateMatchLevel(entry: GazetteerEntry, searchWords: string[], countryWords: string[]): number {
   const { nameWords, cityWords } = entry;
   if (searchWords.every((word) => hasPrefix(nameWords, word))) return nameWords.join() === searchWords.join() ? 3 : 2;
+  // "halfway tree" matches "Half Way Tree".
+  if (nameWords.join('').startsWith(searchWords.join(''))) return 2;
   const unmatchedWords = searchWords.filter((word) => !hasPrefix(nameWords, word) && !hasPrefix(cityWords, word));
   const isMatch =
     unmatchedWords.length < searchWords.length && unmatchedWords.every((word) => hasPrefix(countryWords, word));

@@ -6,10 +6,12 @@ import { createTestServer } from '../../support/test-server.ts';
 const server = await createTestServer({ clock: new TestClock() });
 server.startWorkers();
 
+const reviveBuffer = (_key, value) => (value?.type === 'Buffer' ? Buffer.from(value.data) : value);
+
 const controlApp = Fastify({ forceCloseConnections: true });
 controlApp.post('/', async ({ body: { path, args } }) => {
   const owner = path.slice(0, -1).reduce((object, name) => object[name], server);
-  return { result: await owner[path.at(-1)](...args) };
+  return { result: await owner[path.at(-1)](...JSON.parse(JSON.stringify(args), reviveBuffer)) };
 });
 
 process.once('disconnect', async () => {

@@ -23,21 +23,33 @@ export function PlaceSearch({ pin, children }: { pin: MapPin; children: ReactNod
   const translate = useAddressTexts();
   const [searchText, setSearchText] = useState('');
   const { results, isLoading } = usePlaceResults(pin, searchText.trim());
+
+  function closeSearch(): void {
+    Keyboard.dismiss();
+    setSearchText('');
+  }
+
   return (
     <>
       <SearchField label={translate('search')} value={searchText} onChangeText={setSearchText} />
       {searchText.trim() ? (
         <Stack style={{ minHeight: 220 }}>
           {results.length === 0 &&
-            (isLoading ? <SkeletonRows rowCount={2} /> : <Notice message={translate('noResults')} />)}
+            (isLoading ? (
+              <SkeletonRows rowCount={2} />
+            ) : (
+              <Notice
+                message={translate('noResults')}
+                action={{ label: translate('choosePlace'), onPress: closeSearch }}
+              />
+            ))}
           {results.map((result) => (
             <ListRow
               key={`${result.text}:${result.lat}:${result.lng}`}
               icon={MapPinIcon}
               title={result.text}
               onPress={() => {
-                Keyboard.dismiss();
-                setSearchText('');
+                closeSearch();
                 pin.moveTo(result);
               }}
             />

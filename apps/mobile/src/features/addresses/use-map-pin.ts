@@ -31,16 +31,18 @@ export interface MapPin {
 }
 
 /** Names a point that has no `text` after the nearest gazetteer entry, or else by its coordinates. */
-export function resolvePlace(target: Point | Place, country: CountryCode): Place {
+function resolvePlace(target: Point | Place, country: CountryCode): Place {
   const text = 'text' in target ? target.text : getGazetteer().findNearestPlace(target, country)?.text;
   return { lat: target.lat, lng: target.lng, text: text ?? formatCoordinates(target) };
 }
 
 /** Like `resolvePlace`, until the server names a nearer imported place. */
-function useResolvedPlace(target: Point | Place, country: CountryCode): Place {
-  const input = 'text' in target ? null : { query: { country, lat: target.lat, lng: target.lng } };
+export function useResolvedPlace(target: Point | Place, country: CountryCode): Place;
+export function useResolvedPlace(target: Point | Place | null, country: CountryCode): Place | null;
+export function useResolvedPlace(target: Point | Place | null, country: CountryCode): Place | null {
+  const input = !target || 'text' in target ? null : { query: { country, lat: target.lat, lng: target.lng } };
   const text = useApiQuery('GET /places/nearest', input).data?.place?.text;
-  return useMemo(() => resolvePlace(text ? { ...target, text } : target, country), [target, text, country]);
+  return useMemo(() => target && resolvePlace(text ? { ...target, text } : target, country), [target, text, country]);
 }
 
 export function useMapPin(initialTarget: Point | Place, country: CountryCode): MapPin {

@@ -21,7 +21,7 @@ export function CourierMap(stops: JobStops): ReactNode {
   }
   for (const kind of ['pickup', 'dropoff'] as const) {
     const stop = stops[kind];
-    if (stop) markers.push({ id: kind, kind, point: { lat: stop.lat, lng: stop.lng }, label: stop.text });
+    if (stop) markers.push({ id: kind, kind, point: { lat: stop.lat, lng: stop.lng }, label: translate(kind) });
   }
   const points = markers.map(({ point }) => point);
   return (

@@ -1,10 +1,10 @@
 import type { Place } from '@superapp/domain/contract/primitives.ts';
 import { RIDE_CLASSES } from '@superapp/domain/enums.ts';
-import type { Point } from '@superapp/domain/geo.ts';
+import { calculateDistanceKm, calculateHeading, type Point } from '@superapp/domain/geo.ts';
 import { useAtomValue } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
-import { formatDistance } from '../../i18n/formatters.ts';
+import { formatDistance, joinDetails } from '../../i18n/formatters.ts';
 import type { MapMarker } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
 import { selectedPlaceAtom } from '../../state/selected-address.ts';
@@ -16,7 +16,7 @@ import { BackButton } from '../../ui/screen.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { PlaceInput } from '../addresses/place-field.tsx';
-import { resolvePlace } from '../addresses/use-map-pin.ts';
+import { useResolvedPlace } from '../addresses/use-map-pin.ts';
 import { useServiceProblem } from '../addresses/use-service-area.ts';
 import { PaymentFields } from '../checkout/payment-fields.tsx';
 import { PlaceOrderButton } from '../checkout/place-order-button.tsx';
@@ -28,9 +28,20 @@ import { useRideDraft } from './use-ride-draft.ts';
 const STOP_NAMES = ['pickup', 'dropoff'] as const;
 type StopName = (typeof STOP_NAMES)[number];
 
+const COMPASS_DIRECTIONS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+
+/** The direction from `pickup` to `dropoff`, if they are different points with the same name. */
+function findDistinguishingDirection({
+  pickup,
+  dropoff,
+}: Record<StopName, Place>): (typeof COMPASS_DIRECTIONS)[number] | undefined {
+  if (pickup.text !== dropoff.text || calculateDistanceKm(pickup, dropoff) === 0) return undefined;
+  return COMPASS_DIRECTIONS[Math.round(calculateHeading(pickup, dropoff) / 45) % COMPASS_DIRECTIONS.length];
+}
+
 interface RideMapProps {
   stops: Record<StopName, Place | null>;
-  onChange: (stopName: StopName, place: Place) => void;
+  onChange: (stopName: StopName, point: Point) => void;
 }
 
 /** A tap sets the pickup if there is none, and otherwise the drop-off. Both markers can be dragged. */
@@ -38,7 +49,7 @@ function RideMap({ stops, onChange }: RideMapProps): ReactNode {
   const translate = useRideTexts();
   const { MapView } = useServices();
   const country = useCountry();
-  const moveStop = (stopName: StopName, point: Point): void => onChange(stopName, resolvePlace(point, country.code));
+  const moveStop = (stopName: StopName, { lat, lng }: Point): void => onChange(stopName, { lat, lng });
   const markers = STOP_NAMES.flatMap((id): MapMarker[] => {
     const point = stops[id];
     return point ? [{ id, kind: id, point, label: translate(id), onDragEnd: (target) => moveStop(id, target) }] : [];
@@ -60,8 +71,10 @@ export function RideScreen(): ReactNode {
   const isWideLayout = useIsWideLayout();
   const [draft, setDraft] = useRideDraft();
   const selectedPlace = useAtomValue(selectedPlaceAtom);
-  const { dropoff, vehicleClass } = draft;
-  const pickup = draft.pickup ?? selectedPlace;
+  const country = useCountry();
+  const { vehicleClass } = draft;
+  const pickup = useResolvedPlace(draft.pickup ?? selectedPlace, country.code);
+  const dropoff = useResolvedPlace(draft.dropoff, country.code);
   const serviceProblem = useServiceProblem(pickup, 'ride');
   const stops = pickup && dropoff && !serviceProblem ? { pickup, dropoff } : null;
   const placement = useOrderPlacement({
@@ -69,7 +82,8 @@ export function RideScreen(): ReactNode {
     request: stops && { ...stops, vehicleClass },
     onPlaced: () => setDraft(undefined),
   });
-  const setStop = (stopName: StopName, place: Place): void => setDraft({ ...draft, [stopName]: place });
+  const setStop = (stopName: StopName, stop: Point | Place): void => setDraft({ ...draft, [stopName]: stop });
+  const direction = stops ? findDistinguishingDirection(stops) : undefined;
   const incompleteReason = stops
     ? undefined
     : translate(pickup && !serviceProblem ? 'dropoffRequired' : 'pickupRequired');
@@ -94,7 +108,7 @@ export function RideScreen(): ReactNode {
         />
         <PlaceInput
           label={translate('dropoff')}
-          placeholder={translate('dropoff')}
+          placeholder={joinDetails(translate('dropoff'), direction && translate(`direction.${direction}`))}
           value={dropoff}
           onChange={(place) => setStop('dropoff', place)}
         />

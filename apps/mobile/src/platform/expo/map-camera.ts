@@ -2,7 +2,7 @@ import type { Point } from '@superapp/domain/geo.ts';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 /** Keeps framed markers and their captions clear of the map's edges and of the 76 px of floating controls at its top. */
-export const CAMERA_PADDING = { top: 76 + 40, right: 60, bottom: 60, left: 60 };
+export const CAMERA_PADDING = { top: 76 + 40, right: 80, bottom: 60, left: 80 };
 export const CAMERA_ANIMATION_MS = 700;
 /** A single framed point this close to the centre leaves the camera, and the zoom that the user chose, unchanged. */
 export const CENTER_TOLERANCE_KM = 0.002;

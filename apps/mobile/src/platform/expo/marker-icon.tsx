@@ -5,16 +5,19 @@ import { Stack, Touchable } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import type { MapMarker } from '../map.ts';
+import { CAMERA_PADDING } from './map-camera.ts';
 
 /** Includes room for the shadow, which Android clips to the marker's bounds. */
 export const MARKER_SIZE = TOUCH_TARGET_SIZE + 12;
 const STOP_SIZE = 24;
 const STOP_DOT_SIZE = 16;
+/** The caption of a stop at the edge of the framed area stays inside the map. */
+const STOP_CAPTION_WIDTH = 2 * CAMERA_PADDING.left - 12;
 const CAPTION_STYLE: ViewStyle = {
   position: 'absolute',
   alignSelf: 'center',
   bottom: MARKER_SIZE - 8,
-  width: 112,
+  width: STOP_CAPTION_WIDTH,
   pointerEvents: 'none',
 };
 const CENTERED = { align: 'center', justify: 'center' } as const;
@@ -48,7 +51,7 @@ function StopCaption({ label }: Pick<MapMarker, 'label'>): ReactNode {
   return (
     <Stack align="center" style={CAPTION_STYLE}>
       <Stack background="raised" radius="badge" paddingX={8} paddingY={3} hasShadow style={{ maxWidth: '100%' }}>
-        <Text variant="captionStrong" numberOfLines={1}>
+        <Text variant="captionStrong" align="center" numberOfLines={2}>
           {label}
         </Text>
       </Stack>
