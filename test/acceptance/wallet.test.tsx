@@ -16,7 +16,8 @@ async function scanCode(text) {
 
 async function saveCard(number) {
   await typeText('Card number', number);
-  await typeText('Expiry', '1239');
+  await typeText('Expiry', '339');
+  expect(screen.getByLabelText('Expiry')).toHaveDisplayValue('03/39');
   await typeText('Security code', '123');
   await pressControl('Save card');
 }

@@ -343,3 +343,11 @@ test("groups earnings and whole tips by the country's day", async () => {
     ],
   });
 });
+
+test.each([
+  ['María de los Ángeles Paz', 'María Á.'],
+  ['Keisha 🌺 Brown', 'Keisha B.'],
+])('the merchant sees the customer %s as %s', async (name, expectedName) => {
+  const fixture = await server.createOrder({ customer: await server.createCustomer({ name }) });
+  expect((await getOrder(fixture, fixture.merchant.staff)).customerName).toBe(expectedName);
+});

@@ -13,9 +13,12 @@ export function summarizeRating({
   };
 }
 
-/** The form of a name that other users see: `Carlos M.` */
+const NAME_PARTICLE_PATTERN = /^(de|del|la|las|los|y)$/i;
+
+/** The form of a name that other users see: `Carlos M.` Particles and symbols are not initials. */
 export function abbreviateName(fullName: string): string {
-  const [firstName = '', secondName] = fullName.split(/\s+/);
+  const [firstName = '', ...otherWords] = fullName.split(/\s+/);
+  const secondName = otherWords.find((word) => /^[\p{L}\d]/u.test(word) && !NAME_PARTICLE_PATTERN.test(word));
   return secondName ? `${firstName} ${Array.from(secondName)[0]?.toUpperCase()}.` : firstName;
 }
 

@@ -32,7 +32,7 @@ export interface PromotionUse {
 export const PROMO_CODE_PATTERN = /^[A-Za-zÑñ0-9-]+$/;
 
 export function normalizePromoCode(code: string): string {
-  return code.trim().toUpperCase();
+  return code.replace(/\s/g, '').toUpperCase();
 }
 
 /** Each key is the error code reported when its rule fails. The context is a `PromotionTerms`. */

@@ -11,7 +11,7 @@ export function formatCardNumberInput(text: string): string {
     .replace(/(\d{4})(?=\d)/g, '$1 ');
 }
 
-/** Inserts the slash of `MM/YY` once a third digit is typed. */
+/** Pads a one-digit month and inserts the slash of `MM/YY`, which numeric keypads lack. */
 export function formatExpiryInput(text: string): string {
-  return text.replace(/^(0[1-9]|1[0-2])(\d+)$/, '$1/$2');
+  return text.replace(/^([2-9]|1(?=\/))/, '0$1').replace(/^(0[1-9]|1[0-2])(\d+)$/, '$1/$2');
 }
