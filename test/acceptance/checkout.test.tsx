@@ -27,7 +27,7 @@ test('check 3: a subtotal of 10000, a fee of 2000 and a 20% promotion total 1000
   const { customer, device } = await openCheckout();
   await screen.findByLabelText('Total: L 120.00');
 
-  await applyPromoCode(` ${code.toLowerCase()} `);
+  await applyPromoCode(` ${code.slice(0, 2).toLowerCase()} ${code.slice(2)} `);
 
   await screen.findByLabelText('Total: L 100.00');
   expect(screen.getByLabelText('Subtotal: L 100.00')).toBeOnTheScreen();
@@ -60,7 +60,7 @@ test('check 4: an address 30 km away is out of a 10 km range, and each address i
   await screen.findByLabelText('Delivery fee: L 50.00');
   await selectAddress('Office');
   await screen.findByLabelText('Delivery fee: L 140.00');
-  expect(getPlaceOrderButton()).toBeEnabled();
+  await screen.findByRole('button', { name: /^Place order/, disabled: false });
   await selectAddress('Farm');
   await screen.findByText('Address out of range');
   expect(getPlaceOrderButton()).toBeDisabled();
@@ -80,6 +80,32 @@ test('check 10: a banner blocks Place order offline, and nothing is sent after r
   await screen.findByRole('button', { name: 'Place order, L 120.00', disabled: false });
   expect(screen.queryByText(/couldn't confirm|You're offline/)).toBeNull();
   expect(await listOrders(customer)).toEqual([]);
+});
+
+test('the second press of a double press that closed a sheet does not place the order', async () => {
+  const { customer } = await openCheckout();
+  await screen.findByRole('button', { name: /^Place order/, disabled: false });
+  await pressControl(/^Payment method/);
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Visa 4242' }));
+  fireEvent.press(getPlaceOrderButton());
+
+  await screen.findByRole('button', { name: /^Place order/, disabled: false });
+  expect(await listOrders(customer)).toEqual([]);
+});
+
+test('states the cash due, including an outstanding balance, beside Place order', async () => {
+  const { customer, params } = await server.createOrder({
+    paymentMethod: 'cash',
+    status: 'courier_assigned',
+  });
+  await server.call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 2000 } });
+  await openCheckout({ customer });
+
+  await pressControl(/^Payment method/);
+  await pressControl(/^Cash/, 'radio');
+
+  expect(await screen.findByText("With your outstanding balance, you'll pay L 140.00 in cash.")).toBeOnTheScreen();
 });
 
 test('explains a promo code that does not apply, and applies it once the subtotal reaches its minimum', async () => {

@@ -30,6 +30,7 @@ test('a courier cannot go online while location is denied, and gets offers and i
   await waitFor(async () => expect((await getState()).lat).toBeCloseTo(createPlace(1).lat, 6));
 
   await pressControl('Release job');
+  expect(await screen.findByRole('button', { name: 'Close' })).toHaveStyle({ width: 56, height: 56 });
   await pressControl('Yes, release it');
   await screen.findByText('This job is no longer yours');
   await pressControl('Done');

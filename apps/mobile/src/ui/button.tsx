@@ -2,8 +2,15 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconComponent } from './icon.tsx';
 import { Touchable } from './layout.tsx';
+import { useIsInDoublePressWindow } from './open-sheets.ts';
 import { Text } from './text.tsx';
-import { COURIER_TOUCH_TARGET_SIZE, TOUCH_TARGET_SIZE, useColors, type ColorName } from './theme.ts';
+import {
+  COURIER_TOUCH_TARGET_SIZE,
+  TOUCH_TARGET_SIZE,
+  useColors,
+  useTouchTargetSize,
+  type ColorName,
+} from './theme.ts';
 
 const BUTTON_VARIANTS = {
   primary: { background: 'primary', color: 'onPrimary' },
@@ -24,7 +31,7 @@ interface BaseButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  /** Courier screens use `large`. */
+  /** Every size is `large` on courier screens. */
   size?: keyof typeof BUTTON_HEIGHTS;
   isDisabled?: boolean;
 }
@@ -34,7 +41,13 @@ export interface ButtonProps extends BaseButtonProps {
   /** Shown at the trailing edge, such as an amount. */
   detail?: string;
   isLoading?: boolean;
+  /** Disables the button without changing its appearance. */
+  ignoresPresses?: boolean;
   flex?: number;
+}
+
+function useButtonHeight(size: keyof typeof BUTTON_HEIGHTS): number {
+  return Math.max(BUTTON_HEIGHTS[size], useTouchTargetSize());
 }
 
 function getButtonColors(
@@ -55,15 +68,17 @@ export function Button({
   detail,
   isDisabled,
   isLoading,
+  ignoresPresses,
   flex,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const minHeight = useButtonHeight(size);
   const { background, color } = getButtonColors(variant, isDisabled);
   return (
     <Touchable
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || ignoresPresses}
       onPress={() => onPress()}
       direction="row"
       justify="center"
@@ -74,7 +89,7 @@ export function Button({
       radius="control"
       background={background}
       hasShadow={variant === 'floating'}
-      style={{ minHeight: BUTTON_HEIGHTS[size] }}
+      style={{ minHeight }}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
@@ -98,6 +113,11 @@ export function Button({
   );
 }
 
+/** For a payment or a step that cannot be undone. A double press on the preceding control does not trigger it. */
+export function IrreversibleButton(props: ButtonProps): ReactNode {
+  return <Button {...props} ignoresPresses={useIsInDoublePressWindow()} />;
+}
+
 /** `label` is the accessible name. */
 export function IconButton({
   icon,
@@ -108,6 +128,7 @@ export function IconButton({
   isDisabled,
 }: BaseButtonProps & { icon: IconComponent }): ReactNode {
   const { background, color } = BUTTON_VARIANTS[variant];
+  const height = useButtonHeight(size);
   return (
     <Touchable
       aria-label={label}
@@ -118,7 +139,7 @@ export function IconButton({
       radius="pill"
       background={background}
       hasShadow={variant === 'floating'}
-      style={{ width: BUTTON_HEIGHTS[size], height: BUTTON_HEIGHTS[size], opacity: isDisabled ? 0.35 : 1 }}
+      style={{ width: height, height, opacity: isDisabled ? 0.35 : 1 }}
     >
       <Icon icon={icon} color={color} />
     </Touchable>

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Icon, type IconComponent } from './icon.tsx';
 import { Row, Touchable } from './layout.tsx';
 import { Text } from './text.tsx';
-import { SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
+import { SCREEN_MARGIN, useIsWideLayout, useTouchTargetSize } from './theme.ts';
 
 interface ChipProps {
   label: string;
@@ -16,8 +16,17 @@ interface ChipProps {
 
 export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipProps): ReactNode {
   const color = isSelected ? 'background' : 'text';
+  const minHeight = useTouchTargetSize();
   return (
-    <Touchable role={role} aria-checked={isSelected} aria-label={label} onPress={() => onPress()} paddingY={4}>
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      aria-label={label}
+      onPress={() => onPress()}
+      justify="center"
+      paddingY={4}
+      style={{ minHeight }}
+    >
       <Row background={isSelected ? 'text' : 'surface'} radius="pill" paddingX={14} paddingY={9} gap={6}>
         {icon && <Icon icon={icon} size={15} color={color} />}
         <Text variant="captionStrong" color={color}>

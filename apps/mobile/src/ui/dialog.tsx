@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { createRequiredContext } from '../platform/create-required-context.ts';
-import { Button } from './button.tsx';
+import { Button, IrreversibleButton } from './button.tsx';
 import { Sheet } from './sheet.tsx';
 import { Text } from './text.tsx';
 
@@ -41,7 +41,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
           onClose={() => closeDialog(false)}
           footer={
             <>
-              <Button
+              <IrreversibleButton
                 variant={dialog.isDestructive ? 'danger' : 'primary'}
                 label={dialog.confirmLabel}
                 onPress={() => closeDialog(true)}

@@ -5,7 +5,7 @@ import { useDescribeError } from '../i18n/describe-error.ts';
 import { Icon, type IconComponent } from './icon.tsx';
 import { Row, Touchable } from './layout.tsx';
 import { Text } from './text.tsx';
-import { TONES, TOUCH_TARGET_SIZE, type Tone } from './theme.ts';
+import { TONES, useTouchTargetSize, type Tone } from './theme.ts';
 
 export interface Action {
   label: string;
@@ -22,6 +22,7 @@ interface NoticeProps {
 /** An inline message that screen readers announce when it appears. */
 export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
   const { background, color } = TONES[tone];
+  const minHeight = useTouchTargetSize();
   return (
     <Row background={background} radius="control" paddingX={12} gap={10}>
       <Icon icon={icon ?? (tone === 'danger' ? CircleAlert : Info)} color={color} size={18} />
@@ -36,11 +37,7 @@ export function Notice({ message, tone = 'neutral', icon, action }: NoticeProps)
         {message}
       </Text>
       {action && (
-        <Touchable
-          onPress={() => action.onPress()}
-          justify="center"
-          style={{ minHeight: TOUCH_TARGET_SIZE, maxWidth: '40%' }}
-        >
+        <Touchable onPress={() => action.onPress()} justify="center" style={{ minHeight, maxWidth: '40%' }}>
           <Text variant="captionStrong" color={color} style={{ textDecorationLine: 'underline' }}>
             {action.label}
           </Text>

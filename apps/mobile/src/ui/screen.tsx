@@ -13,16 +13,14 @@ import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './the
 
 export function BackButton({
   variant = 'secondary',
-  size,
   onPress,
-}: Partial<Pick<ButtonProps, 'variant' | 'size' | 'onPress'>>): ReactNode {
+}: Partial<Pick<ButtonProps, 'variant' | 'onPress'>>): ReactNode {
   const translate = useCommonTexts();
   const navigation = useNavigation();
   return (
     <IconButton
       icon={ArrowLeft}
       variant={variant}
-      size={size}
       label={translate('back')}
       onPress={onPress ?? (() => navigation.goBack())}
     />

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton } from './button.tsx';
 import { Row, Stack } from './layout.tsx';
+import { useSheetRegistration } from './open-sheets.ts';
 import { Heading } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
 
@@ -25,8 +26,17 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const colors = useColors();
   const isWideLayout = useIsWideLayout();
   const { bottom } = useSafeAreaInsets();
+  const { isCovered } = useSheetRegistration();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      // react-native-web removes a covered modal's role but leaves its content in the accessibility tree.
+      aria-hidden={Platform.OS === 'web' && isCovered}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={{

@@ -8,7 +8,7 @@ import { IconButton } from './button.tsx';
 import { Icon } from './icon.tsx';
 import { Row, Stack } from './layout.tsx';
 import { Text } from './text.tsx';
-import { FONT_FAMILIES, useColors } from './theme.ts';
+import { FONT_FAMILIES, useColors, useTouchTargetSize } from './theme.ts';
 
 interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -29,6 +29,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactNode {
   const colors = useColors();
+  const touchTargetSize = useTouchTargetSize();
   const [isFocused, setIsFocused] = useState(false);
   const focusBorder = isFocused ? 'primary' : 'surface';
   return (
@@ -57,7 +58,7 @@ export function InputBox({
           {
             flex: 1,
             minWidth: 0,
-            minHeight: 46,
+            minHeight: Math.max(46, touchTargetSize),
             fontFamily: FONT_FAMILIES.regular,
             fontSize: 16,
             color: colors.text,

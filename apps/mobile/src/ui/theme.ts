@@ -97,6 +97,7 @@ export const WIDE_LAYOUT_MIN_WIDTH = 900;
 
 export const ColorsContext = createContext(LIGHT_COLORS);
 export const IsWideLayoutContext = createContext(false);
+export const TouchTargetSizeContext = createContext(TOUCH_TARGET_SIZE);
 
 export function getColors(isDark: boolean): Colors {
   return isDark ? DARK_COLORS : LIGHT_COLORS;
@@ -104,6 +105,11 @@ export function getColors(isDark: boolean): Colors {
 
 export function useColors(): Colors {
   return use(ColorsContext);
+}
+
+/** The minimum size of a control for the displayed role. */
+export function useTouchTargetSize(): number {
+  return use(TouchTargetSizeContext);
 }
 
 export function useIsWideLayout(): boolean {

@@ -21,8 +21,8 @@ export function useShowErrorToast(): (error: unknown) => void {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
-  // A wide header has free space in its middle. A narrow one does not, so the toast goes below it.
-  const offset = useIsWideLayout() ? 16 : 72;
+  // The toast covers the header, because the content below it shows the action's result.
+  const offset = useIsWideLayout() ? 16 : 8;
   const [toast, setToast] = useState<{ message: string }>();
   const showToast = useCallback((message: string) => setToast({ message }), []);
 

@@ -13,7 +13,7 @@ import { Card, Row, Touchable } from './layout.tsx';
 import { ErrorNotice } from './notice.tsx';
 import { Sheet } from './sheet.tsx';
 import { Text } from './text.tsx';
-import { SCREEN_MARGIN, TONES, TOUCH_TARGET_SIZE } from './theme.ts';
+import { SCREEN_MARGIN, TONES, useTouchTargetSize } from './theme.ts';
 import { useShowErrorToast } from './toast.tsx';
 import { WriteStatusBadge } from './write-status-badge.tsx';
 
@@ -108,6 +108,7 @@ export function UnsentChange({
 /** Counts the waiting or refused `writes`, and opens their list. */
 export function UnsentChangesBar({ writes, topInset }: { writes: QueuedWrite[]; topInset: number }): ReactNode {
   const translate = useUnsentTexts();
+  const touchTargetSize = useTouchTargetSize();
   const openScreen = useSetAtom(openScreenAtom);
   const [isOpen, setIsOpen] = useState(false);
   const sendableWrites = listSendableWrites(writes);
@@ -127,7 +128,7 @@ export function UnsentChangesBar({ writes, topInset }: { writes: QueuedWrite[]; 
         gap={4}
         paddingX={SCREEN_MARGIN}
         background={background}
-        style={{ minHeight: TOUCH_TARGET_SIZE + topInset, paddingTop: topInset }}
+        style={{ minHeight: touchTargetSize + topInset, paddingTop: topInset }}
         onPress={() => setIsOpen(true)}
       >
         <Text aria-live="polite" variant="captionStrong" color={color} style={{ flexShrink: 1 }}>

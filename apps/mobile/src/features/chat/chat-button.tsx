@@ -21,10 +21,7 @@ export function UnreadMessagesBadge({ order }: { order: Order }): ReactNode {
 }
 
 /** Shows the number of unread messages, and plays the alert sound for each one unless the chat is open. */
-export function ChatButton({
-  order,
-  ...buttonProps
-}: { order: Order } & Pick<ButtonProps, 'variant' | 'size'>): ReactNode {
+export function ChatButton({ order, variant }: { order: Order } & Pick<ButtonProps, 'variant'>): ReactNode {
   const translate = useChatButtonTexts();
   const navigation = useAppNavigation();
   const services = useServices();
@@ -35,7 +32,7 @@ export function ChatButton({
   return (
     <Stack>
       <IconButton
-        {...buttonProps}
+        variant={variant}
         icon={MessageCircle}
         label={count > 0 ? `${translate('chat')}, ${translate('unread', { count })}` : translate('chat')}
         onPress={() => navigation.navigate('Chat', { orderId: order.id })}

@@ -8,7 +8,7 @@ import { useDescribeError } from '../../i18n/describe-error.ts';
 import { useErrorTexts } from '../../i18n/error-texts.ts';
 import { useTimeFormatters } from '../../i18n/formatters.ts';
 import { useCountry } from '../../state/session.ts';
-import { Button } from '../../ui/button.tsx';
+import { IrreversibleButton } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useCheckoutTexts } from './texts.ts';
@@ -48,13 +48,19 @@ export function PlaceOrderButton({ placement, label, incompleteReason }: PlaceOr
   const hint = incompleteReason ?? (quote && selection.blockedReason);
   const isReady = isUnconfirmed || (quote !== undefined && !isUpdating && !hint);
 
+  function describeCashDue(): string | undefined {
+    if (!quote || selection.outstandingBalance === 0) return undefined;
+    return translate('cashDue', { amount: formatMoney(quote.total + selection.outstandingBalance, currency) });
+  }
+
   function renderStatus(): ReactNode {
     if (!isOnline) return <Notice tone="danger" icon={WifiOff} message={translateError('offline')} />;
     if (isUnconfirmed) return <Notice tone="highlight" message={translate('unconfirmed')} />;
     if (error) return <RefusalNotice error={error} onRetry={placement.refetch} />;
-    return hint ? (
+    const caption = hint ?? describeCashDue();
+    return caption ? (
       <Text variant="caption" align="center">
-        {hint}
+        {caption}
       </Text>
     ) : null;
   }
@@ -62,7 +68,7 @@ export function PlaceOrderButton({ placement, label, incompleteReason }: PlaceOr
   return (
     <>
       {!isPlacing && renderStatus()}
-      <Button
+      <IrreversibleButton
         label={label}
         detail={total === undefined ? undefined : formatMoney(total, currency)}
         isDisabled={!isPlacing && !(isOnline && isReady)}

@@ -87,17 +87,10 @@ export function CourierHomeScreen(): ReactNode {
   function renderFooter(): ReactNode {
     if (offer) return <OfferActions key={offer.orderId} orderId={offer.orderId} />;
     if (jobId)
-      return (
-        <Button
-          size="large"
-          label={translate('openJob')}
-          onPress={() => navigation.navigate('Job', { orderId: jobId })}
-        />
-      );
+      return <Button label={translate('openJob')} onPress={() => navigation.navigate('Job', { orderId: jobId })} />;
     if (!state || state.online) return null;
     return (
       <Button
-        size="large"
         label={translate('goOnline')}
         isLoading={availability.isChanging}
         onPress={() => availability.setOnline(true)}

@@ -81,7 +81,7 @@ export function FailureSheet({ order, onClose }: { order: Order; onClose: () => 
     <Sheet
       title={translate('reportProblem')}
       onClose={onClose}
-      footer={<SubmitButton form={form} variant="danger" size="large" label={translate('sendReport')} />}
+      footer={<SubmitButton form={form} variant="danger" label={translate('sendReport')} />}
     >
       <Text color="mutedText">{translate('reportHint')}</Text>
       <Field label={translate('reportReason')} error={fieldState.error?.message}>

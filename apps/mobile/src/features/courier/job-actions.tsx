@@ -7,12 +7,11 @@ import { useState, type ReactNode } from 'react';
 import { useIdempotentMutation } from '../../api/mutations.ts';
 import { getRefusalError } from '../../api/queued-mutations.ts';
 import { useDescribeError } from '../../i18n/describe-error.ts';
-import { Button } from '../../ui/button.tsx';
+import { Button, IrreversibleButton } from '../../ui/button.tsx';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { UnsentChange } from '../../ui/unsent-changes.tsx';
-import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { FailureSheet } from './failure-sheet.tsx';
 import { getJobKind, getNextJobStep } from './job-steps.ts';
 import { useJobTexts } from './job-texts.ts';
@@ -20,31 +19,18 @@ import { ProofSheet } from './proof-sheet.tsx';
 import { ReceiptSheet } from './receipt-sheet.tsx';
 import { useJobStep, useJobWrites } from './use-job-step.ts';
 
-/** Each step's button replaces the previous one, so it ignores presses for this long. Steps cannot be undone. */
-const DOUBLE_PRESS_WINDOW_MS = 500;
-
 interface StepButtonProps<Step> {
   order: Order;
   step: Step;
   label: string;
 }
 
-function DirectStepButton({
-  order,
-  step,
-  label,
-  isBlocked,
-}: StepButtonProps<'arrive' | 'pickup'> & { isBlocked: boolean }): ReactNode {
+function DirectStepButton({ order, step, label }: StepButtonProps<'arrive' | 'pickup'>): ReactNode {
   const recordStep = useJobStep(order, step);
   return (
     <>
       <ErrorNotice error={recordStep.error} />
-      <Button
-        size="large"
-        label={label}
-        isLoading={isBlocked || recordStep.isPending}
-        onPress={() => recordStep.mutate({})}
-      />
+      <IrreversibleButton label={label} isLoading={recordStep.isPending} onPress={() => recordStep.mutate({})} />
     </>
   );
 }
@@ -53,7 +39,7 @@ function ProofStepButton({ order, step, label }: StepButtonProps<'pickup' | 'del
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button size="large" label={label} onPress={() => setIsOpen(true)} />
+      <Button label={label} onPress={() => setIsOpen(true)} />
       {isOpen && <ProofSheet order={order} step={step} onClose={() => setIsOpen(false)} />}
     </>
   );
@@ -66,7 +52,6 @@ function ReceiptButton({ order }: { order: Order }): ReactNode {
   return (
     <>
       <Button
-        size="large"
         variant={recordedAmount ? 'secondary' : 'primary'}
         label={translate(recordedAmount ? 'correctReceipt' : 'recordReceipt')}
         detail={recordedAmount}
@@ -80,14 +65,13 @@ function ReceiptButton({ order }: { order: Order }): ReactNode {
 function NextStepButton({ order }: { order: Order }): ReactNode {
   const translate = useJobTexts();
   const step = getNextJobStep(order);
-  const isBlocked = useDebouncedValue(step, DOUBLE_PRESS_WINDOW_MS) !== step;
   if (order.isCodeLocked) return <Notice tone="danger" icon={Lock} message={translate('codeLocked')} />;
   if (step === 'receipt') return <ReceiptButton order={order} />;
   const label = translate(step === 'arrive' ? 'arrived' : `${step}Action.${getJobKind(order)}`);
   const key = `${order.status}.${step}`;
   if (step === 'deliver' || (step === 'pickup' && ORDER_TYPE_TRAITS[order.type].codeStep === step))
     return <ProofStepButton key={key} order={order} step={step} label={label} />;
-  return <DirectStepButton key={key} order={order} step={step} label={label} isBlocked={isBlocked} />;
+  return <DirectStepButton key={key} order={order} step={step} label={label} />;
 }
 
 /** A refused step must be corrected, by taking it again, or discarded before the later steps are sent. */
@@ -129,7 +113,6 @@ function ReleaseButton({ orderId }: { orderId: string }): ReactNode {
   return (
     <Button
       variant="dangerLink"
-      size="large"
       label={translate('release')}
       isLoading={releaseJob.isPending}
       onPress={() => void confirmRelease()}
@@ -146,12 +129,7 @@ export function SecondaryJobActions({ order }: { order: Order }): ReactNode {
       {order.receiptAmount !== null && <ReceiptButton order={order} />}
       {isOrderActionAllowed(order, 'release_courier', 'courier') && <ReleaseButton orderId={order.id} />}
       {isOrderActionAllowed(order, 'fail_delivery', 'courier') && (
-        <Button
-          variant="dangerLink"
-          size="large"
-          label={translate('reportProblem')}
-          onPress={() => setIsReporting(true)}
-        />
+        <Button variant="dangerLink" label={translate('reportProblem')} onPress={() => setIsReporting(true)} />
       )}
       {isReporting && <FailureSheet order={order} onClose={() => setIsReporting(false)} />}
     </>

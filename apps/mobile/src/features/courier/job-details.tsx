@@ -59,7 +59,7 @@ export function JobDetails({ order }: { order: Order }): ReactNode {
           <Heading variant="title" aria-live="polite" flex={1}>
             {translate(getNextJobStep(order) === 'receipt' ? 'receiptTitle' : legTitleKey)}
           </Heading>
-          <EmergencyButton order={order} size="large" />
+          <EmergencyButton order={order} />
         </Row>
         {getNextJobStep(order) !== 'receipt' && <NextStop order={order} />}
       </Stack>

@@ -8,7 +8,7 @@ import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { showTab, type ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../platform/services.ts';
 import { useUser } from '../../state/session.ts';
-import { Button } from '../../ui/button.tsx';
+import { IrreversibleButton } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -60,7 +60,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode 
       <Screen
         title={order ? `#${order.number}` : translate('job')}
         onBack={hasEnded ? closeJob : undefined}
-        footer={hasEnded && <Button size="large" label={translateCommon('done')} onPress={closeJob} />}
+        footer={hasEnded && <IrreversibleButton label={translateCommon('done')} onPress={closeJob} />}
       >
         {outcome ? <JobOutcomeView outcome={outcome} order={order} /> : <QueryPlaceholder query={query} />}
         {hasEnded && hasRefusedSteps && <Notice tone="danger" message={translate('stepsNotRecorded')} />}
@@ -74,13 +74,13 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode 
       map={<CourierMap {...getRemainingStops(order)} />}
       mapControls={
         <>
-          <BackButton variant="floating" size="large" />
+          <BackButton variant="floating" />
           <Stack {...MAP_PILL_LAYOUT}>
             <Text variant="label" isNumeric>
               {translate('expectedEarnings', { amount: formatMoney(order.courierEarnings ?? 0, order.currency) })}
             </Text>
           </Stack>
-          <ChatButton order={order} variant="floating" size="large" />
+          <ChatButton order={order} variant="floating" />
         </>
       }
       footer={<PrimaryJobAction order={order} />}

@@ -43,7 +43,6 @@ export function NextStop({ order }: { order: Order }): ReactNode {
               key={appName}
               flex={1}
               variant="secondary"
-              size="large"
               icon={Navigation}
               label={appName}
               onPress={() => void services.openUrl(buildUrl(stop)).catch(showErrorToast)}

@@ -15,7 +15,7 @@ import { invalidateRoutes } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { formatDistance, joinDetails } from '../../i18n/formatters.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { Button } from '../../ui/button.tsx';
+import { IrreversibleButton } from '../../ui/button.tsx';
 import { Divider, Row, Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -125,18 +125,16 @@ export function OfferActions({ orderId }: { orderId: string }): ReactNode {
   const skipOffer = useApiMutation('POST /courier/offers/{orderId}/skip', options);
   return (
     <Row gap={12}>
-      <Button
+      <IrreversibleButton
         flex={1}
         variant="secondary"
-        size="large"
         label={translate('skip')}
         isLoading={skipOffer.isPending}
         isDisabled={acceptOffer.isPending}
         onPress={() => skipOffer.mutate({ params: { orderId } })}
       />
-      <Button
+      <IrreversibleButton
         flex={2}
-        size="large"
         label={translate('accept')}
         isLoading={acceptOffer.isPending}
         isDisabled={skipOffer.isPending}

@@ -13,6 +13,7 @@ import { FormCodeField } from '../../ui/code-field.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { FormPhotoField } from '../../ui/photo-field.tsx';
+import { useIsInDoublePressWindow } from '../../ui/open-sheets.ts';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
@@ -51,6 +52,7 @@ export function ProofSheet({ order, step, onClose }: ProofSheetProps): ReactNode
     onSubmit: (body) => recordStep.mutateAsync(body),
   });
   const ageCheck = useController({ control: form.control, name: 'isAgeConfirmed' });
+  const isInDoublePressWindow = useIsInDoublePressWindow();
   const codeOnlyLabelKey = proofKind === 'none' ? 'confirmTripEnd' : 'confirmCode';
 
   return (
@@ -60,7 +62,7 @@ export function ProofSheet({ order, step, onClose }: ProofSheetProps): ReactNode
       footer={
         <SubmitButton
           form={form}
-          size="large"
+          ignoresPresses={isInDoublePressWindow && proofKind === 'none'}
           label={translate(allowsPhotoProof ? 'confirmDelivery' : codeOnlyLabelKey)}
         />
       }
@@ -100,7 +102,6 @@ export function ProofSheet({ order, step, onClose }: ProofSheetProps): ReactNode
       {allowsPhotoProof && (
         <Button
           variant="link"
-          size="large"
           label={translate(proofKind === 'code' ? 'usePhoto' : 'useCode')}
           onPress={() => setProofKind(proofKind === 'code' ? 'photo' : 'code')}
         />

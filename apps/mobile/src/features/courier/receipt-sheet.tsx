@@ -29,7 +29,7 @@ export function ReceiptSheet({ order, onClose }: { order: Order; onClose: () => 
     <Sheet
       title={translate('recordReceipt')}
       onClose={onClose}
-      footer={<SubmitButton form={form} size="large" label={translate('saveReceipt')} />}
+      footer={<SubmitButton form={form} label={translate('saveReceipt')} />}
     >
       <FormMoneyField
         control={form.control}

@@ -10,7 +10,7 @@ import { useLiveCourierState } from '../../api/orders.ts';
 import { formatCoordinates, joinDetails } from '../../i18n/formatters.ts';
 import { defineTexts } from '../../i18n/i18n.ts';
 import { useServices } from '../../platform/services.ts';
-import { Button, IconButton, type ButtonProps } from '../../ui/button.tsx';
+import { Button, IconButton } from '../../ui/button.tsx';
 import { Card } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -79,19 +79,13 @@ function EmergencySheet({ order, onClose }: { order: Order; onClose: () => void 
 }
 
 /** For the passenger and the driver of a ride. Renders nothing for other orders. */
-export function EmergencyButton({ order, size }: { order: Order } & Pick<ButtonProps, 'size'>): ReactNode {
+export function EmergencyButton({ order }: { order: Order }): ReactNode {
   const translate = useEmergencyTexts();
   const [isOpen, setIsOpen] = useState(false);
   if (!isPassengerOrder(order) || !hasActiveCourier(order)) return null;
   return (
     <>
-      <IconButton
-        icon={ShieldAlert}
-        variant="danger"
-        size={size}
-        label={translate('title')}
-        onPress={() => setIsOpen(true)}
-      />
+      <IconButton icon={ShieldAlert} variant="danger" label={translate('title')} onPress={() => setIsOpen(true)} />
       {isOpen && <EmergencySheet order={order} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,6 +1,6 @@
 import type { Payment } from '@superapp/domain/contract/payments.ts';
 import type { ReactNode } from 'react';
-import { Button, type ButtonProps } from '../../ui/button.tsx';
+import { IrreversibleButton, type ButtonProps } from '../../ui/button.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { EmptyState } from '../../ui/states.tsx';
@@ -36,7 +36,7 @@ export function PayButton({ selection, payment, submitError, ...buttonProps }: P
           {blockedReason}
         </Text>
       ) : null}
-      <Button {...buttonProps} isDisabled={blockedReason !== undefined || payment?.status === 'captured'} />
+      <IrreversibleButton {...buttonProps} isDisabled={blockedReason !== undefined || payment?.status === 'captured'} />
     </>
   );
 }

@@ -17,11 +17,18 @@ export function WalletScreen(): ReactNode {
   const isWideLayout = useIsWideLayout();
   const { currency } = useCountry();
   const [isToppingUp, setIsToppingUp] = useState(false);
+  const walletQuery = useWallet();
   const summary = (
-    <QueryContent query={useWallet()} skeleton={<Skeleton height={240} />}>
+    <QueryContent query={walletQuery} skeleton={<Skeleton height={240} />}>
       {(wallet) => <WalletSummary wallet={wallet} onTopUp={() => setIsToppingUp(true)} />}
     </QueryContent>
   );
+  if (walletQuery.isLoadingError)
+    return (
+      <Screen title={translate('wallet')} width="wide">
+        {summary}
+      </Screen>
+    );
   return (
     <Screen title={translate('wallet')} width="wide" isScrollable={false}>
       <SplitView panel={isWideLayout && summary}>
