@@ -1,4 +1,4 @@
-import { expectAccessible } from './support/accessibility.ts';
+import { checkScreenAndPress, expectAccessible } from './support/accessibility.ts';
 import { expectText, pressButton } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
 
@@ -16,19 +16,26 @@ test('a courier reviews earnings and the account, uses the customer screens and 
   await pressButton(page, 'Delete account');
   await expectAccessibleScreen(page, 'Your personal data is erased');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Data credits');
+  await expectAccessibleScreen(page, 'GeoNames');
+  await pressButton(page, 'Back');
 
   await pressButton(page, 'Switch to customer screens');
   await expectText(page, 'No orders yet');
+  await pressButton(page, /^Pay/);
+  await expectAccessibleScreen(page, 'Merchant code');
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Profile' }).click();
   await pressButton(page, 'Payment methods');
   await page.reload();
-  await pressButton(page, 'Add card');
+  await checkScreenAndPress(page, 'Add card');
   await pressButton(page, 'Save card');
   await expectAccessibleScreen(page, 'This is required.');
 
   await page.goto('/profile');
   await page.getByRole('radio', { name: 'Español' }).click();
   await pressButton(page, 'Cerrar sesión');
+  await expectAccessibleScreen(page, '¿Cerrar sesión?');
   await pressButton(page.getByRole('dialog'), 'Cerrar sesión');
   await expectAccessibleScreen(page, 'Entra o crea tu cuenta');
 });

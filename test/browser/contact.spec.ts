@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { expectAccessible } from './support/accessibility.ts';
+import { checkScreenAndPress, expectAccessible } from './support/accessibility.ts';
 import { expectText, fillField, pressButton } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
 import { createAssignedOrder } from './support/orders.ts';
@@ -37,6 +37,8 @@ test('a passenger chats with the driver and shares the trip with someone who has
 
   await pressButton(passenger, 'Back');
   await pressButton(passenger, 'Emergency');
+  await expect(passenger.getByRole('dialog')).toBeVisible();
+  await expectAccessible(passenger);
   await passenger.keyboard.press('Escape');
   await pressButton(passenger, 'Share tracking');
   await pressButton(passenger, 'Share link');
@@ -47,6 +49,6 @@ test('a passenger chats with the driver and shares the trip with someone who has
   await expect(relative.getByText(order.deliveryCode, { exact: true })).toHaveCount(0);
   await expectAccessible(relative);
 
-  await pressButton(passenger, 'Stop sharing');
+  await checkScreenAndPress(passenger, 'Stop sharing');
   await expectText(relative, 'This link is no longer active');
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { TEST_CARD_NUMBERS } from '@superapp/dev-server/fakes/fake-payment-gateway.ts';
-import { expectAccessible } from './support/accessibility.ts';
+import { checkScreenAndPress, expectAccessible } from './support/accessibility.ts';
 import { expectText, fillField, pressButton } from './support/actions.ts';
 import { test } from './support/fixtures.ts';
 
@@ -14,24 +14,26 @@ test('a new user orders lunch, which a merchant prepares and a courier delivers'
     await expectAccessible(customer);
     await pressButton(customer, 'Send code');
     const [signInCode] = (await customer.getByText(/^Latest code/).innerText()).match(/\d{6}/);
+    await expectText(customer, /^We sent/);
+    await expectAccessible(customer);
     await fillField(customer, 'Code', signInCode);
     await fillField(customer, 'Name', 'María Paz');
     await customer.getByRole('radio', { name: 'Honduras' }).click();
-    await pressButton(customer, 'Continue');
+    await checkScreenAndPress(customer, 'Continue');
   });
 
   await test.step('the customer orders with a new card', async () => {
     await pressButton(customer, /Set your address/);
-    await pressButton(customer, 'Confirm address');
+    await checkScreenAndPress(customer, 'Confirm address');
     await expectText(customer, 'Baleadas La Ceiba');
     await expectAccessible(customer);
     await pressButton(customer, 'Delivery');
-    await pressButton(customer, /Baleadas La Ceiba/);
+    await checkScreenAndPress(customer, /Baleadas La Ceiba/);
     await pressButton(customer, 'Add Plato típico');
     await expectAccessible(customer);
     await pressButton(customer, /^View cart/);
     await pressButton(customer, /Payment method/);
-    await pressButton(customer, 'Add card');
+    await checkScreenAndPress(customer, 'Add card');
     await fillField(customer, 'Card number', TEST_CARD_NUMBERS.approves);
     await fillField(customer, 'Expiry', '12/39');
     await customer.getByLabel('Security code').fill('123');
@@ -52,8 +54,8 @@ test('a new user orders lunch, which a merchant prepares and a courier delivers'
   });
 
   await test.step('the courier drives to the merchant and picks it up', async () => {
-    await pressButton(courier, 'Go online');
-    await pressButton(courier, 'Accept');
+    await checkScreenAndPress(courier, 'Go online');
+    await checkScreenAndPress(courier, 'Accept');
     const getMarkerBox = (name) => customer.getByRole('img', { name, exact: true }).boundingBox();
     async function measureDistanceFromDropoffPx() {
       const [vehicleBox, dropoffBox] = await Promise.all([getMarkerBox(/'s position/), getMarkerBox('Drop-off')]);
@@ -77,8 +79,9 @@ test('a new user orders lunch, which a merchant prepares and a courier delivers'
     await pressButton(courier, "I've arrived");
     await pressButton(courier, 'Delivered');
     await fillField(courier, "Customer's code", codeLabel.match(/\d{4}/)[0]);
-    await pressButton(courier, 'Confirm delivery');
+    await checkScreenAndPress(courier, 'Confirm delivery');
     await expectText(courier, 'Order delivered');
+    await expectAccessible(courier);
   });
 
   await test.step('the customer rates it', async () => {

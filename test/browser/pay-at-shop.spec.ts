@@ -4,7 +4,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { expectAccessible } from './support/accessibility.ts';
+import { checkScreenAndPress, expectAccessible } from './support/accessibility.ts';
 import { expectText, fillField, pressButton } from './support/actions.ts';
 import { LAUNCH_OPTIONS } from './support/chromium.ts';
 import { test } from './support/fixtures.ts';
@@ -67,8 +67,8 @@ test("the customer scans the merchant's QR image, pays once, and the merchant se
   await fillField(customerPage, 'Card number', '4242424242424242');
   await fillField(customerPage, 'Expiry', '1239');
   await fillField(customerPage, 'Security code', '123');
-  await pressButton(customerPage, 'Save card');
-  await pressButton(customerPage, /^Top up, L\s20\.00$/);
+  await checkScreenAndPress(customerPage, 'Save card');
+  await checkScreenAndPress(customerPage, /^Top up, L\s20\.00$/);
   await customerPage.getByRole('button', { name: /^Pay, L\s20\.00$/ }).dblclick();
   await expectText(merchantPage, 'L 20.00 received');
   await expectAccessible(merchantPage);
@@ -80,5 +80,8 @@ test("the customer scans the merchant's QR image, pays once, and the merchant se
   await cashbackEntry.click();
   await expectText(customerPage, 'You earned L 1.00 in cashback.');
   await expectAccessible(customerPage);
+  await pressButton(customerPage, 'Back');
+  await pressButton(customerPage, /receipts$/i);
+  await checkScreenAndPress(customerPage, /^Baleadas La Ceiba/);
   expect(await listPayments()).toMatchObject([{ capturedAmount: 2000, paymentMethod: 'wallet' }, ...earlierPayments]);
 });

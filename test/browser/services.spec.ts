@@ -96,4 +96,18 @@ test('a customer completes a marketplace order, a ride, an errand and a cash req
     await expect(page.getByRole('img', { name: 'Purchase receipt' })).not.toHaveJSProperty('naturalWidth', 0);
     await expectAccessible(page);
   });
+
+  await test.step('the application forms are accessible', async () => {
+    await pressButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Profile' }).click();
+    for (const [roleName, fieldLabel] of [
+      [/^Deliver or drive/, 'Make and model'],
+      [/^Sell/, 'Business name'],
+    ]) {
+      await pressButton(page, roleName);
+      await expectText(page, fieldLabel);
+      await expectAccessible(page);
+      await pressButton(page, 'Back');
+    }
+  });
 });
