@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createSquareArea } from '../support/fixture-values.ts';
-import { pressControl, restartApp, typeText } from './support/customer-steps.ts';
+import { pressControl, pressSheetButton, restartApp, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
 import { renderApp } from './support/render-app.tsx';
 
@@ -14,11 +14,6 @@ async function openConsole(...tabNames) {
   };
 }
 
-/** A sheet's button can have the same name as the button that opened the sheet. */
-function pressSheetButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-}
-
 test('finds an order by phone, reassigns it, issues a new code and cancels it', async () => {
   const customer = await server.createCustomer({ phone: '+50499887766' });
   const { order, params } = await server.createOrder({ customer, status: 'courier_assigned' });
@@ -30,14 +25,14 @@ test('finds an order by phone, reassigns it, issues a new code and cancels it', 
 
   await pressControl('Reassign');
   await pressControl(/Marta Aguilar/, 'radio');
-  pressSheetButton('Reassign');
+  await pressSheetButton('Reassign');
   await screen.findByText('Order assigned');
   await pressControl('Issue new code');
-  pressSheetButton('Issue new code');
+  await pressSheetButton('Issue new code');
   await screen.findAllByText('New code issued');
   await pressControl('Cancel order');
   await typeText('Reason', 'Road closed');
-  pressSheetButton('Cancel order');
+  await pressSheetButton('Cancel order');
   await screen.findByText('Cancelled by operations · Road closed');
 
   const finalOrder = await server.call(customer, 'GET /orders/{orderId}', { params });
@@ -64,7 +59,7 @@ test('adds staff to a merchant, suspends it and reinstates it', async () => {
 
   await pressControl('Suspend');
   await typeText('Reason', 'Expired permit');
-  pressSheetButton('Suspend');
+  await pressSheetButton('Suspend');
   await screen.findByText('Suspended');
   expect(screen.queryAllByLabelText('Phone or e-mail').length).toBe(0);
   await pressControl('Reinstate');
@@ -144,7 +139,7 @@ test("refunds part of a QR payment at the merchant's cost", async () => {
   await typeText('Amount', '5');
   await pressControl('Merchant', 'radio');
   await typeText('Reason', 'Charged twice');
-  pressSheetButton(/^Refund/);
+  await pressSheetButton(/^Refund/);
   await screen.findByText(/5\.00 refunded/);
   expect((await listItems('GET /admin/merchants'))[0].balance).toBe(1500);
 });

@@ -1,8 +1,8 @@
 import { createBackgroundPositionHandler } from '@superapp/mobile/app/background-positions.ts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createStore } from 'jotai';
 import { createPlace } from '../support/fixture-values.ts';
-import { pressControl, typeText } from './support/customer-steps.ts';
+import { pressControl, pressSheetButton, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
 import { renderApp } from './support/render-app.tsx';
 import { createTestDevice } from './support/test-device.tsx';
@@ -94,7 +94,7 @@ test('an offline sign-out revokes the session, and so its notifications, after r
   act(() => device.setOnline(false));
   await pressControl('Sign out');
   await screen.findByText(/^You'll need a new code/);
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await pressSheetButton('Sign out');
   await screen.findByRole('button', { name: 'Send code' });
   act(() => device.setOnline(true));
   await waitFor(async () => expect(await server.countRows('sessions', { userId: user.id })).toBe(0));

@@ -1,5 +1,5 @@
 import { getUserStorageKey } from '@superapp/mobile/state/persistence.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPlace } from '../../support/fixture-values.ts';
 import { server } from './remote-server.ts';
 import { renderApp } from './render-app.tsx';
@@ -16,6 +16,13 @@ export const SIZE_OPTIONS = {
 /** Waits until the control exists and is enabled, then presses it. */
 export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+/** A sheet's button can have the same name as the button that opened the sheet. */
+export async function pressSheetButton(name) {
+  const getButton = () => screen.getAllByRole('button', { name }).at(-1);
+  await waitFor(() => expect(getButton()).toBeEnabled());
+  fireEvent.press(getButton());
 }
 
 export async function typeText(label, text) {
