@@ -51,7 +51,10 @@ export function useMapOverlay(map: MapLibreMap | null, props: MapViewProps): voi
     map?.addSource(SOURCE_ID, { type: 'geojson', data });
     for (const layer of createOverlayLayers(colors)) map?.addLayer(layer);
   });
-  const updateOverlay = useEffectEvent(() => void map?.getSource<GeoJSONSource>(SOURCE_ID)?.setData(data));
+  const updateOverlay = useEffectEvent(() => {
+    // `getSource` throws while the map has no style: before the first `setStyle`, and after a lost WebGL context.
+    if (map?.getStyle()) map.getSource<GeoJSONSource>(SOURCE_ID)?.setData(data);
+  });
 
   useEffect(() => map?.on('style.load', () => addOverlay()).unsubscribe, [map]);
   useEffect(() => updateOverlay(), [dataKey]);
