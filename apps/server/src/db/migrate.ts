@@ -9,6 +9,7 @@ import { OPERATIONS_SQL } from './migrations/0006-operations.ts';
 import { CONTACT_SQL } from './migrations/0007-contact.ts';
 import { CATALOGUE_VERSIONS_SQL } from './migrations/0008-catalogue-versions.ts';
 import { MONEY_CONTROLS_SQL } from './migrations/0009-money-controls.ts';
+import { ORDERS_BY_ZONE_SQL } from './migrations/0010-orders-by-zone.ts';
 
 /** Append only: a released migration is never edited. */
 const MIGRATION_SQL_BY_NAME: Record<string, string> = {
@@ -21,6 +22,7 @@ const MIGRATION_SQL_BY_NAME: Record<string, string> = {
   '0007-contact': CONTACT_SQL,
   '0008-catalogue-versions': CATALOGUE_VERSIONS_SQL,
   '0009-money-controls': MONEY_CONTROLS_SQL,
+  '0010-orders-by-zone': ORDERS_BY_ZONE_SQL,
 };
 
 /** Applies pending migrations in one transaction. Kysely's advisory lock serialises concurrent callers. */

@@ -25,14 +25,12 @@ export async function listOnlineCouriers(db: Database, zone: Zone, now: Date): P
     .where('courierStates.updatedAt', '>=', addMilliseconds(now, -POSITION_DISPATCH_MAX_AGE_MS))
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .execute();
-  return rows
-    .filter(zone.containsPoint)
-    .map(({ id, lat, lng, vehicle, orderId }) => ({
-      id,
-      position: { lat, lng },
-      vehicleClass: vehicle.class,
-      orderId,
-    }));
+  return rows.filter(zone.containsPoint).map(({ id, lat, lng, vehicle, orderId }) => ({
+    id,
+    position: { lat, lng },
+    vehicleClass: vehicle.class,
+    orderId,
+  }));
 }
 
 export async function findNearestIdleCourier(

@@ -101,24 +101,28 @@ export async function getLiveMap({ db, clock }: ServerContext, country: CountryC
     .innerJoin('users', 'users.id', 'courierStates.courierId')
     .leftJoin('orders', (join) => join.onRef('orders.courierId', '=', 'users.id').on('endedAt', 'is', null))
     .select(['users.id', 'name', 'lat', 'lng', 'vehicle', 'orders.id as orderId'])
+    .select(({ fn }) => [
+      fn.countAll<number>().over().as('totalCount'),
+      fn.count<number>('orders.id').over().as('busyCount'),
+    ])
     .where('courierStates.country', '=', country)
     .where('lat', 'is not', null)
     .where(sql<SqlBool>`(orders.id IS NOT NULL OR (online AND courier_states.updated_at >= ${oldestPositionAt}))`)
     .orderBy('orders.id')
     .orderBy('users.id')
+    .limit(MAX_MAP_MARKERS_PER_KIND)
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .execute();
+  const { totalCount = 0, busyCount = 0 } = couriers[0] ?? {};
   return {
     orders: orders.map((order) => {
       const isPickedUp = order.status === 'picked_up';
       const { lat, lng } = requireColumn(order, isPickedUp ? 'dropoff' : 'pickup');
       return { id: order.id, number: order.number, isPickedUp, lat, lng };
     }),
-    couriers: couriers
-      .slice(0, MAX_MAP_MARKERS_PER_KIND)
-      .map((courier) => ({ ...courier, vehicleClass: courier.vehicle.class })),
+    couriers: couriers.map((courier) => ({ ...courier, vehicleClass: courier.vehicle.class })),
     activeOrderCount: orders[0]?.totalCount ?? 0,
-    onlineCourierCount: couriers.length,
-    freeCourierCount: couriers.filter(({ orderId }) => orderId === null).length,
+    onlineCourierCount: totalCount,
+    freeCourierCount: totalCount - busyCount,
   };
 }

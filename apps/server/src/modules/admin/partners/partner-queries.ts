@@ -101,7 +101,8 @@ export function listAdminCouriers({ db, clock }: ServerContext, query: PartnerLi
     .select([balance.as('balance'), cashBalance.as('cashBalance')])
     .$if(query.isUnsettled === true, (builder) => builder.where(sql<boolean>`(${balance}, ${cashBalance}) <> (0, 0)`))
     .where('role', '=', sql.lit('courier' as const))
-    .where(COURIER_COUNTRY, '=', country)
+    // The planner has no statistics for COURIER_COUNTRY, and would sort every courier instead of following the index.
+    .where(sql<boolean>`(courier_states.country = ${country} OR (courier_id IS NULL AND users.country = ${country}))`)
     .where(buildContactSearchCondition(query.search, sql`vehicle ->> 'plate'`));
   return fetchPageBySequence(couriers, 'sequence', query, ({ online, updatedAt, ...courier }) => ({
     ...courier,
