@@ -8,7 +8,7 @@ export default defineConfig({
   forbidOnly: true,
   workers: 2,
   reporter: 'list',
-  timeout: 180_000,
+  timeout: process.env.GALLERY_DIRECTORY ? 900_000 : 180_000,
   expect: { timeout: 30_000 },
   use: {
     launchOptions: LAUNCH_OPTIONS,

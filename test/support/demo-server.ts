@@ -4,6 +4,8 @@ import { startDevServer } from '@superapp/dev-server/start-dev-server.ts';
 import { findInvariantViolations } from '@superapp/server/modules/ledger/invariants.ts';
 import { createAdmin } from '@superapp/server/modules/users/create-admin.ts';
 import { deepStrictEqual } from 'node:assert';
+import { createOrderFixtures } from './order-fixtures.ts';
+import { createRecordFixtures } from './record-fixtures.ts';
 import { createTemporaryDatabase } from './template-database.ts';
 
 /** A simulated order takes about three seconds. */
@@ -18,19 +20,25 @@ export async function startDemoServer({ isSimulatorEnabled, hasDemoData = true }
     simulator: { isEnabled: isSimulatorEnabled, tickIntervalMs: TICK_INTERVAL_MS },
   };
   let server = await startDevServer(options);
-  const { apiUrl } = server;
+  const { apiUrl, context } = server;
+  const call = (user, routeKey, input?) => new DevClient(apiUrl, user?.token).request(routeKey, input);
+  const recordFixtures = createRecordFixtures({ context, call });
 
   return {
     apiUrl,
+    call,
+    // The fixtures use the first server's connection pool, so they do not work after `restart`.
+    ...recordFixtures,
+    ...createOrderFixtures({ context, call, ...recordFixtures }),
     /** Signed out. */
     client: new DevClient(apiUrl),
 
     createAdmin: (email) => createAdmin(server.context.db, email),
 
-    /** Creates the account if it is new. `client` is signed in as `user`. */
+    /** Creates the account if it is new. The result serves as a fixture user, and its `client` is signed in. */
     async signIn(email) {
       const { token, user } = await new DevClient(apiUrl).signIn(email);
-      return { token, user, client: new DevClient(apiUrl, token) };
+      return { ...user, token, user, client: new DevClient(apiUrl, token) };
     },
 
     /** Returns an array that receives the amount of every later capture request to the gateway. */

@@ -1,5 +1,6 @@
 import { DevClient } from '@superapp/dev-server/dev-client.ts';
 import type { RouteResponse } from '@superapp/domain/contract/index.ts';
+import type { Language } from '@superapp/domain/countries.ts';
 import { App } from '@superapp/mobile/app/app.tsx';
 import { createI18n } from '@superapp/mobile/i18n/i18n.ts';
 import type { AppServices } from '@superapp/mobile/platform/services.ts';
@@ -19,10 +20,9 @@ export function registerDevApp(platformServices: AppServices): void {
   const store = createStore();
   const client = new DevClient(platformServices.apiUrl);
   const i18n = createI18n(platformServices.deviceLanguage);
-  store.sub(sessionAtom, () => {
-    store.set(latestCodeAtom, null);
-    void i18n.changeLanguage(store.get(sessionAtom)?.user.language ?? i18n.language);
-  });
+  store.sub(sessionAtom, () => store.set(latestCodeAtom, null));
+  // For the console and the screen gallery: shows the open screen in another language without saving the choice.
+  Object.assign(globalThis, { setAppLanguage: (language: Language) => void i18n.changeLanguage(language) });
 
   async function showSignInCode(response: Response): Promise<void> {
     const { destination } = (await response.json()) as RouteResponse<'POST /auth/code'>;
@@ -49,7 +49,7 @@ export function registerDevApp(platformServices: AppServices): void {
           <DevPanel client={client} />
         </PresentationProvider>
       </StoreProvider>
-      <App services={services} store={store} />
+      <App services={services} store={store} i18n={i18n} />
     </SafeAreaProvider>
   ));
 }

@@ -34,22 +34,25 @@ export const test = baseTest.extend({
     await server.close();
   },
 
-  /** `openPage(email?, { path, language, ...contextOptions })` opens the app in a new context, signed in as `email`. */
+  /**
+   * `openPage(account?, { path, language, ...contextOptions })` opens the app in a new context, signed in as `account`:
+   * an e-mail address or a fixture user.
+   */
   async openPage({ browser, server, expectedConsoleError }, use) {
     const contexts = [];
     const problems = [];
 
-    async function createSession(email, language) {
-      const { token, client } = await server.signIn(email);
-      return { token, user: await client.request('PATCH /me', { body: { language } }), isCustomerMode: false };
+    async function createSession(account, language) {
+      const { token } = typeof account === 'string' ? await server.signIn(account) : account;
+      return { token, user: await server.call({ token }, 'PATCH /me', { body: { language } }), isCustomerMode: false };
     }
 
-    await use(async (email, { path = '/', language = 'en', ...contextOptions } = {}) => {
+    await use(async (account, { path = '/', language = 'en', ...contextOptions } = {}) => {
       const context = await browser.newContext({ baseURL: process.env.TEST_APP_URL, ...contextOptions });
       contexts.push(context);
       await monitorContext(context, problems);
       const storageItems = { 'dev.apiUrl': server.apiUrl };
-      if (email) storageItems[SESSION_STORAGE_KEY] = JSON.stringify(await createSession(email, language));
+      if (account) storageItems[SESSION_STORAGE_KEY] = JSON.stringify(await createSession(account, language));
       await context.addInitScript((items) => {
         // A reload keeps what the app has stored since.
         if (location.protocol === 'http:' && sessionStorage.length === 0) Object.assign(sessionStorage, items);

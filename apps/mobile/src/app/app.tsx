@@ -1,6 +1,7 @@
 import type { User } from '@superapp/domain/contract/accounts.ts';
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import type { i18n as I18n } from 'i18next';
 import { createStore, Provider as StoreProvider, useAtomValue, useStore } from 'jotai';
 import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { AppState, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConnectionContext } from '../api/connection.ts';
 import { useQueuedWrites } from '../api/queued-mutations.ts';
-import { createI18n } from '../i18n/i18n.ts';
+import { createI18n, useLanguage } from '../i18n/i18n.ts';
 import { RootNavigator } from '../navigation/root-navigator.tsx';
 import { ServicesContext, useServices, type AppServices } from '../platform/services.ts';
 import type { Store } from '../state/persistence.ts';
@@ -39,8 +40,11 @@ function UserProvider({ storedUser, children }: { storedUser: User | null; child
 }
 
 function SessionRoot(): ReactNode {
-  const scope = useSessionScope(useServices(), useStore());
+  const services = useServices();
+  const scope = useSessionScope(services, useStore());
   const session = useAtomValue(sessionAtom);
+  const language = useLanguage();
+  useEffect(() => services.setDocumentLanguage?.(language), [services, language]);
   if (!scope || scope.token !== (session?.token ?? null)) return <LoadingState />;
   return (
     <QueryClientProvider client={scope.queryClient}>
@@ -65,11 +69,13 @@ export interface AppProps {
   services: AppServices;
   /** Lets the entry point read and write the app's atoms. */
   store?: Store;
+  /** Lets the entry point read and change the displayed language. */
+  i18n?: I18n;
 }
 
-export function App({ services, store: providedStore }: AppProps): ReactNode {
+export function App({ services, store: providedStore, i18n: providedI18n }: AppProps): ReactNode {
   const [store] = useState(() => providedStore ?? createStore());
-  const [i18n] = useState(() => createI18n(services.deviceLanguage));
+  const [i18n] = useState(() => providedI18n ?? createI18n(services.deviceLanguage));
   const colors = useColors();
 
   useEffect(() => services.network.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [services]);

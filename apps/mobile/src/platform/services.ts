@@ -116,6 +116,8 @@ export interface AppServices {
   loadFonts(): Promise<void>;
   /** Web only: caches the app's files, so that it starts without a connection. */
   enableOfflineStart?(): void;
+  /** Web only: tells screen readers and the browser's translator the language of the page. */
+  setDocumentLanguage?(language: Language): void;
   openUrl(url: string): Promise<void>;
   /** Null where the platform has no settings screen for the app. */
   openSettings: (() => Promise<void>) | null;

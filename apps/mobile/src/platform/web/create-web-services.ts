@@ -44,6 +44,7 @@ export function createWebServices(apiUrl: string): AppServices {
     linkPrefixes: [],
     openSettings: null,
     enableOfflineStart: registerServiceWorker,
+    setDocumentLanguage: (language) => document.documentElement.setAttribute('lang', language),
     shareText,
     backgroundLocation: null,
     push: null,
