@@ -53,7 +53,11 @@ async function captureRequestState(page, screenName, stateName) {
   );
   const statePage = await page.context().browser().newPage();
   await statePage.addInitScript((items) => Object.assign(sessionStorage, items), storageItems);
-  await statePage.route(`${storageItems['dev.apiUrl']}/**`, handleRoute);
+  // A failing health check would put the app in its offline state.
+  await statePage.route(
+    (url) => url.origin === storageItems['dev.apiUrl'] && !url.pathname.startsWith('/health'),
+    handleRoute,
+  );
   await statePage.routeWebSocket(/./, () => undefined);
   await statePage.goto(page.url());
   await statePage.getByRole('main').first().waitFor();

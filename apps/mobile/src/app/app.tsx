@@ -3,7 +3,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { StatusBar } from 'expo-status-bar';
 import type { i18n as I18n } from 'i18next';
 import { createStore, Provider as StoreProvider, useAtomValue, useStore } from 'jotai';
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -33,9 +33,10 @@ function UserProvider({ storedUser, children }: { storedUser: User | null; child
   );
   const { name, language } = Object.assign({}, storedUser, ...edits) as User;
   const user = useMemo(() => storedUser && { ...storedUser, name, language }, [storedUser, name, language]);
-  useLayoutEffect(() => {
-    if (user && user.language !== i18n.language) void i18n.changeLanguage(user.language);
-  }, [i18n, user]);
+  const applyUserLanguage = useEffectEvent(() => {
+    if (user && language !== i18n.language) void i18n.changeLanguage(language);
+  });
+  useLayoutEffect(() => applyUserLanguage(), [language]);
   return <UserContext value={user}>{children}</UserContext>;
 }
 
