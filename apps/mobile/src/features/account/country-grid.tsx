@@ -5,7 +5,7 @@ import { splitIntoRows } from '../../ui/card-layout.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { RadioCard } from '../../ui/radio-card.tsx';
 import { Text } from '../../ui/text.tsx';
-import { Flag } from '../sign-in/country-sheet.tsx';
+import { Flag } from '../sign-in/flag.tsx';
 
 const COUNTRY_ROWS = splitIntoRows(COUNTRIES, 3);
 

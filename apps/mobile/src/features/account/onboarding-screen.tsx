@@ -20,8 +20,9 @@ import { useAppForm } from '../../ui/use-app-form.ts';
 import { WelcomeFrame } from '../sign-in/welcome-frame.tsx';
 import { CountryGrid } from './country-grid.tsx';
 import { REQUESTABLE_ROLES, ROLE_ILLUSTRATIONS } from './roles.ts';
-import { RoleRequestForm, useSendRoleRequest } from './role-request-forms.tsx';
+import { RoleRequestForm } from './role-request-forms.tsx';
 import { useAccountTexts } from './texts.ts';
+import { useSendRoleRequest } from './use-send-role-request.ts';
 import { useSignOut } from './use-sign-out.ts';
 import { useUpdateProfile } from './use-update-profile.ts';
 

@@ -6,15 +6,11 @@ import { MERCHANT_CATEGORIES, SHOP_CATEGORIES, VEHICLE_CLASSES } from '@superapp
 import { createTextRule } from '@superapp/domain/field-rules.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import Joi from 'joi';
-import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useIdempotentMutation, type ApiMutation } from '../../api/mutations.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { updateUserAtom } from '../../state/session.ts';
 import { FormChoiceField, FormTextField } from '../../ui/form-fields.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
-import { useShowToast } from '../../ui/toast.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { PlaceField } from '../addresses/place-field.tsx';
 import { useAccountTexts } from './texts.ts';
@@ -33,19 +29,6 @@ const BUSINESS_SCHEMA = Joi.object<Business>({
   shopCategory: Joi.when('category', { is: 'shop', then: Joi.valid(...SHOP_CATEGORIES), otherwise: Joi.any().strip() }),
   address: Joi.object().required(),
 });
-
-export function useSendRoleRequest(onError?: (error: Error) => void): ApiMutation<'POST /me/role-request'> {
-  const translate = useAccountTexts();
-  const showToast = useShowToast();
-  const updateUser = useSetAtom(updateUserAtom);
-  return useIdempotentMutation('POST /me/role-request', {
-    onSuccess: (user) => {
-      updateUser(user);
-      showToast(translate('requestSent'));
-    },
-    onError,
-  });
-}
 
 interface RoleFormProps {
   country: CountryCode;

@@ -3,8 +3,9 @@ import { showTab, type ScreenProps } from '../../navigation/routes.ts';
 import { useCountry } from '../../state/session.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { RoleRequestForm, useSendRoleRequest } from './role-request-forms.tsx';
+import { RoleRequestForm } from './role-request-forms.tsx';
 import { useAccountTexts } from './texts.ts';
+import { useSendRoleRequest } from './use-send-role-request.ts';
 
 export function RoleRequestScreen({ route, navigation }: ScreenProps<'RoleRequest'>): ReactNode {
   const translate = useAccountTexts();

@@ -2,7 +2,7 @@ import { defineTexts } from '../../i18n/i18n.ts';
 
 export const useAccountTexts = defineTexts('account', {
   en: {
-    welcomeTitle: 'Tell us about you',
+    welcomeTitle: 'Tell us about yourself',
     welcomeSubtitle: 'Your country decides the merchants and the currency you see.',
     name: 'Name',
     nameHint: 'Merchants and couriers see it on your orders.',

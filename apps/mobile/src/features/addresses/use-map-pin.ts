@@ -4,11 +4,10 @@ import { createOptionalTextRule, createTextRule } from '@superapp/domain/field-r
 import type { Point } from '@superapp/domain/geo.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import type { StringSchema } from 'joi';
-import { useMemo, useRef, useState } from 'react';
-import { useApiQuery } from '../../api/queries.ts';
+import { useRef, useState } from 'react';
 import { formatCoordinates } from '../../i18n/formatters.ts';
-import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
 import { useServices } from '../../platform/services.ts';
+import { useResolvedPlace } from './use-resolved-place.ts';
 
 type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
 
@@ -28,21 +27,6 @@ export interface MapPin {
   /** Moves the pin and the camera. A point without `text` is reverse-geocoded. */
   moveTo: (target: Point | Place) => void;
   moveToDevicePosition: () => Promise<void>;
-}
-
-/** Names a point that has no `text` after the nearest gazetteer entry, or else by its coordinates. */
-function resolvePlace(target: Point | Place, country: CountryCode): Place {
-  const text = 'text' in target ? target.text : getGazetteer().findNearestPlace(target, country)?.text;
-  return { lat: target.lat, lng: target.lng, text: text ?? formatCoordinates(target) };
-}
-
-/** Like `resolvePlace`, until the server names a nearer imported place. */
-export function useResolvedPlace(target: Point | Place, country: CountryCode): Place;
-export function useResolvedPlace(target: Point | Place | null, country: CountryCode): Place | null;
-export function useResolvedPlace(target: Point | Place | null, country: CountryCode): Place | null {
-  const input = !target || 'text' in target ? null : { query: { country, lat: target.lat, lng: target.lng } };
-  const text = useApiQuery('GET /places/nearest', input).data?.place?.text;
-  return useMemo(() => target && resolvePlace(text ? { ...target, text } : target, country), [target, text, country]);
 }
 
 export function useMapPin(initialTarget: Point | Place, country: CountryCode): MapPin {

@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII } from '../../ui/theme.ts';
+import { formatOptions } from '../orders/format-lines.ts';
 import { ItemSheet } from './item-sheet.tsx';
 import { useCartTexts } from './texts.ts';
 import type { CheckedLine } from './use-checked-lines.ts';
@@ -43,9 +44,7 @@ function CartLineRow({ line, item, problem, currency }: CheckedLine & { currency
           />
           <Stack flex={1}>
             <Text variant="label">{line.name}</Text>
-            {line.options.length > 0 && (
-              <Text variant="caption">{line.options.map(({ name }) => name).join(', ')}</Text>
-            )}
+            {line.options.length > 0 && <Text variant="caption">{formatOptions(line.options)}</Text>}
             <Text isNumeric>{formatMoney(calculateSubtotal([line]), currency)}</Text>
           </Stack>
         </Touchable>

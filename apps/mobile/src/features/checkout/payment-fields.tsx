@@ -1,30 +1,20 @@
-import { formatMoney } from '@superapp/domain/money.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
-import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { Skeleton } from '../../ui/states.tsx';
 import { OrderAmounts } from '../orders/order-amounts.tsx';
+import { CashbackNotice } from '../payments/cashback-notice.tsx';
 import { PaymentMethodField } from '../payments/payment-method-field.tsx';
 import { PromoCodeField } from './promo-code-field.tsx';
-import { useCheckoutTexts } from './texts.ts';
 import type { OrderPlacement } from './use-order-placement.ts';
 
 function QuoteAmounts({ placement: { type, quote, isUpdating, selection } }: { placement: OrderPlacement }): ReactNode {
-  const translate = useCheckoutTexts();
   if (!quote) return isUpdating && <Skeleton height={96} />;
-  const cashbackKey = selection.payment.paymentMethod === 'cash' ? 'cashbackHint' : 'cashback';
+  const cashbackStatus = selection.payment.paymentMethod === 'cash' ? 'ineligible' : 'expected';
   return (
     <Stack aria-busy={isUpdating} gap={12} style={{ paddingTop: 4 }}>
       <OrderAmounts order={{ ...quote, type }} />
-      {quote.cashback > 0 && (
-        <Notice
-          tone="highlight"
-          icon={Coins}
-          message={translate(cashbackKey, { amount: formatMoney(quote.cashback, quote.currency) })}
-        />
-      )}
+      <CashbackNotice status={cashbackStatus} amount={quote.cashback} currency={quote.currency} />
     </Stack>
   );
 }

@@ -13,7 +13,7 @@ import { Heading } from '../../ui/text.tsx';
 import { AddressPrompt } from '../addresses/address-selector.tsx';
 import { ServiceAreaNotice } from '../addresses/service-area-notice.tsx';
 import { CategoryPicker } from '../merchants/category-picker.tsx';
-import { DiscoveryScreen } from '../merchants/discovery-screen.tsx';
+import { DiscoveryLayout } from '../merchants/discovery-layout.tsx';
 import { PRODUCT_TILE_WIDTH, ProductTile } from '../merchants/item-cards.tsx';
 import { MERCHANT_CARD_WIDTH, MerchantCard } from '../merchants/merchant-card.tsx';
 import { NoMerchants } from '../merchants/no-merchants.tsx';
@@ -66,7 +66,7 @@ export function MarketplaceScreen({ route }: ScreenProps<'Marketplace'>): ReactN
   );
 
   return (
-    <DiscoveryScreen
+    <DiscoveryLayout
       title={translate('title')}
       searchField={{ label: translate('search'), value: filters.searchText, onChangeText: filters.setSearchText }}
     >
@@ -84,6 +84,6 @@ export function MarketplaceScreen({ route }: ScreenProps<'Marketplace'>): ReactN
           </GridRow>
         )}
       />
-    </DiscoveryScreen>
+    </DiscoveryLayout>
   );
 }

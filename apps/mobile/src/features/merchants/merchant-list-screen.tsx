@@ -15,7 +15,7 @@ import { Heading } from '../../ui/text.tsx';
 import { AddressPrompt } from '../addresses/address-selector.tsx';
 import { ServiceAreaNotice } from '../addresses/service-area-notice.tsx';
 import { CategoryPicker } from './category-picker.tsx';
-import { DiscoveryScreen } from './discovery-screen.tsx';
+import { DiscoveryLayout } from './discovery-layout.tsx';
 import { ProductTile } from './item-cards.tsx';
 import { MerchantCard } from './merchant-card.tsx';
 import { getCategoryIllustration } from './merchant-categories.ts';
@@ -87,7 +87,7 @@ export function MerchantListScreen({ route }: ScreenProps<'Merchants'>): ReactNo
   );
 
   return (
-    <DiscoveryScreen
+    <DiscoveryLayout
       title={translate('listTitle')}
       searchField={{
         label: translate('search'),
@@ -110,6 +110,6 @@ export function MerchantListScreen({ route }: ScreenProps<'Merchants'>): ReactNo
           </GridRow>
         )}
       />
-    </DiscoveryScreen>
+    </DiscoveryLayout>
   );
 }

@@ -10,8 +10,8 @@ import { useServices, type PushData, type PushService } from '../../platform/ser
 import { openScreenAtom } from '../../state/requested-screen.ts';
 import { useUser } from '../../state/session.ts';
 import { useShowErrorToast } from '../../ui/toast.tsx';
-import { usePushPermission } from './notification-notice.tsx';
 import { useNotificationTexts } from './texts.ts';
+import { usePushPermission } from './use-push-permission.ts';
 
 const ROLE_BY_AUDIENCE: Record<PushData['audience'], UserRole> = {
   customer: 'customer',

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { formatLines } from '../orders/format-lines.ts';
 import { usePastOrders } from '../orders/use-past-orders.ts';
 import { ActiveOrderCard } from '../tracking/active-order-card.tsx';
 import { OrderOverview } from './order-overview.tsx';
@@ -17,7 +18,7 @@ import { useOrderHistoryTexts } from './texts.ts';
 
 function PastOrderCard({ order }: { order: Order }): ReactNode {
   const navigation = useAppNavigation();
-  const contents = order.description ?? order.items.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
+  const contents = order.description ?? formatLines(order.items);
   return (
     <Card padding={14} justify="space-between" style={{ flexGrow: 1 }}>
       <Touchable gap={8} onPress={() => navigation.navigate('OrderReceipt', { orderId: order.id })}>

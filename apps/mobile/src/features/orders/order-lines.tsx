@@ -1,10 +1,12 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { MINIMUM_PURCHASE_AGE } from '@superapp/domain/limits.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
+import { calculateSubtotal } from '@superapp/domain/pricing.ts';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/badge.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { formatOptions } from './format-lines.ts';
 
 interface OrderLinesProps {
   order: Pick<Order, 'items' | 'currency'>;
@@ -21,12 +23,10 @@ export function OrderLines({ order, hasPrices = true }: OrderLinesProps): ReactN
           <Text variant="label" isNumeric>{`${line.qty} ×`}</Text>
           <Stack flex={1}>
             <Text>{line.name}</Text>
-            {line.options.length > 0 && (
-              <Text variant="caption">{line.options.map(({ name }) => name).join(', ')}</Text>
-            )}
+            {line.options.length > 0 && <Text variant="caption">{formatOptions(line.options)}</Text>}
           </Stack>
           {line.ageRestricted && <Badge tone="highlight" label={`${MINIMUM_PURCHASE_AGE}+`} />}
-          {hasPrices && <Text isNumeric>{formatMoney(line.unitPrice * line.qty, order.currency)}</Text>}
+          {hasPrices && <Text isNumeric>{formatMoney(calculateSubtotal([line]), order.currency)}</Text>}
         </Row>
       ))}
     </Stack>

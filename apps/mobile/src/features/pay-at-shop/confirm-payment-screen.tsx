@@ -10,7 +10,6 @@ import {
 } from '@superapp/domain/money.ts';
 import { useQueryClient } from '@tanstack/react-query';
 import Joi from 'joi';
-import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useIdempotentMutation } from '../../api/mutations.ts';
@@ -20,13 +19,13 @@ import { Badge } from '../../ui/badge.tsx';
 import { FormMoneyField } from '../../ui/form-fields.tsx';
 import { CatalogueImage } from '../../ui/images.tsx';
 import { Card, Stack } from '../../ui/layout.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
+import { CashbackNotice } from '../payments/cashback-notice.tsx';
+import { PayButton } from '../payments/pay-button.tsx';
 import { PaymentMethodField } from '../payments/payment-method-field.tsx';
-import { PayButton } from '../payments/payment-sheet.tsx';
 import { ELECTRONIC_PAYMENT_METHODS, usePaymentSelection } from '../payments/use-payment-selection.ts';
 import { usePayAtShopTexts } from './texts.ts';
 
@@ -52,14 +51,13 @@ function PaymentForm({ payCode, details }: { payCode: string; details: PayCodeDe
   });
   const { amount } = parseMoney(useWatch({ control: form.control, name: 'amount' }), currency);
   const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, { amount, attemptError: payMerchant.error });
-  const cashback = applyRate(amount ?? 0, cashbackRateBps);
 
   return (
     <Screen
       title={translate('confirmTitle')}
       footer={
         <PayButton
-          selection={selection}
+          blockedReason={selection.blockedReason}
           payment={payMerchant.data}
           submitError={form.submitError}
           label={translate('pay')}
@@ -94,13 +92,7 @@ function PaymentForm({ payCode, details }: { payCode: string; details: PayCodeDe
       <Card paddingY={8}>
         <PaymentMethodField selection={selection} />
       </Card>
-      {cashback > 0 && (
-        <Notice
-          tone="primary"
-          icon={Coins}
-          message={translate('cashbackPreview', { amount: formatMoney(cashback, currency) })}
-        />
-      )}
+      <CashbackNotice status="expected" amount={applyRate(amount ?? 0, cashbackRateBps)} currency={currency} />
     </Screen>
   );
 }

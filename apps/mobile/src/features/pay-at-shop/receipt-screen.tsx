@@ -1,7 +1,6 @@
 import type { Payment } from '@superapp/domain/contract/payments.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import Check from 'lucide-react-native/icons/check';
-import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
@@ -13,18 +12,18 @@ import { Button } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Card, Stack } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState, QueryPlaceholder } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
-import { formatCard } from '../payments/card-format.ts';
-import { PaymentPendingState } from '../payments/payment-sheet.tsx';
+import { CashbackNotice } from '../payments/cashback-notice.tsx';
+import { PaymentPendingState } from '../payments/payment-pending-state.tsx';
 import { findPaymentError, isPaymentUnresolved, useLivePayment } from '../payments/use-live-payment.ts';
+import { usePaymentLabel } from '../payments/use-payment-label.ts';
 import { usePayAtShopTexts } from './texts.ts';
 
 function Receipt({ payment }: { payment: Payment }): ReactNode {
   const translate = usePayAtShopTexts();
-  const translateCommon = useCommonTexts();
+  const paymentLabel = usePaymentLabel(payment);
   const { formatDayAndTime } = useTimeFormatters(useCountry().code);
   const formatAmount = (amount: number): string => formatMoney(amount, payment.currency);
   return (
@@ -41,20 +40,11 @@ function Receipt({ payment }: { payment: Payment }): ReactNode {
           {payment.merchantName}
         </Text>
       </Stack>
-      {payment.cashback > 0 && (
-        <Notice
-          tone="highlight"
-          icon={Coins}
-          message={translate('cashbackEarned', { amount: formatAmount(payment.cashback) })}
-        />
-      )}
+      <CashbackNotice status="earned" amount={payment.cashback} currency={payment.currency} />
       <Card>
         <ValueRow label={translate('receiptNumber')} value={`#${payment.number}`} />
         <ValueRow label={translate('date')} value={formatDayAndTime(payment.createdAt)} />
-        <ValueRow
-          label={translate('paidWith')}
-          value={payment.card ? formatCard(payment.card) : translateCommon(`paymentMethod.${payment.paymentMethod}`)}
-        />
+        <ValueRow label={translate('paidWith')} value={paymentLabel} />
         {payment.refundedAmount > 0 && (
           <ValueRow label={translate('refunded')} value={formatAmount(payment.refundedAmount)} color="primary" />
         )}

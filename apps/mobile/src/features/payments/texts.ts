@@ -44,6 +44,9 @@ export const usePaymentTexts = defineTexts('payments', {
     outstandingPaid: 'Your outstanding balance is paid',
     payNow: 'Pay now',
     pay: 'Pay',
+    'cashback.ineligible': 'Pay by card or wallet to earn {{amount}} in cashback.',
+    'cashback.expected': "You'll earn {{amount}} in cashback.",
+    'cashback.earned': 'You earned {{amount}} in cashback.',
   },
   es: {
     paymentMethod: 'Método de pago',
@@ -88,5 +91,8 @@ export const usePaymentTexts = defineTexts('payments', {
     outstandingPaid: 'Pagaste tu saldo pendiente',
     payNow: 'Pagar ahora',
     pay: 'Pagar',
+    'cashback.ineligible': 'Paga con tarjeta o billetera y gana {{amount}} de cashback.',
+    'cashback.expected': 'Ganarás {{amount}} de cashback.',
+    'cashback.earned': 'Ganaste {{amount}} de cashback.',
   },
 });

@@ -1,6 +1,5 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
@@ -8,11 +7,12 @@ import { Button } from '../../ui/button.tsx';
 import { FormTextField } from '../../ui/form-fields.tsx';
 import { Illustration } from '../../ui/images.tsx';
 import { Stack } from '../../ui/layout.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Heading } from '../../ui/text.tsx';
 import { isRatingAllowed, isTipAllowed } from '../orders/rating-rules.ts';
-import { PayButton, PaymentPendingState } from '../payments/payment-sheet.tsx';
+import { CashbackNotice } from '../payments/cashback-notice.tsx';
+import { PayButton } from '../payments/pay-button.tsx';
+import { PaymentPendingState } from '../payments/payment-pending-state.tsx';
 import { isPaymentUnresolved } from '../payments/use-live-payment.ts';
 import { useOrderTitle } from '../tracking/order-identity.ts';
 import { OrderLoader } from '../tracking/order-loader.tsx';
@@ -41,10 +41,7 @@ function SendRatingButton({
     <PayButton
       label={hasTip ? tipLabel : plainLabel}
       detail={hasTip ? formatMoney(tipAmount, order.currency) : undefined}
-      selection={{
-        ...selection,
-        blockedReason: isUnrated && starCount === 0 ? translate('starsRequired') : paymentReason,
-      }}
+      blockedReason={isUnrated && starCount === 0 ? translate('starsRequired') : paymentReason}
       payment={tipPayment}
       submitError={form.submitError}
       isLoading={form.isSubmitting}
@@ -84,13 +81,7 @@ function OrderRating({ order }: { order: Order }): ReactNode {
         </Heading>
         <StarPicker value={starCount} isDisabled={!isUnrated} onChange={(count) => form.setValue('stars', count)} />
       </Stack>
-      {cashback > 0 && (
-        <Notice
-          tone="highlight"
-          icon={Coins}
-          message={translate('cashback', { amount: formatMoney(cashback, currency) })}
-        />
-      )}
+      <CashbackNotice status="earned" amount={cashback} currency={currency} />
       {isUnrated && (
         <FormTextField
           control={form.control}

@@ -24,7 +24,6 @@ export const useRatingTexts = defineTexts('rating', {
     skip: 'Not now',
     thanks: 'Thanks for your rating!',
     tipSent: 'Thanks! Your {{amount}} tip was sent.',
-    cashback: 'You earned {{amount}} in cashback.',
   },
   es: {
     queuedRating: 'Tu calificación de #{{number}}',
@@ -49,6 +48,5 @@ export const useRatingTexts = defineTexts('rating', {
     skip: 'Ahora no',
     thanks: '¡Gracias por tu calificación!',
     tipSent: '¡Gracias! Enviamos tu propina de {{amount}}.',
-    cashback: 'Ganaste {{amount}} de cashback.',
   },
 });

@@ -5,8 +5,6 @@ import { useAtomValue } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { formatDistance, joinDetails } from '../../i18n/formatters.ts';
-import type { MapMarker } from '../../platform/map.ts';
-import { useServices } from '../../platform/services.ts';
 import { selectedPlaceAtom } from '../../state/selected-address.ts';
 import { useCountry } from '../../state/session.ts';
 import { Row, Stack } from '../../ui/layout.tsx';
@@ -16,17 +14,15 @@ import { BackButton } from '../../ui/screen.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { PlaceInput } from '../addresses/place-field.tsx';
-import { useResolvedPlace } from '../addresses/use-map-pin.ts';
+import { useResolvedPlace } from '../addresses/use-resolved-place.ts';
 import { useServiceProblem } from '../addresses/use-service-area.ts';
 import { PaymentFields } from '../checkout/payment-fields.tsx';
 import { PlaceOrderButton } from '../checkout/place-order-button.tsx';
 import { useOrderPlacement } from '../checkout/use-order-placement.ts';
 import { FareOption } from './fare-option.tsx';
+import { RideMap, type StopName } from './ride-map.tsx';
 import { useRideTexts } from './texts.ts';
 import { useRideDraft } from './use-ride-draft.ts';
-
-const STOP_NAMES = ['pickup', 'dropoff'] as const;
-type StopName = (typeof STOP_NAMES)[number];
 
 const COMPASS_DIRECTIONS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
@@ -37,33 +33,6 @@ function findDistinguishingDirection({
 }: Record<StopName, Place>): (typeof COMPASS_DIRECTIONS)[number] | undefined {
   if (pickup.text !== dropoff.text || calculateDistanceKm(pickup, dropoff) === 0) return undefined;
   return COMPASS_DIRECTIONS[Math.round(calculateHeading(pickup, dropoff) / 45) % COMPASS_DIRECTIONS.length];
-}
-
-interface RideMapProps {
-  stops: Record<StopName, Place | null>;
-  onChange: (stopName: StopName, point: Point) => void;
-}
-
-/** A tap sets the pickup if there is none, and otherwise the drop-off. Both markers can be dragged. */
-function RideMap({ stops, onChange }: RideMapProps): ReactNode {
-  const translate = useRideTexts();
-  const { MapView } = useServices();
-  const country = useCountry();
-  const moveStop = (stopName: StopName, { lat, lng }: Point): void => onChange(stopName, { lat, lng });
-  const markers = STOP_NAMES.flatMap((id): MapMarker[] => {
-    const point = stops[id];
-    return point ? [{ id, kind: id, point, label: translate(id), onDragEnd: (target) => moveStop(id, target) }] : [];
-  });
-  const points = markers.map(({ point }) => point);
-  return (
-    <MapView
-      accessibilityLabel={translate('map')}
-      framedPoints={points.length > 0 ? points : [country.capital]}
-      markers={markers}
-      route={points.length > 1 ? points : undefined}
-      onPress={(point) => moveStop(stops.pickup ? 'dropoff' : 'pickup', point)}
-    />
-  );
 }
 
 export function RideScreen(): ReactNode {

@@ -4,16 +4,8 @@ import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { Text } from '../../ui/text.tsx';
+import { Flag } from './flag.tsx';
 import { useSignInTexts } from './texts.ts';
-
-export function Flag({ flag }: { flag: string }): ReactNode {
-  return (
-    <Text aria-hidden variant="heading" style={{ fontSize: 22 }}>
-      {flag}
-    </Text>
-  );
-}
 
 interface CountrySheetProps {
   value: CountryCode;

@@ -9,7 +9,8 @@ import { Icon } from '../../ui/icon.tsx';
 import { Touchable } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
-import { CountrySheet, Flag } from './country-sheet.tsx';
+import { CountrySheet } from './country-sheet.tsx';
+import { Flag } from './flag.tsx';
 import { useSignInTexts } from './texts.ts';
 
 interface PhoneFieldProps<Input extends { phone: string }, Output> {

@@ -4,7 +4,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiClient } from '../../api/connection.ts';
-import { useApiQuery } from '../../api/queries.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../platform/services.ts';
 import { useDraft } from '../../state/drafts.ts';
@@ -17,6 +16,7 @@ import { usePendingSignIn, useSendCode, type CodeRecipient } from './sent-code.t
 import { SignInErrorNotice } from './sign-in-error-notice.tsx';
 import { createSingleFieldSchema } from './single-field-schema.ts';
 import { useSignInTexts } from './texts.ts';
+import { useHasSmsSignIn } from './use-has-sms-sign-in.ts';
 import { WelcomeFrame } from './welcome-frame.tsx';
 
 const PHONE_SCHEMA = createSingleFieldSchema<CodeRecipient>('phone');
@@ -30,7 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const [country, setCountry] = useDraft<CountryCode>('signInCountry', deviceCountry ?? COUNTRY_CODES[0]);
   const [prefersEmail, setPrefersEmail] = useDraft('signInPrefersEmail', false);
   const [pendingSignIn, setPendingSignIn] = usePendingSignIn();
-  const hasSmsSignIn = useApiQuery('GET /capabilities', {}).data?.hasSmsSignIn ?? true;
+  const hasSmsSignIn = useHasSmsSignIn();
   const usesPhone = hasSmsSignIn && !prefersEmail;
   const { sendCode, error } = useSendCode();
 

@@ -21,6 +21,7 @@ import { EmergencyButton } from '../orders/emergency-button.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
 import { isRatingAllowed } from '../orders/rating-rules.ts';
 import { RemovedLines } from '../orders/removed-lines.tsx';
+import { usePaymentLabel } from '../payments/use-payment-label.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { CancellationSummary } from './cancellation-summary.tsx';
 import { CourierRow } from './courier-row.tsx';
@@ -32,7 +33,6 @@ import { ShareButton } from './share-button.tsx';
 import { useTrackingTexts } from './texts.ts';
 import { TrackingMap } from './tracking-map.tsx';
 import { LocationDelayWarning, ProgressSteps, TrackingHeadline } from './tracking-status.tsx';
-import { usePaymentLabel } from './use-payment-label.ts';
 
 /** Replaces Tracking with Rating if the order is delivered while it is being tracked. */
 function useRatingRedirect(order: Order): void {

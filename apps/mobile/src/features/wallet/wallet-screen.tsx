@@ -1,6 +1,4 @@
-import { CURRENCIES } from '@superapp/domain/countries.ts';
 import { useState, type ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes.ts';
 import { useCountry } from '../../state/session.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { SplitView } from '../../ui/split-view.tsx';
@@ -39,13 +37,4 @@ export function WalletScreen(): ReactNode {
   );
 }
 
-export function OtherWalletScreen({ route }: ScreenProps<'OtherWallet'>): ReactNode {
-  const translate = useWalletTexts();
-  const country = useCountry();
-  const currency = CURRENCIES.find((value) => value === route.params.currency) ?? country.currency;
-  return (
-    <Screen title={translate('otherWallet', { currency })} isScrollable={false}>
-      <TransactionList currency={currency} />
-    </Screen>
-  );
-}
+export { OtherWalletScreen } from './other-wallet-screen.tsx';

@@ -15,7 +15,7 @@ import type { Action } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OutstandingBalanceNotice } from '../payments/outstanding-balance-notice.tsx';
 import { useHasCardPayments } from '../payments/payment-queries.ts';
-import { PendingTopUps } from './payment-lists.tsx';
+import { PendingTopUps } from './pending-top-ups.tsx';
 import { useWalletTexts } from './texts.ts';
 
 function ActionTile({ icon, label, onPress }: Action & { icon: IconComponent }): ReactNode {

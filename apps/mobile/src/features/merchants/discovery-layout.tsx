@@ -9,7 +9,7 @@ import { SearchField } from '../../ui/text-field.tsx';
 import { SCREEN_MARGIN } from '../../ui/theme.ts';
 import { CartButton } from '../cart/cart-button.tsx';
 
-interface DiscoveryScreenProps {
+interface DiscoveryLayoutProps {
   title: string;
   searchField: ComponentProps<typeof SearchField>;
   /** A list that scrolls by itself. */
@@ -17,7 +17,7 @@ interface DiscoveryScreenProps {
 }
 
 /** The frame of the merchant list and the marketplace: the address, a pinned search field and the cart. */
-export function DiscoveryScreen({ title, searchField, children }: DiscoveryScreenProps): ReactNode {
+export function DiscoveryLayout({ title, searchField, children }: DiscoveryLayoutProps): ReactNode {
   const cart = useAtomValue(cartAtom);
   const address = useAtomValue(selectedAddressAtom);
   return (
