@@ -55,6 +55,16 @@ test('offers exclusively, moves on after a skip or 30 seconds, and opens to ever
   expect(await countOffers(...couriers)).toEqual([0, 0, 0, 0, 0]);
 });
 
+test("measures an offer's distance to the approximate point of a private pickup", async () => {
+  const courier = await createCourierAt(1);
+  const { order } = await server.createOrder({ type: 'errand' });
+  await server.createOffer(order.id, courier.id);
+  // The distance to the exact pickup is 1.5 km.
+  expect((await server.call(courier, 'GET /courier/offers')).items).toMatchObject([
+    { pickup: { lat: 14.08, lng: -87.205 }, pickupDistanceKm: 1.824 },
+  ]);
+});
+
 test('pushes an offer with the fee and the neighbourhood, but not the address', async () => {
   const courier = await createCourierAt(1);
   const socket = await openSocket(server, courier, `users/${courier.id}`);

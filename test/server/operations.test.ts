@@ -1,5 +1,8 @@
 import { DAY_MS } from '@superapp/domain/timeouts.ts';
+import { createDatabase, createPool } from '@superapp/server/db/database.ts';
+import { lockOrder, updateOrder } from '@superapp/server/modules/orders/transition-order.ts';
 import { deleteExpiredRows } from '@superapp/server/modules/system/delete-expired-rows.ts';
+import { runTransaction } from '@superapp/server/transaction.ts';
 import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -115,6 +118,30 @@ test.each([
 ])('the database refuses %s', async (_name, statement) => {
   await server.createOrder({ status: 'delivered' });
   await expect(sql.raw(statement).execute(db)).rejects.toMatchObject({ code: '23514' });
+});
+
+test('a failed deferred write rejects with its own error, and rolls back the writes and jobs around it', async () => {
+  const { order } = await server.createOrder({ paymentMethod: 'cash' });
+  const transactionPromise = runTransaction(server.context, async (transaction) => {
+    const staleRow = await lockOrder(transaction, order.id);
+    await updateOrder(transaction, staleRow, { note: 'First' });
+    await updateOrder(transaction, staleRow, { note: 'Second' });
+    transaction.enqueueJob({ name: 'void_orphaned_hold', data: { paymentId: order.paymentId } });
+  });
+  await expect(transactionPromise).rejects.toMatchObject({ code: '23502', column: 'version' });
+  await server.runPendingJobs();
+  expect(await server.countRows('orders', { id: order.id, version: order.version })).toBe(1);
+  expect(server.gateway.listCalls(order.paymentId)).toEqual([]);
+});
+
+test('destroying a database resolves only after its connections have closed', async () => {
+  const pool = createPool(server.databaseUrl);
+  const otherDb = createDatabase(pool);
+  const handleRemoval = vi.fn();
+  pool.on('remove', handleRemoval);
+  await runConcurrently(2, () => sql`SELECT`.execute(otherDb));
+  await otherDb.destroy();
+  expect(handleRemoval).toHaveBeenCalledTimes(2);
 });
 
 test('deletes expired rows and keeps current ones', async () => {

@@ -180,10 +180,28 @@ describe('outstanding balance', () => {
   test('is collected with one cash order, outside its total', async () => {
     const fixture = await createCashOrder('picked_up');
     expect(fixture.order).toMatchObject({ total: 12_000, cashToCollect: 14_000 });
-    expect((await createCashOrder('placed')).order.cashToCollect).toBe(12_000);
     await deliverOrder(fixture);
+    expect((await createCashOrder('placed')).order.cashToCollect).toBe(12_000);
     expect((await getWallet()).outstandingBalance).toBe(0);
     expect((await call(fixture.courier, 'GET /courier/earnings')).cashBalance).toBe(14_000);
+  });
+
+  test('admits one of two concurrent cash orders, and no other order while that one collects it', async () => {
+    const body = await server.buildOrderRequest(customer, { type: 'ride' });
+    const placeOrder = (paymentMethod) => send(customer, 'POST /orders', { body: { ...body, paymentMethod } });
+    const responses = await runConcurrently(2, () => placeOrder('cash'));
+    expect(countCodes(responses)).toEqual({ ok: 1, outstanding_balance: 1 });
+    expect(countCodes(await Promise.all(['card', 'wallet'].map(placeOrder)))).toEqual({ outstanding_balance: 2 });
+    expect(
+      await call(customer, 'POST /orders/quote', { body: server.buildQuoteRequest({ type: 'ride' }) }),
+    ).toMatchObject({
+      outstandingBalance: 2000,
+      paymentMethods: ['card', 'wallet'],
+    });
+
+    const params = { orderId: responses.find(({ code }) => code === 'ok').body.id };
+    await call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 0 } });
+    expect((await placeOrder('cash')).body).toMatchObject({ total: 7000, cashToCollect: 9000 });
   });
 
   test('returns to the wallet if it is both paid and collected', async () => {

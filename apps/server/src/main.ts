@@ -7,7 +7,6 @@ import { migrateDatabase } from './db/migrate.ts';
 import { findInvariantViolations } from './modules/ledger/invariants.ts';
 import { createAdmin } from './modules/users/create-admin.ts';
 import { ConfigurationError, readDatabaseUrl, readEnvironment } from './production/environment.ts';
-import { serveApplication } from './production/serve.ts';
 
 const USAGE = 'Usage: npm start | npm run create-admin -- <e-mail or +phone> | npm run verify-ledger';
 
@@ -37,6 +36,8 @@ async function runMain(commandName: string | undefined, argument: string): Promi
   if (commandName === undefined) {
     const environment = readEnvironment(process.env);
     await runWithDatabase();
+    // The other commands do not load the HTTP server.
+    const { serveApplication } = await import('./production/serve.ts');
     await serveApplication(environment, join(import.meta.dirname, 'web'));
   } else if (commandName === 'verify-ledger') {
     await runWithDatabase(verifyLedger);

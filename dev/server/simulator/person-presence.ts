@@ -1,9 +1,9 @@
 import type { VehicleClass } from '@superapp/domain/enums.ts';
 import { calculateDistanceKm } from '@superapp/domain/geo.ts';
-import { POSITION_DISPATCH_MAX_AGE_MS } from '@superapp/domain/timeouts.ts';
 import type { ServerContext } from '@superapp/server/context.ts';
 import type { Row } from '@superapp/server/db/database.ts';
 import { getBearerToken } from '@superapp/server/http/bearer-token.ts';
+import { buildOnlineCondition } from '@superapp/server/modules/couriers/online-couriers.ts';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
 import type { DemoCity } from '../demo/cities.ts';
@@ -53,8 +53,7 @@ export class PersonPresence {
       .selectFrom('courierStates')
       .selectAll()
       .where('courierId', 'in', userIds)
-      .where('online', '=', true)
-      .where('updatedAt', '>', new Date(Date.now() - POSITION_DISPATCH_MAX_AGE_MS))
+      .where(buildOnlineCondition(this.context.clock.getNow()))
       .execute();
   }
 

@@ -15,6 +15,8 @@ const ACCEPT_DELAY_TICKS = 4;
 /** A leg takes this long whatever its length, unless that would be slower than `MIN_DISTANCE_PER_TICK_KM`. */
 const LEG_DURATION_TICKS = { toPickup: 28, toDropoff: 48 };
 const MIN_DISTANCE_PER_TICK_KM = 0.015;
+/** In real time. A sped-up simulation moves on every tick, but does not report every position. */
+const MIN_REPORT_INTERVAL_MS = 400;
 const STOP_DURATION_TICKS = 6;
 const ARRIVAL_RADIUS_KM = 0.001;
 /** The part of an errand's maximum that the purchase costs. */
@@ -82,6 +84,11 @@ export class SimulatedCourier extends SimulatedUser {
     this.lastReport = { online, timeMs: Date.now() };
   }
 
+  private async moveTo(position: Point): Promise<void> {
+    if (Date.now() - (this.lastReport?.timeMs ?? 0) >= MIN_REPORT_INTERVAL_MS) await this.reportPosition(position);
+    else this.position = position;
+  }
+
   private async answerOffer(isOnline: boolean): Promise<void> {
     const [offer, ...otherOffers] = this.offers;
     if (!offer) return;
@@ -112,7 +119,7 @@ export class SimulatedCourier extends SimulatedUser {
       return this.recordReceipt(order);
     if (!(isPickedUp ? order.arrivedAtDropoffAt : order.arrivedAtPickupAt)) return this.travelToNextStop(order);
 
-    await this.reportPosition(this.position);
+    await this.moveTo(this.position);
     if (this.countElapsedTicks(`${order.id}/${order.status}/stop`) < STOP_DURATION_TICKS) return;
     // After the code of a cash request is verified, the server completes the order when the capture resolves.
     if (isPickedUp && !order.codeVerifiedAt) await this.confirmDelivery(order);
@@ -129,7 +136,8 @@ export class SimulatedCourier extends SimulatedUser {
     const durationTicks = LEG_DURATION_TICKS[order.status === 'picked_up' ? 'toDropoff' : 'toPickup'];
     const remainingTicks = Math.max(1, durationTicks - this.countElapsedTicks(`${order.id}/${order.status}/leg`));
     const distanceKm = Math.max(MIN_DISTANCE_PER_TICK_KM, remainingKm / remainingTicks);
-    await this.reportPosition(moveToward(this.position, stop, distanceKm));
+    const position = moveToward(this.position, stop, distanceKm);
+    await (distanceKm >= remainingKm ? this.reportPosition(position) : this.moveTo(position));
   }
 
   private async readCodeForStep(order: Order, step: 'pickup' | 'deliver'): Promise<string | undefined> {

@@ -1,14 +1,11 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import type { ClientMessage, ServerMessage, UserChannelData } from '@superapp/domain/contract/realtime.ts';
 import { isOrderActive } from '@superapp/domain/order-transitions.ts';
-import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { DevClient } from '../dev-client.ts';
 
 const MAX_RETRY_DELAY_TICKS = 60;
-/** Spreads the first sign-ins, which would exhaust the server's connection pool if they all came in one tick. */
-const MAX_START_DELAY_TICKS = 12;
 
 /**
  * A client of the public API and WebSocket that acts once per tick. A tick is one simulated second. It keeps no state
@@ -23,7 +20,7 @@ export abstract class SimulatedUser {
   private socket: WebSocket | undefined;
   private isBusy = false;
   private failureCount = 0;
-  private retryTick = randomInt(MAX_START_DELAY_TICKS);
+  private retryTick = 0;
 
   constructor(apiUrl: string, email: string) {
     this.client = new DevClient(apiUrl);

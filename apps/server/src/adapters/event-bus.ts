@@ -20,6 +20,7 @@ export interface EventTransport {
     onReconnected(): void;
     onError(error: unknown): void;
   }): Promise<void>;
+  /** Calls settle in the order in which they were made. */
   sendPayloads(payloads: string[]): Promise<void>;
   close(): Promise<void>;
 }
@@ -39,15 +40,17 @@ export async function createEventBus(transport: EventTransport, onError: (error:
   const listeners: ((event: ServerEvent) => void)[] = [];
   let pendingBatches: { byteCount: number; events: string[] }[] = [];
   let flushTimer: NodeJS.Timeout | undefined;
+  let lastSend: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
 
   const emitEvent = (event: ServerEvent): void => listeners.forEach((listener) => listener(event));
 
-  async function flushBatches(): Promise<void> {
+  function flushBatches(): void {
     const payloads = pendingBatches.map(({ events }) => `${processId}[${events.join()}]`);
     pendingBatches = [];
     clearTimeout(flushTimer);
     flushTimer = undefined;
-    if (payloads.length > 0) await transport.sendPayloads(payloads).catch(onError);
+    if (payloads.length > 0) lastSend = transport.sendPayloads(payloads).catch(onError);
   }
 
   await transport.start({
@@ -62,6 +65,7 @@ export async function createEventBus(transport: EventTransport, onError: (error:
   return {
     publish(event) {
       emitEvent(event);
+      if (isClosed) return;
       const serializedEvent = JSON.stringify(event);
       const byteCount = Buffer.byteLength(serializedEvent) + 1;
       let batch = pendingBatches.at(-1);
@@ -71,11 +75,13 @@ export async function createEventBus(transport: EventTransport, onError: (error:
       }
       batch.byteCount += byteCount;
       batch.events.push(serializedEvent);
-      flushTimer ??= setTimeout(() => void flushBatches(), BATCH_DELAY_MS);
+      flushTimer ??= setTimeout(flushBatches, BATCH_DELAY_MS);
     },
     subscribe: (listener) => listeners.push(listener),
     async close() {
-      await flushBatches();
+      isClosed = true;
+      flushBatches();
+      await lastSend;
       await transport.close();
     },
   };

@@ -18,6 +18,7 @@ export function createPostgresEventTransport(databaseUrl: string): EventTranspor
         const newClient = new pg.Client({
           connectionString: databaseUrl,
           keepAlive: true,
+          pipeline: true,
           connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         });
         client = newClient;

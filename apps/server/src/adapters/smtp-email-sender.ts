@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import type { EmailSender } from './messaging.ts';
 
 interface SmtpOptions {
@@ -12,7 +11,7 @@ interface SmtpOptions {
 
 export function createSmtpEmailSender({ url, from, requiresTls, timeoutMs = 10_000 }: SmtpOptions): EmailSender {
   const { protocol, hostname, port, username, password } = new URL(url);
-  const transport = createTransport({
+  const transportOptions = {
     host: hostname,
     port: port ? Number(port) : undefined,
     secure: protocol === 'smtps:',
@@ -21,12 +20,14 @@ export function createSmtpEmailSender({ url, from, requiresTls, timeoutMs = 10_0
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
     socketTimeout: timeoutMs,
-  });
+  };
 
   return {
     async sendEmail({ to, subject, text }) {
+      // Loaded on first use, which shortens start-up. Each message has its own connection.
+      const { createTransport } = await import('nodemailer');
       // One recipient per message, so that a refusal rejects instead of being reported as a partial result.
-      await transport
+      await createTransport(transportOptions)
         .sendMail({ from, to: { name: '', address: to }, subject, text })
         .catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
           // The original error is dropped, because the server's reply can quote the recipient or the message.

@@ -1,16 +1,8 @@
 import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  sql,
-  type PostgresPoolClient,
-  type RawBuilder,
-  type Selectable,
-} from 'kysely';
-import { hash } from 'node:crypto';
+import { CamelCasePlugin, Kysely, PostgresDialect, type RawBuilder, type Selectable, sql } from 'kysely';
 import pg from 'pg';
 import type { DB } from './generated/schema.ts';
+import { createPipelinedPool } from './pipelined-pool.ts';
 
 export type Database = Kysely<DB>;
 export type Row<Table extends keyof DB> = Selectable<DB[Table]>;
@@ -23,8 +15,6 @@ interface PoolOptions {
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-const preparedStatementNames = new Map<string, string>();
-
 export function createPool(databaseUrl: string, { poolSize = 10, onConnectionError }: PoolOptions = {}): pg.Pool {
   // Amounts, counts and their sums stay far below Number.MAX_SAFE_INTEGER.
   const types = new pg.TypeOverrides();
@@ -36,6 +26,7 @@ export function createPool(databaseUrl: string, { poolSize = 10, onConnectionErr
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
+    pipeline: true,
     // Compiling a query takes longer than any query of this server runs. pg-pool awaits the hook, although it is typed `void`.
     onConnect: (client): unknown => client.query('SET jit = off'),
   });
@@ -46,32 +37,10 @@ export function createPool(databaseUrl: string, { poolSize = 10, onConnectionErr
   return pool;
 }
 
-/** Makes each connection parse and plan `statement` only once. */
-export function markAsPrepared(statement: string): void {
-  if (!preparedStatementNames.has(statement)) preparedStatementNames.set(statement, hash('sha1', statement));
-}
-
-function adaptClient(client: pg.PoolClient): PostgresPoolClient {
-  let hasStalePlan = false;
-  async function executeQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
-    try {
-      return await client.query({ text, values, name: preparedStatementNames.get(text) });
-    } catch (error) {
-      // A newer process's migration changed the columns of a prepared statement. Only a new connection recovers.
-      hasStalePlan ||= error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
-      throw error;
-    }
-  }
-  return {
-    query: executeQuery as unknown as PostgresPoolClient['query'],
-    release: (isBroken) => client.release(isBroken || hasStalePlan),
-  };
-}
-
-/** `destroy()` also ends the pool. */
+/** `destroy()` also ends the pool, and waits until its connections have closed. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: { connect: () => pool.connect().then(adaptClient), end: () => pool.end() } }),
+    dialect: new PostgresDialect({ pool: createPipelinedPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

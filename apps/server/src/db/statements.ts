@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
-import { markAsPrepared, type Database } from './database.ts';
+import type { Database } from './database.ts';
+import { registerPreparedStatement, type StatementMode } from './pipelined-pool.ts';
 
 const MAX_BATCH_SIZE = 500;
 
@@ -21,6 +22,7 @@ type Placeholders<Values> = { readonly [Name in keyof Values]-?: RawBuilder<Excl
  */
 export function defineStatement<Values, ResultRow>(
   buildQuery: (db: Database, placeholders: Placeholders<Values>) => Compilable<ResultRow> | RawBuilder<ResultRow>,
+  mode: StatementMode = 'immediate',
 ): (db: Database, values: Values) => Promise<ResultRow[]> {
   const placeholders = new Proxy({} as Placeholders<Values>, {
     get: (_target, name) => sql.val(new Placeholder(name)),
@@ -30,7 +32,7 @@ export function defineStatement<Values, ResultRow>(
   return async (db, values) => {
     if (!compiledQuery) {
       compiledQuery = buildQuery(db, placeholders).compile(db);
-      markAsPrepared(compiledQuery.sql);
+      registerPreparedStatement(compiledQuery.sql, mode);
     }
     const parameters = compiledQuery.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
@@ -69,8 +71,9 @@ export function defineLookup<IdColumn extends string, ResultRow extends Record<I
   idColumn: IdColumn,
   buildQuery: (db: Database, anyId: RawBuilder<string>) => Compilable<ResultRow>,
 ): (db: Database, id: string) => Promise<ResultRow | undefined> {
-  const selectRows = defineStatement<{ ids: readonly string[] }, ResultRow>((db, { ids }) =>
-    buildQuery(db, sql`ANY(${ids}::uuid[])`),
+  const selectRows = defineStatement<{ ids: readonly string[] }, ResultRow>(
+    (db, { ids }) => buildQuery(db, sql`ANY(${ids}::uuid[])`),
+    'lookup',
   );
   return defineBatchedOperation(async (db, ids) => {
     const rowsById = new Map<string, ResultRow>((await selectRows(db, { ids })).map((row) => [row[idColumn], row]));
@@ -79,24 +82,22 @@ export function defineLookup<IdColumn extends string, ResultRow extends Record<I
 }
 
 /**
- * Like `defineStatement`, for inserts and updates whose set of columns varies. It compiles once per distinct set.
+ * A deferred insert or update whose set of columns varies. It compiles once per distinct set.
  * Array values are encoded for `jsonb` columns.
  */
-export function defineStatementPerColumnSet<Values extends object, ResultRow>(
-  buildQuery: (db: Database, columns: Placeholders<Values>) => Compilable<ResultRow>,
-): (db: Database, values: Values) => Promise<ResultRow[]> {
-  const statementsByColumns = new Map<string, (db: Database, values: Values) => Promise<ResultRow[]>>();
+export function defineWritePerColumnSet<Values extends object>(
+  buildQuery: (db: Database, columns: Placeholders<Values>) => Compilable,
+): (db: Database, values: Values) => Promise<unknown> {
+  const statementsByColumns = new Map<string, (db: Database, values: Values) => Promise<unknown>>();
   return (db, values) => {
     const names = (Object.keys(values) as (keyof Values)[]).filter((name) => values[name] !== undefined);
     const key = names.join();
     const executeStatement =
       statementsByColumns.get(key) ??
-      defineStatement<Values, ResultRow>((compilingDb, placeholders) =>
-        buildQuery(
-          compilingDb,
-          Object.fromEntries(names.map((name) => [name, placeholders[name]])) as Placeholders<Values>,
-        ),
-      );
+      defineStatement<Values, unknown>((compilingDb, placeholders) => {
+        const columns = Object.fromEntries(names.map((name) => [name, placeholders[name]]));
+        return buildQuery(compilingDb, columns as Placeholders<Values>);
+      }, 'deferred');
     statementsByColumns.set(key, executeStatement);
     const encodedArrays = names
       .filter((name) => Array.isArray(values[name]))

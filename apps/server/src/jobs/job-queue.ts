@@ -1,6 +1,7 @@
 import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
-import { markAsPrepared, type Database } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
+import { registerPreparedStatement, type StatementMode } from '../db/pipelined-pool.ts';
 import type { NotificationKind } from '../modules/notifications/notification-texts.ts';
 
 /** Payloads hold identifiers only. Every handler is idempotent, because a job can run more than once. */
@@ -42,10 +43,10 @@ export interface JobQueue {
   close(): Promise<void>;
 }
 
-function adaptDatabase(db: Database, { isPrepared = false } = {}): PgBoss.Db {
+function adaptDatabase(db: Database, mode?: StatementMode): PgBoss.Db {
   return {
     executeSql(text, values) {
-      if (isPrepared) markAsPrepared(text);
+      if (mode) registerPreparedStatement(text, mode);
       return db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values));
     },
   };
@@ -72,12 +73,11 @@ export async function createJobQueue(
 
   return {
     async insertJobs(transactionDb, jobs) {
-      for (const { name, data, delaySeconds } of jobs) {
-        await boss.send(name, data, {
-          startAfter: delaySeconds,
-          db: adaptDatabase(transactionDb, { isPrepared: true }),
-        });
-      }
+      await boss.insert(
+        // pg-boss reads a string as an interval from the database's current time.
+        jobs.map(({ name, data, delaySeconds = 0 }) => ({ name, data, startAfter: `${delaySeconds} seconds` })),
+        { db: adaptDatabase(transactionDb, 'deferred') },
+      );
     },
     async runBatch(name, handlers, options) {
       const jobs = await boss.fetch<never>(name, {

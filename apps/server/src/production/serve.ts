@@ -11,7 +11,6 @@ import type { Adapters } from '../context.ts';
 import { createServer } from '../create-server.ts';
 import type { Environment } from './environment.ts';
 import { loadPaymentGateway } from './load-payment-gateway.ts';
-import { serveMetrics } from './metrics.ts';
 import { registerWebApp } from './web-app.ts';
 
 /** Longer than a gateway call, and shorter than the 30 seconds after which most supervisors send SIGKILL. */
@@ -92,7 +91,10 @@ export async function serveApplication(environment: Environment, webAppDirectory
   );
   const { app, context, startWorkers } = await createServer(buildConfig(environment), adapters);
   const { HOST: host, PORT: port, METRICS_HOST, METRICS_PORT } = environment;
-  if (METRICS_PORT !== undefined) await serveMetrics(app, context.db, { host: METRICS_HOST, port: METRICS_PORT });
+  if (METRICS_PORT !== undefined) {
+    const { serveMetrics } = await import('./metrics.ts');
+    await serveMetrics(app, context.db, { host: METRICS_HOST, port: METRICS_PORT });
+  }
   await registerWebApp(app, webAppDirectory, environment.WEB_ALLOWED_ORIGINS.trim().split(/ +/));
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void shutDown(app));
   await app.listen({ host, port });

@@ -99,7 +99,9 @@ export const Quote = Type.Object({
   etaMinutes: Type.Integer(),
   pickupEtaMinutes: createNullable(Type.Integer(), 'Rides only: the nearest free car. Null if there is none.'),
   cashback: Type.Integer({ description: 'Earned if paid by card or wallet' }),
-  outstandingBalance: Type.Integer({ description: 'Collected with a cash order; must be paid first otherwise' }),
+  outstandingBalance: Type.Integer({
+    description: 'Collected with a cash order, if `paymentMethods` has cash; otherwise it must be paid first',
+  }),
   paymentMethods: Type.Array(createEnum(PAYMENT_METHODS)),
 });
 export type Quote = Static<typeof Quote>;

@@ -11,7 +11,8 @@ import { COUNTER_PAYMENT_ACTIONS, listCounterPayments } from './money/counter-pa
 import { getDailyReport } from './money/daily-report.ts';
 import { exportBalances, exportSettlements } from './money/exports.ts';
 import { SETTLEMENT_ACTIONS } from './money/settlements.ts';
-import { getLiveMap, listAdminOrders, listWorkloads } from './orders/live-board.ts';
+import { listAdminOrders, listWorkloads } from './orders/live-board.ts';
+import { getLiveMap } from './orders/live-map.ts';
 import { ADMIN_ORDER_ACTIONS } from './orders/order-actions.ts';
 import { getOrderDetail } from './orders/order-detail.ts';
 import { listEligibleCouriers } from './orders/reassignment.ts';

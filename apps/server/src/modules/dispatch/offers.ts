@@ -8,12 +8,14 @@ import { estimateRoadDistanceMeters } from '../../adapters/route-estimator.ts';
 import { runCommand, type Command } from '../../command.ts';
 import type { ServerContext } from '../../context.ts';
 import { isUniqueViolation } from '../../db/database.ts';
+import { requireColumn } from '../../require-field.ts';
 import { expireOpenOffers, OPEN_STATUS } from '../couriers/open-offers.ts';
 import { selectCourierCashBalance } from '../ledger/balances.ts';
 import { calculateCashToCollect, calculateCourierEarnings } from '../orders/order-amounts.ts';
 import { ORDER_TYPE_POLICIES } from '../orders/policies/index.ts';
+import type { OrderRow } from '../orders/policies/order-type-policy.ts';
 import { lockOrder, transitionOrder } from '../orders/transition-order.ts';
-import { listAreaNames } from '../places/place-queries.ts';
+import { findAreaName } from '../places/place-queries.ts';
 import { buildPlannedOrder } from './load-dispatch-problem.ts';
 
 /** About 550 m. An offer reveals a private address only to this precision. */
@@ -23,6 +25,16 @@ function approximatePoint({ lat, lng }: Point): Point {
   const roundCoordinate = (degrees: number): number =>
     Math.round(degrees * APPROXIMATION_STEPS_PER_DEGREE) / APPROXIMATION_STEPS_PER_DEGREE;
   return { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
+}
+
+async function buildPickupStop(
+  db: Database,
+  order: OrderRow & { merchantName: string | null; zoneName: string },
+): Promise<Offer['pickup']> {
+  const point = requireColumn(order, 'pickup');
+  if (order.merchantName !== null) return { lat: point.lat, lng: point.lng, text: order.merchantName };
+  const areaName = await findAreaName(db, { point, country: order.country });
+  return { ...approximatePoint(point), text: areaName ?? order.zoneName };
 }
 
 export async function listOffers({ db, clock }: ServerContext, courierId: string): Promise<Offer[]> {
@@ -50,19 +62,15 @@ export async function listOffers({ db, clock }: ServerContext, courierId: string
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .execute();
 
-  const privateOrders = rows.filter(({ merchantName }) => merchantName === null);
-  const areaNames = await listAreaNames(
-    db,
-    privateOrders.map((order) => ({ point: buildPlannedOrder(order).pickup, country: order.country })),
-  );
-  const pickupAreasByOrderId = new Map(privateOrders.map(({ id }, index) => [id, areaNames[index]]));
+  const pickupStops = await Promise.all(rows.map((row) => buildPickupStop(db, row)));
 
-  return rows.map(({ offeredAt, expiresAt, lat, lng, merchantName, zoneName, ...order }) => {
+  return rows.map(({ offeredAt, expiresAt, lat, lng, ...order }, index) => {
+    const pickupStop = pickupStops[index] as Offer['pickup'];
     const { type, roadFactor } = order;
-    const { pickup, dropoff, readyAtMs } = buildPlannedOrder(order);
+    const { dropoff, readyAtMs } = buildPlannedOrder(order);
     const courierPosition = { lat, lng };
     const nowMs = now.getTime();
-    const eta = estimateEta({ nowMs, pickup, dropoff, roadFactor, readyAtMs, courierPosition });
+    const eta = estimateEta({ nowMs, pickup: pickupStop, dropoff, roadFactor, readyAtMs, courierPosition });
     return {
       orderId: order.id,
       type,
@@ -71,12 +79,10 @@ export async function listOffers({ db, clock }: ServerContext, courierId: string
       fee: calculateCourierEarnings(order),
       cashToCollect: calculateCashToCollect(order),
       cashRequired: ORDER_TYPE_POLICIES[type].getCourierCashOutlay(order),
-      pickup:
-        merchantName === null
-          ? { ...approximatePoint(pickup), text: pickupAreasByOrderId.get(order.id) ?? zoneName }
-          : { lat: pickup.lat, lng: pickup.lng, text: merchantName },
+      pickup: pickupStop,
       dropoff: { ...approximatePoint(dropoff), text: order.dropoffArea },
-      pickupDistanceKm: estimateRoadDistanceMeters(courierPosition, pickup, roadFactor) / 1000,
+      // Exact distances from three reported positions would locate a private address.
+      pickupDistanceKm: estimateRoadDistanceMeters(courierPosition, pickupStop, roadFactor) / 1000,
       tripDistanceKm: order.distanceMeters / 1000,
       durationMinutes: countMinutesUntil(eta.deliveryAtMs, nowMs),
       readyAt: new Date(readyAtMs).toISOString(),

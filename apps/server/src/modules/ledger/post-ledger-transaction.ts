@@ -1,10 +1,10 @@
 import type { Currency } from '@superapp/domain/countries.ts';
 import type { LedgerKind } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
-import type { ExpressionBuilder, UpdateObject } from 'kysely';
+import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import type { Row } from '../../db/database.ts';
-import type { DB } from '../../db/generated/schema.ts';
+import { defineStatement } from '../../db/statements.ts';
 import { getWallet } from './balances.ts';
 import type { LedgerEntry } from './ledger-entry.ts';
 
@@ -20,6 +20,32 @@ export interface LedgerTransaction {
 }
 
 type WalletDelta = Omit<Row<'wallets'>, 'userId' | 'currency'>;
+
+const incrementWallet = defineStatement<Row<'wallets'>, unknown>(
+  (_db, { userId, currency, balance, held, outstandingBalance, cashbackEarned }) => sql`
+    UPDATE wallets SET balance = balance + ${balance}, held = held + ${held},
+      outstanding_balance = outstanding_balance + ${outstandingBalance}, cashback_earned = cashback_earned + ${cashbackEarned}
+    WHERE user_id = ${userId} AND currency = ${currency} AND balance + ${balance} >= 0 RETURNING user_id`,
+);
+
+/** Each entry of the `wallet` account is also a row of its owner's wallet history. */
+const insertEntries = defineStatement<
+  Omit<LedgerTransaction, 'entries'> & { entriesJson: string; createdAt: Date },
+  unknown
+>(
+  (_db, { referenceId, kind, currency, orderId, paymentId, createdAt, entriesJson }) => sql`
+    WITH entries AS (
+      SELECT * FROM json_to_recordset(${entriesJson})
+        AS entry (index smallint, account ledger_account, "ownerId" uuid, amount bigint, type wallet_transaction_type)),
+    inserted_entries AS (
+      INSERT INTO ledger_entries
+        (reference_id, kind, entry_index, account, owner_id, currency, amount, order_id, payment_id, created_at)
+      SELECT ${referenceId}, ${kind}, index, account, "ownerId", ${currency}, amount, ${orderId}, ${paymentId}, ${createdAt}
+      FROM entries)
+    INSERT INTO wallet_transactions (user_id, currency, type, amount, payment_id, created_at)
+    SELECT "ownerId", ${currency}, type, amount, ${paymentId}, ${createdAt} FROM entries WHERE account = 'wallet'`,
+  'deferred',
+);
 
 function calculateWalletDeltas(entries: LedgerEntry[]): Map<string, WalletDelta> {
   const deltasByUserId = new Map<string, WalletDelta>();
@@ -41,18 +67,8 @@ async function applyWalletDelta(
   currency: Currency,
   delta: WalletDelta,
 ): Promise<void> {
-  const buildIncrements = (builder: ExpressionBuilder<DB, 'wallets'>): UpdateObject<DB, 'wallets'> => ({
-    balance: builder('wallets.balance', '+', delta.balance),
-    held: builder('wallets.held', '+', delta.held),
-    outstandingBalance: builder('wallets.outstandingBalance', '+', delta.outstandingBalance),
-    cashbackEarned: builder('wallets.cashbackEarned', '+', delta.cashbackEarned),
-  });
-  const walletUpdate = db
-    .updateTable('wallets')
-    .set(buildIncrements)
-    .where(({ and }) => and({ userId, currency }))
-    .where('balance', '>=', -delta.balance);
-  if ((await walletUpdate.executeTakeFirstOrThrow()).numUpdatedRows > 0) return;
+  const increments = { userId, currency, ...delta };
+  if ((await incrementWallet(db, increments)).length > 0) return;
 
   if (delta.balance < 0) {
     const { balance } = await getWallet(db, userId, currency);
@@ -63,7 +79,7 @@ async function applyWalletDelta(
     .values({ userId, currency })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await walletUpdate.execute();
+  await incrementWallet(db, increments);
 }
 
 function createInsufficientBalanceError(balance: number, requiredAmount: number, currency: Currency): DomainError {
@@ -79,46 +95,13 @@ export async function postLedgerTransaction(
   transaction: Transaction,
   ledgerTransaction: LedgerTransaction,
 ): Promise<void> {
-  const { db, now: createdAt } = transaction;
-  const { kind, referenceId, currency, orderId = null, paymentId = null } = ledgerTransaction;
   const entries = ledgerTransaction.entries.filter(({ amount }) => amount !== 0);
   if (entries.length === 0) return;
 
   for (const [userId, delta] of calculateWalletDeltas(entries)) {
-    await applyWalletDelta(transaction, userId, currency, delta);
+    await applyWalletDelta(transaction, userId, ledgerTransaction.currency, delta);
     transaction.publishEvent({ type: 'wallet', userId });
   }
-  await db
-    .insertInto('ledgerEntries')
-    .values(
-      entries.map(({ account, ownerId = null, amount }, entryIndex) => ({
-        referenceId,
-        kind,
-        entryIndex,
-        account,
-        ownerId,
-        currency,
-        amount,
-        orderId,
-        paymentId,
-        createdAt,
-      })),
-    )
-    .execute();
-
-  const walletEntries = entries.filter((entry) => entry.account === 'wallet');
-  if (walletEntries.length === 0) return;
-  await db
-    .insertInto('walletTransactions')
-    .values(
-      walletEntries.map(({ ownerId, type, amount }) => ({
-        userId: ownerId,
-        currency,
-        type,
-        amount,
-        paymentId,
-        createdAt,
-      })),
-    )
-    .execute();
+  const entriesJson = JSON.stringify(entries.map((entry, index) => ({ ...entry, index })));
+  await insertEntries(transaction.db, { ...ledgerTransaction, entriesJson, createdAt: transaction.now });
 }

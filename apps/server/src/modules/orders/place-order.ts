@@ -7,10 +7,10 @@ import { randomUUID } from 'node:crypto';
 import { runCommand, type Command } from '../../command.ts';
 import type { Actor, Transaction } from '../../context.ts';
 import type { Orders } from '../../db/generated/schema.ts';
-import { defineStatementPerColumnSet } from '../../db/statements.ts';
+import { defineWritePerColumnSet } from '../../db/statements.ts';
 import { generateAlphanumericCode, generateNumericCode } from '../../random-codes.ts';
 import { normalizePlace } from '../addresses/places.ts';
-import { listAreaNames } from '../places/place-queries.ts';
+import { findAreaName } from '../places/place-queries.ts';
 import { attachPhoto } from '../media/attach-photo.ts';
 import { createPayment, requestAuthorisation } from '../payments/authorise-payment.ts';
 import { createDeclineError } from '../payments/payment-view.ts';
@@ -21,13 +21,21 @@ import { lockOrder } from './transition-order.ts';
 
 const ORDER_NUMBER_LENGTH = 4;
 
-const insertOrder = defineStatementPerColumnSet<Insertable<Orders>, unknown>((db, columns) =>
+const insertOrder = defineWritePerColumnSet<Insertable<Orders>>((db, columns) =>
   db.insertInto('orders').values(columns),
 );
 
 function assertRequestMatchesQuote({ paymentMethod, expectedTotal, type }: OrderRequest, quote: Quote): void {
   const { currency, total, outstandingBalance } = quote;
-  if (!quote.paymentMethods.includes(paymentMethod)) {
+  const isMethodAllowed = quote.paymentMethods.includes(paymentMethod);
+  if (outstandingBalance > 0 && !(paymentMethod === 'cash' && isMethodAllowed)) {
+    throw new DomainError(
+      'outstanding_balance',
+      `outstandingBalance=${outstandingBalance} must be paid first or collected with one cash order`,
+      { field: 'paymentMethod', currency, amount: outstandingBalance },
+    );
+  }
+  if (!isMethodAllowed) {
     throw new DomainError(
       'payment_method_not_allowed',
       `paymentMethod=${paymentMethod} is not available for type=${type}`,
@@ -42,17 +50,6 @@ function assertRequestMatchesQuote({ paymentMethod, expectedTotal, type }: Order
       quote,
     });
   }
-  if (outstandingBalance > 0 && paymentMethod !== 'cash') {
-    throw new DomainError(
-      'outstanding_balance',
-      `outstandingBalance=${outstandingBalance} must be paid first or collected with a cash order`,
-      {
-        field: 'paymentMethod',
-        currency,
-        amount: outstandingBalance,
-      },
-    );
-  }
 }
 
 /** An order keeps a copy of its prices, rates and addresses. */
@@ -62,12 +59,12 @@ async function buildOrder(
   id: string,
   draft: OrderDraft,
   request: OrderRequest,
+  areaName: string | undefined,
 ): Promise<Insertable<Orders>> {
   const { now } = transaction;
   const { quote, promotion } = await priceDraft(transaction, actor, draft);
   assertRequestMatchesQuote(request, quote);
   const { zone } = draft;
-  const [areaName] = await listAreaNames(transaction.db, [{ point: request.dropoff, country: zone.country }]);
   return {
     id,
     number: generateAlphanumericCode(ORDER_NUMBER_LENGTH),
@@ -111,12 +108,16 @@ async function buildOrder(
 export async function placeOrder(command: Command, request: OrderRequest): Promise<Order> {
   const { context, actor } = command;
   // A refusal of the draft surfaces inside the command, so that a replay succeeds even if the merchant has since closed.
-  const draftPromise = draftOrder(context, actor, request);
+  const draftPromise = Promise.all([
+    draftOrder(context, actor, request),
+    actor.country ? findAreaName(context.db, { point: request.dropoff, country: actor.country }) : undefined,
+  ]);
   await Promise.allSettled([draftPromise]);
 
   const newOrderId = randomUUID();
   const { resourceId: orderId, result: attempt } = await runCommand(command, newOrderId, async (transaction) => {
-    const order = await buildOrder(transaction, actor, newOrderId, await draftPromise, request);
+    const [draft, areaName] = await draftPromise;
+    const order = await buildOrder(transaction, actor, newOrderId, draft, request, areaName);
     await insertOrder(transaction.db, order);
     if (order.photoId) await attachPhoto(transaction, actor.userId, order.photoId, order.id);
     const newAttempt = await createPayment(transaction, {

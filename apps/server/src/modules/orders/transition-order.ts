@@ -16,7 +16,7 @@ import {
 import { sql } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import type { Row } from '../../db/database.ts';
-import { defineStatement, defineStatementPerColumnSet } from '../../db/statements.ts';
+import { defineStatement, defineWritePerColumnSet } from '../../db/statements.ts';
 import { listNotificationKinds } from '../notifications/order-notifications.ts';
 import type { OrderRow } from './policies/order-type-policy.ts';
 
@@ -47,22 +47,22 @@ const selectLockedOrder = defineStatement<{ orderId: string }, OrderRow>((db, { 
 
 type EventColumns = Pick<Row<'orderEvents'>, 'actorRole' | 'actorId' | 'deviceTime'> & { eventType: OrderEventType };
 
-/** Updates the order if it is still at the previous version, and records the event, if any, in the same statement. */
-const updateOrderRow = defineStatementPerColumnSet<Partial<OrderRow & EventColumns>, unknown>(
+/**
+ * Updates the order and records the event, if any, in the same statement. A caller that passes a stale row, and not the
+ * one that the last write returned, violates the NOT NULL constraint of `version`.
+ */
+const updateOrderRow = defineWritePerColumnSet<Partial<OrderRow & EventColumns>>(
   (db, { id, eventType, actorRole, actorId, deviceTime, ...changes }) => {
     const update = db
       .updateTable('orders')
-      .set(changes)
-      .where('id', '=', id)
-      .where('version', '=', sql<number>`${changes.version} - 1`)
-      .returning(['id', 'version', 'status', 'updatedAt']);
+      .set({ ...changes, version: sql`CASE ${changes.version}::integer WHEN version + 1 THEN version + 1 END` })
+      .where('id', '=', id);
     if (!eventType) return update;
     return db
-      .with('updatedOrder', () => update)
+      .with('updatedOrder', () => update.returning(['id', 'version', 'status', 'updatedAt']))
       .insertInto('orderEvents')
       .columns(['orderId', 'version', 'status', 'createdAt', 'type', 'actorRole', 'actorId', 'deviceTime'])
-      .expression(sql`SELECT *, ${eventType}, ${actorRole}, ${actorId}, ${deviceTime} FROM updated_order`)
-      .returning('orderId');
+      .expression(sql`SELECT *, ${eventType}, ${actorRole}, ${actorId}, ${deviceTime} FROM updated_order`);
   },
 );
 
@@ -96,7 +96,7 @@ async function writeOrder(
   const { db, now } = transaction;
   const allChanges = { ...changes, version: order.version + 1, updatedAt: now };
   const updatedOrder = { ...order, ...allChanges };
-  const updatedRows = await updateOrderRow(db, {
+  await updateOrderRow(db, {
     id: order.id,
     ...allChanges,
     ...(event && {
@@ -106,11 +106,6 @@ async function writeOrder(
       deviceTime: event.actor.deviceTime ?? null,
     }),
   });
-  if (updatedRows.length === 0) {
-    throw new Error(
-      `version=${order.version} of orderId=${order.id} is stale; use the row that the last write returned`,
-    );
-  }
 
   const { id: orderId, customerId, merchantId } = updatedOrder;
   if (event) {

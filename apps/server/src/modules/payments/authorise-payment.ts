@@ -1,9 +1,7 @@
 import { SECOND_MS } from '@superapp/domain/timeouts.ts';
-import type { Insertable } from 'kysely';
 import type { AuthorisationResult } from '../../adapters/payment-gateway.ts';
 import type { ServerContext, Transaction } from '../../context.ts';
-import type { Payments } from '../../db/generated/schema.ts';
-import { defineStatementPerColumnSet } from '../../db/statements.ts';
+import { defineWritePerColumnSet } from '../../db/statements.ts';
 import { runTransaction } from '../../transaction.ts';
 import { callGateway, GATEWAY_TIMEOUT_MS, getPaymentGateway } from './call-gateway.ts';
 import { getCard } from './cards.ts';
@@ -25,9 +23,7 @@ export interface PaymentAttempt {
   cardToken?: string;
 }
 
-const insertPayment = defineStatementPerColumnSet<Insertable<Payments>, PaymentRow>((db, columns) =>
-  db.insertInto('payments').values(columns).returningAll(),
-);
+const insertPayment = defineWritePerColumnSet<PaymentRow>((db, columns) => db.insertInto('payments').values(columns));
 
 /** Records a payment. Wallet funds are held at once; a card attempt commits with its reconciliation job. */
 export async function createPayment(
@@ -38,12 +34,23 @@ export async function createPayment(
   const isPending = requiresGateway(fields);
   if (isPending) getPaymentGateway(context);
   const card = isPending ? await getCard(db, fields.userId, cardId) : undefined;
-  const [payment] = (await insertPayment(db, {
+  const payment: PaymentRow = {
     ...fields,
     status: isPending ? 'pending' : 'authorised',
     card: card ? { brand: card.brand, last4: card.last4 } : null,
+    orderId: fields.orderId ?? null,
+    merchantId: fields.merchantId ?? null,
+    paymentRequestId: fields.paymentRequestId ?? null,
+    settlementAmount: fields.settlementAmount ?? null,
+    capturedAmount: 0,
+    refundedAmount: 0,
+    cashback: fields.cashback ?? 0,
+    cashbackReversed: 0,
+    declineReason: null,
+    holdExpiresAt: null,
     createdAt: now,
-  })) as [PaymentRow];
+  };
+  await insertPayment(db, payment);
 
   await postPaymentEntries(
     transaction,

@@ -7,7 +7,7 @@ import { defineStatement } from '../../db/statements.ts';
 import type { LedgerEntry } from '../ledger/ledger-entry.ts';
 import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 
-export type PaymentRow = Row<'payments'>;
+export type PaymentRow = Omit<Row<'payments'>, 'sequence'>;
 
 const PAYMENT_TRANSITIONS: Record<PaymentStatus, readonly PaymentStatus[]> = {
   pending: ['authorised', 'declined'],
@@ -32,11 +32,13 @@ const MUTABLE_COLUMNS = [
   'holdExpiresAt',
 ] as const;
 
-const writePayment = defineStatement<PaymentRow, unknown>((db, payment) =>
-  db
-    .updateTable('payments')
-    .set(Object.fromEntries(MUTABLE_COLUMNS.map((column) => [column, payment[column]])))
-    .where('id', '=', payment.id),
+const writePayment = defineStatement<PaymentRow, unknown>(
+  (db, payment) =>
+    db
+      .updateTable('payments')
+      .set(Object.fromEntries(MUTABLE_COLUMNS.map((column) => [column, payment[column]])))
+      .where('id', '=', payment.id),
+  'deferred',
 );
 
 /** The lateral subquery takes its lock while the row is produced, which is before the outer lock. */

@@ -2,7 +2,7 @@ import type { Payment } from '@superapp/domain/contract/payments.ts';
 import type { DeclineReason } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { Database } from '../../db/database.ts';
+import type { Database, Row } from '../../db/database.ts';
 import type { DB } from '../../db/generated/schema.ts';
 import { abbreviateName } from '../../view-fields.ts';
 import type { PaymentRow } from './payment-records.ts';
@@ -14,7 +14,7 @@ export function selectReceiptNumber(paymentIdColumn: string): RawBuilder<string>
   return sql`upper(right(${sql.ref(paymentIdColumn)}::text, ${sql.lit(RECEIPT_NUMBER_LENGTH)}))`;
 }
 
-export type PaymentRecord = PaymentRow & { customerName: string | null; merchantName: string | null };
+export type PaymentRecord = Row<'payments'> & { customerName: string | null; merchantName: string | null };
 
 export function selectPaymentRecords(db: Database): SelectQueryBuilder<DB, 'payments', PaymentRecord> {
   return db
@@ -35,38 +35,24 @@ export function calculateNetCashback({
 }
 
 export function buildPaymentView(record: PaymentRecord, audience: 'payer' | 'merchant'): Payment {
-  const {
-    id,
-    purpose,
-    status,
-    declineReason,
-    currency,
-    amount,
-    capturedAmount,
-    refundedAmount,
-    merchantId,
-    merchantName,
-    orderId,
-    paymentRequestId,
-  } = record;
   return {
-    id,
-    number: id.slice(-RECEIPT_NUMBER_LENGTH).toUpperCase(),
-    purpose,
-    status,
+    id: record.id,
+    number: record.id.slice(-RECEIPT_NUMBER_LENGTH).toUpperCase(),
+    purpose: record.purpose,
+    status: record.status,
     paymentMethod: record.method,
     card: audience === 'payer' ? record.card : null,
-    declineReason,
-    currency,
-    amount,
-    capturedAmount,
-    refundedAmount,
+    declineReason: record.declineReason,
+    currency: record.currency,
+    amount: record.amount,
+    capturedAmount: record.capturedAmount,
+    refundedAmount: record.refundedAmount,
     cashback: calculateNetCashback(record),
     customerName: abbreviateName(record.customerName ?? ''),
-    merchantId,
-    merchantName,
-    orderId,
-    paymentRequestId,
+    merchantId: record.merchantId,
+    merchantName: record.merchantName,
+    orderId: record.orderId,
+    paymentRequestId: record.paymentRequestId,
     createdAt: record.createdAt.toISOString(),
   };
 }

@@ -6,7 +6,7 @@ import { calculateDistanceKm, KM_PER_DEGREE, type Point } from '@superapp/domain
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { LONGITUDE_SCALE, PLANAR_LOCATION } from '../../db/planar-location.ts';
-import { defineStatement } from '../../db/statements.ts';
+import { defineBatchedOperation, defineStatement } from '../../db/statements.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
 
 const MAX_SEARCH_RESULTS = 8;
@@ -57,15 +57,15 @@ const selectNearestPlaces = defineStatement<
     ) AS place
     FROM jsonb_to_recordset(${circlesJson}::jsonb) AS target(index integer, country country_code, center point, radius float8)
     ORDER BY index`,
+  'lookup',
 );
 
 /** For each target, the nearest imported place that is nearer than any bundled one. It runs one indexed query. */
 async function findNearerPlaces(
   db: Database,
-  targets: LookupTarget[],
+  targets: readonly LookupTarget[],
   landmarkRadiusKm: number,
 ): Promise<(ImportedPlace | null)[]> {
-  if (targets.length === 0) return [];
   const circles = targets.map(({ point, country }, index) => {
     const bundledPlace = findNearestPlace(point, country);
     const radiusKm = bundledPlace ? calculateDistanceKm(point, bundledPlace) : MAX_NEAREST_DISTANCE_KM;
@@ -87,10 +87,10 @@ export async function findNearestImportedPlace(db: Database, target: LookupTarge
   return (await findNearerPlaces(db, [target], LANDMARK_RADIUS_KM))[0] ?? null;
 }
 
-/** The neighbourhood or town of each point. It never reveals a landmark or the address that the customer typed. */
-export async function listAreaNames(db: Database, targets: LookupTarget[]): Promise<(string | undefined)[]> {
+/** The neighbourhood or town of a point. It never reveals a landmark or the address that the customer typed. */
+export const findAreaName = defineBatchedOperation<LookupTarget, string | undefined>(async (db, targets) => {
   const importedPlaces = await findNearerPlaces(db, targets, 0);
   return targets.map(
     ({ point, country }, index) => (importedPlaces[index] ?? findNearestPlace(point, country))?.text.split(',')[0],
   );
-}
+});

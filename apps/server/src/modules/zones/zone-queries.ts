@@ -18,6 +18,7 @@ function buildZone(row: Row<'zones'>): Zone {
 /** `xmin` is the transaction that last wrote a row, so the fingerprint changes with every write to the table. */
 const selectFingerprint = defineStatement<object, { fingerprint: string | null }>(
   () => sql`SELECT md5(string_agg(id::text || xmin::text, '' ORDER BY id)) AS fingerprint FROM zones`,
+  'lookup',
 );
 const cachesByDatabase = new WeakMap<Database, { fingerprint: unknown; zones: Zone[] }>();
 

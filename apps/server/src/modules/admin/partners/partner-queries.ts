@@ -7,13 +7,13 @@ import type {
 import type { Page } from '@superapp/domain/contract/primitives.ts';
 import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
-import { addMilliseconds, POSITION_DISPATCH_MAX_AGE_MS } from '@superapp/domain/timeouts.ts';
 import { sql } from 'kysely';
 import type { ServerContext, Transaction } from '../../../context.ts';
 import type { Database, Row } from '../../../db/database.ts';
 import { fetchPageBySequence } from '../../../db/pagination.ts';
 import { buildSearchCondition } from '../../../db/text-search.ts';
 import { summarizeRating } from '../../../view-fields.ts';
+import { buildOnlineCondition } from '../../couriers/online-couriers.ts';
 import { selectAccountBalance, selectCourierCashBalance } from '../../ledger/balances.ts';
 import { buildMerchantProfile } from '../../merchants/merchant-view.ts';
 import type { OrderRow } from '../../orders/policies/order-type-policy.ts';
@@ -90,25 +90,28 @@ export async function getMerchantDetail(
 export function listAdminCouriers({ db, clock }: ServerContext, query: PartnerListQuery): Promise<Page<AdminCourier>> {
   const { country } = query;
   const { currency } = getCountry(country);
-  const oldestPositionAt = addMilliseconds(clock.getNow(), -POSITION_DISPATCH_MAX_AGE_MS);
   const balance = selectAccountBalance('courier', sql.ref('users.id'), currency);
   const cashBalance = selectCourierCashBalance(sql.ref('users.id'), currency);
   const couriers = db
     .selectFrom('users')
     .leftJoin('courierStates', 'courierId', 'users.id')
     .select(['id', 'sequence', 'name', 'phone', 'email', 'suspended as isSuspended'])
-    .select(['vehicle', 'online', 'updatedAt', 'ratingSum', 'ratingCount'])
+    .select([
+      'vehicle',
+      'ratingSum',
+      'ratingCount',
+      sql<boolean>`${buildOnlineCondition(clock.getNow())} IS TRUE`.as('isOnline'),
+    ])
     .select([balance.as('balance'), cashBalance.as('cashBalance')])
     .$if(query.isUnsettled === true, (builder) => builder.where(sql<boolean>`(${balance}, ${cashBalance}) <> (0, 0)`))
     .where('role', '=', sql.lit('courier' as const))
     // The planner has no statistics for COURIER_COUNTRY, and would sort every courier instead of following the index.
     .where(sql<boolean>`(courier_states.country = ${country} OR (courier_id IS NULL AND users.country = ${country}))`)
     .where(buildContactSearchCondition(query.search, sql`vehicle ->> 'plate'`));
-  return fetchPageBySequence(couriers, 'sequence', query, ({ online, updatedAt, ...courier }) => ({
+  return fetchPageBySequence(couriers, 'sequence', query, (courier) => ({
     ...courier,
     country,
     rating: summarizeRating(courier),
-    isOnline: online === true && updatedAt !== null && updatedAt >= oldestPositionAt,
   }));
 }
 

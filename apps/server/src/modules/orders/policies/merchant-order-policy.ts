@@ -5,7 +5,7 @@ import { calculateUnitPrice, isOptionSelectionValid, listSelectedOptions } from 
 import { getOpeningState } from '@superapp/domain/opening-hours.ts';
 import { getCategoryOrderType } from '@superapp/domain/order-types.ts';
 import { calculateSubtotal } from '@superapp/domain/pricing.ts';
-import type { Database, Row } from '../../../db/database.ts';
+import type { Row } from '../../../db/database.ts';
 import { defineLookup } from '../../../db/statements.ts';
 import { requireField } from '../../../require-field.ts';
 import { getCashbackBps, getVisibleMerchant } from '../../merchants/merchant-queries.ts';
@@ -38,13 +38,11 @@ function assertMerchantCanDeliver(merchant: Row<'merchants'>, dropoff: Point, no
     throw new DomainError('merchant_paused', `merchantId=${merchant.id} has paused orders`, { field: 'merchantId' });
 }
 
-async function priceLines(
-  db: Database,
+function priceLines(
   merchantId: string,
   requestedLines: NonNullable<QuoteRequest['items']>,
-): Promise<OrderLine[]> {
-  const items = await Promise.all(requestedLines.map(({ itemId }) => findItem(db, itemId)));
-
+  items: Awaited<ReturnType<typeof findItem>>[],
+): OrderLine[] {
   return requestedLines.map(({ itemId, qty, options: optionIds = [] }, index) => {
     const item = items[index]?.merchantId === merchantId ? items[index] : undefined;
     const details = { itemId, itemName: item?.name };
@@ -79,9 +77,12 @@ export const MERCHANT_ORDER_POLICY: OrderTypePolicy = {
   ...GOODS_POLICY_DEFAULTS,
   async specifyOrder(db, actor, request, now) {
     const requestedLines = requireField(request, 'items');
-    const merchant = await getVisibleMerchant(db, actor, requireField(request, 'merchantId'));
+    const [merchant, ...catalogueItems] = await Promise.all([
+      getVisibleMerchant(db, actor, requireField(request, 'merchantId')),
+      ...requestedLines.map(({ itemId }) => findItem(db, itemId)),
+    ]);
     assertMerchantCanDeliver(merchant, request.dropoff, now);
-    const items = await priceLines(db, merchant.id, requestedLines);
+    const items = priceLines(merchant.id, requestedLines, catalogueItems);
     const type = getCategoryOrderType(merchant.category);
     const { lat, lng, addressText, preparationMinutes, commissionBps } = merchant;
     return {
