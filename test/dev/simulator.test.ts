@@ -30,19 +30,25 @@ async function createCustomer({ country, center }) {
       .items;
   const getOrder = ({ id }) => client.request('GET /orders/{orderId}', { params: { orderId: id } });
 
-  async function selectItem(category, predicate) {
-    const [{ id: merchantId }] = await listMerchants({ category });
-    return { merchantId, items: [{ itemId: (await listItems(merchantId)).find(predicate).id, qty: 1 }] };
+  async function buildItemRequest(type, category, predicate) {
+    const [{ id: merchantId }] = await listMerchants({ category, limit: 1 });
+    return { type, merchantId, items: [{ itemId: (await listItems(merchantId)).find(predicate).id, qty: 1 }] };
   }
   const hasNoOptions = (item) => item.options.length === 0;
-  const requests = {
-    lunch: { type: 'delivery', ...(await selectItem('restaurant', hasNoOptions)) },
-    ageRestricted: { type: 'delivery', ...(await selectItem('supermarket', (item) => item.ageRestricted)) },
-    shop: { type: 'shop', ...(await selectItem('shop', hasNoOptions)) },
-    standardRide: { type: 'ride', pickup, vehicleClass: 'standard' },
-    luxuryRide: { type: 'ride', pickup, vehicleClass: 'luxury' },
-    errand: { type: 'errand', pickup, errandKind: 'buy', description: 'Batteries', maxPurchase: cashLimits.step },
-    cash: { type: 'cash', cashAmount: cashLimits.maximum },
+  const requestBuilders = {
+    lunch: () => buildItemRequest('delivery', 'restaurant', hasNoOptions),
+    ageRestricted: () => buildItemRequest('delivery', 'supermarket', (item) => item.ageRestricted),
+    shop: () => buildItemRequest('shop', 'shop', hasNoOptions),
+    standardRide: () => ({ type: 'ride', pickup, vehicleClass: 'standard' }),
+    luxuryRide: () => ({ type: 'ride', pickup, vehicleClass: 'luxury' }),
+    errand: () => ({
+      type: 'errand',
+      pickup,
+      errandKind: 'buy',
+      description: 'Batteries',
+      maxPurchase: cashLimits.step,
+    }),
+    cash: () => ({ type: 'cash', cashAmount: cashLimits.maximum }),
   };
 
   return {
@@ -50,9 +56,9 @@ async function createCustomer({ country, center }) {
     listMerchants,
     listItems,
     getOrder,
-    requestNames: Object.keys(requests),
+    requestNames: Object.keys(requestBuilders),
     async placeOrder(requestName) {
-      const body = { ...requests[requestName], dropoff: { ...center, text: 'Home' } };
+      const body = { ...(await requestBuilders[requestName]()), dropoff: { ...center, text: 'Home' } };
       const { total } = await client.request('POST /orders/quote', { body });
       return client.request('POST /orders', {
         body: { ...body, paymentMethod: 'card', cardId: card.id, expectedTotal: total },
@@ -67,8 +73,10 @@ async function createCustomer({ country, center }) {
   };
 }
 
+const customersByCity = new Map(await Promise.all(DEMO_CITIES.map(async (city) => [city, await createCustomer(city)])));
+
 /** Signs in as a demo account and keeps a socket open, as the app does. */
-async function playRole(role) {
+async function openDemoSession(role) {
   const account = await server.signIn(getDemoEmail(role, CITY.country));
   const socket = new WebSocket(`${server.apiUrl.replace('http', 'ws')}/ws`);
   await once(socket, 'open');
@@ -80,7 +88,7 @@ describe('demo data', () => {
   test.each(DEMO_CITIES)(
     '$name has open merchants of every category in range, and every promotion kind',
     async (city) => {
-      const customer = await createCustomer(city);
+      const customer = customersByCity.get(city);
       const merchants = (await customer.listMerchants({ isOpen: true })).filter(({ isInRange }) => isInRange);
       const { items: promotions } = await customer.client.request('GET /promotions');
       const supermarket = merchants.find(({ category }) => category === 'supermarket');
@@ -97,16 +105,16 @@ describe('simulator', () => {
   test('completes each service in each city', async () => {
     await Promise.all(
       DEMO_CITIES.map(async (city) => {
-        const customer = await createCustomer(city);
+        const customer = customersByCity.get(city);
         const orders = await Promise.all(customer.requestNames.map(customer.placeOrder));
         for (const order of orders) await customer.waitForEvent(order, 'delivered');
       }),
     );
   }, 120_000);
 
-  test("leaves a merchant's orders to the person who plays it, until they leave", async () => {
-    const merchant = await playRole('merchant');
-    const customer = await createCustomer(CITY);
+  test("leaves a merchant's orders to its signed-in staff, until their socket closes", async () => {
+    const merchant = await openDemoSession('merchant');
+    const customer = customersByCity.get(CITY);
     const order = await customer.placeOrder('lunch');
     await customer.waitForEvent(await customer.placeOrder('shop'), 'ready');
     expect(await customer.getOrder(order)).toMatchObject({ merchantId: merchant.user.merchantId, status: 'placed' });
@@ -116,9 +124,9 @@ describe('simulator', () => {
   });
 
   test('leaves a job to a person who is online, although simulated couriers are nearer', async () => {
-    const courier = await playRole('courier');
+    const courier = await openDemoSession('courier');
     await courier.client.request('PUT /courier/state', { body: { online: true, ...offsetPoint(CITY.center, 0, -2) } });
-    const customer = await createCustomer(CITY);
+    const customer = customersByCity.get(CITY);
     const order = await customer.placeOrder('cash');
     await expect
       .poll(() => courier.client.request('GET /courier/offers'), POLL_OPTIONS)
@@ -131,7 +139,7 @@ describe('simulator', () => {
   });
 
   test('resumes a job after a restart', async () => {
-    const customer = await createCustomer(CITY);
+    const customer = customersByCity.get(CITY);
     const order = await customer.placeOrder('standardRide');
     await customer.waitForEvent(order, 'courier_assigned');
     await server.restart();

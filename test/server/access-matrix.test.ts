@@ -59,13 +59,17 @@ test.each(Object.keys(CONTRACT))('%s', async (routeKey) => {
     await server.createOffer(input.params.orderId, callers.courier.id);
   }
 
-  // Refused callers go first, while the records are still in their initial state.
-  for (const name of new Set([...EVERYONE.filter((caller) => !allowedNames.includes(caller)), ...allowedNames])) {
+  async function checkAccess(name) {
     const response = await server.send(callers[name], routeKey, input);
     expect(isAccessDenied(routeKey, response), `${name} got ${response.code}`).toBe(!allowedNames.includes(name));
     expect(response.statusCode).toBeLessThan(500);
+    return response.code;
   }
-  if (DESTRUCTIVE_ROUTE_PATTERN.test(routeKey)) records = await createOwnedRecords(server);
+
+  // Refused callers go first, while the records are still in their initial state.
+  await Promise.all(EVERYONE.filter((name) => !allowedNames.includes(name)).map(checkAccess));
+  const codes = await Promise.all(allowedNames.map(checkAccess));
+  if (codes.includes('ok') && DESTRUCTIVE_ROUTE_PATTERN.test(routeKey)) records = await createOwnedRecords(server);
 });
 
 test.each([

@@ -147,6 +147,13 @@ test('one bad row imports nothing, and every error has its row and column', asyn
   expect((await call(staff, 'GET /merchant/sections')).items).toEqual([]);
 });
 
+/** In the central directory of a zip file, the decompressed size of an entry starts 22 bytes before its name. */
+async function createWorkbookWithDeclaredSize(worksheetBytes) {
+  const file = await createWorkbook(WORKBOOK_ROWS);
+  file.writeUInt32LE(worksheetBytes, file.lastIndexOf('xl/worksheets/sheet1.xml') - 22);
+  return file;
+}
+
 async function editWorksheet(editXml) {
   const parts = unzipSync(await createWorkbook(WORKBOOK_ROWS));
   const path = 'xl/worksheets/sheet1.xml';
@@ -173,7 +180,7 @@ test.each([
   ['too many bytes', () => Buffer.alloc(LIMITS.spreadsheetBytes + 1), 'payload_too_large'],
   [
     'a workbook above the decompressed limit',
-    () => editWorksheet((xml) => xml.padEnd(LIMITS.spreadsheetDecompressedBytes)),
+    () => createWorkbookWithDeclaredSize(LIMITS.spreadsheetDecompressedBytes + 1),
     'spreadsheet_too_large',
   ],
   [

@@ -8,6 +8,7 @@ const server = await setUpServer();
 let records = await createOwnedRecords(server);
 
 const REQUESTS_PER_ROUTE = Number(process.env.MALFORMED_REQUEST_COUNT ?? 40);
+const DESTRUCTIVE_ROUTE_PATTERN = /^(?!GET).*(\/admin\/.*\{|\/cancel$)/;
 const UNUSUAL_VALUES = [
   undefined,
   null,
@@ -58,39 +59,44 @@ function replaceValue(input, [key, ...restOfPath], value) {
   });
 }
 
+/** Path and query parameters are always text. */
+function applyMutation({ input, path, value }) {
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  return replaceValue(input, path, path[0] === 'body' ? value : text?.toWellFormed());
+}
+
 test.each(Object.keys(CONTRACT))('%s answers malformed input without a 5xx', async (routeKey) => {
   const { roles } = CONTRACT[routeKey];
   const { customer, staff, courier, admin } = records.callers;
   const caller = [customer, staff, courier, admin].find(({ role }) => roles.includes(role));
-  const inputs = [true, false].flatMap((includesOptional) => {
+  const mutations = [true, false].flatMap((includesOptional) => {
     const input = createSampleInput(routeKey, records.valuesByName, { includesOptional });
     return listPaths(input)
       .filter((path) => path.length > 1 || (path[0] === 'body' && input.body))
-      .flatMap((path) =>
-        UNUSUAL_VALUES.map((value) =>
-          replaceValue(
-            input,
-            path,
-            path[0] === 'body' ? value : (typeof value === 'string' ? value : JSON.stringify(value))?.toWellFormed(),
-          ),
-        ),
-      );
+      .flatMap((path) => UNUSUAL_VALUES.map((value) => ({ input, path, value })));
   });
-  const [sampledInputs] = fc.sample(fc.shuffledSubarray(inputs, { minLength: inputs.length }), { seed: 4, numRuns: 1 });
+  const sampleSize = Math.min(mutations.length, REQUESTS_PER_ROUTE);
+  const [sampledMutations] = fc.sample(
+    fc.shuffledSubarray(mutations, { minLength: sampleSize, maxLength: sampleSize }),
+    { seed: 4, numRuns: 1 },
+  );
 
   const invalidJsonInput = {
     ...createSampleInput(routeKey, records.valuesByName),
     body: Buffer.from('{"a":'),
     headers: { 'content-type': 'application/json' },
   };
-  for (const input of [invalidJsonInput, ...sampledInputs.slice(0, REQUESTS_PER_ROUTE)]) {
-    const { statusCode, code } = await server.send(caller, routeKey, input);
-    expect(
-      statusCode < 500 && /^[a-z_]+$/.test(code) && code !== 'unauthenticated',
-      `${JSON.stringify(input)} got ${statusCode} ${code}`,
-    ).toBe(true);
-  }
-  if (/^(?!GET).*(\/admin\/|\/cancel$)/.test(routeKey)) records = await createOwnedRecords(server);
+  const codes = await Promise.all(
+    [invalidJsonInput, ...sampledMutations.map(applyMutation)].map(async (input) => {
+      const { statusCode, code } = await server.send(caller, routeKey, input);
+      expect(
+        statusCode < 500 && /^[a-z_]+$/.test(code) && code !== 'unauthenticated',
+        `${JSON.stringify(input)} got ${statusCode} ${code}`,
+      ).toBe(true);
+      return code;
+    }),
+  );
+  if (codes.includes('ok') && DESTRUCTIVE_ROUTE_PATTERN.test(routeKey)) records = await createOwnedRecords(server);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { sumColumn } from '@superapp/server/db/database.ts';
-import { describe, expect, test } from 'vitest';
+import { JOB_NAMES } from '@superapp/server/jobs/job-queue.ts';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { setUpServer } from '../support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -67,10 +68,10 @@ const SERVICES = [
 const cancelOrder = ({ customer, params }, expectedCancellationFee) =>
   call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee } });
 const ENDINGS = [
-  { name: 'delivered', status: 'delivered', amountsKey: 'delivered', endOrder: () => undefined },
+  { name: 'delivered', status: 'delivered', amountsKey: 'delivered' },
   { name: 'cancelled before assignment', status: 'accepted', endOrder: cancelOrder },
   { name: 'cancelled after assignment', status: 'courier_assigned', amountsKey: 'assigned', endOrder: cancelOrder },
-  { name: 'timed out', status: 'accepted', endOrder: () => server.advanceTime(10 * MINUTE_MS) },
+  { name: 'timed out', status: 'accepted', elapsedMs: 10 * MINUTE_MS },
   {
     name: 'failed after pickup',
     status: 'picked_up',
@@ -96,42 +97,56 @@ async function sumEntriesByAccount(orderId) {
   };
 }
 
-describe.each(SERVICES)('$name', (service) => {
-  describe.each(service.methods ?? ['card', 'wallet', 'cash'])('paid by %s', (paymentMethod) => {
-    test.each(ENDINGS)('$name', async ({ status, amountsKey, endOrder }) => {
-      const [charge, merchantAmount, courierAmount, cashOutlay, platformAmount] = service[amountsKey] ?? [
-        0, 0, 0, 0, 0,
-      ];
-      const isDelivered = status === 'delivered';
-      const cashback = isDelivered && paymentMethod !== 'cash' ? (service.cashback ?? 0) : 0;
-      const getCharge = (method) => (paymentMethod === method ? charge : 0);
-      const customer = await server.createCustomer({ walletBalance: INITIAL_BALANCE });
-      const merchant =
-        service.merchantColumns && (await server.createMerchant({ cashbackBps: 500, ...service.merchantColumns }));
+const SERVICE_METHOD_PAIRS = SERVICES.flatMap((service) =>
+  (service.methods ?? ['card', 'wallet', 'cash']).map((paymentMethod) => ({ ...service, paymentMethod })),
+);
 
-      const fixture = await server.createOrder({ ...service.request, status, paymentMethod, customer, merchant });
-      await endOrder(fixture, charge);
-      await server.runPendingJobs();
+describe.each(ENDINGS)('$name', ({ status, amountsKey, endOrder, elapsedMs = 0 }) => {
+  const getAmounts = (service) => service[amountsKey] ?? [0, 0, 0, 0, 0];
+  const fixturesByService = new Map();
 
-      const order = await call(customer, 'GET /orders/{orderId}', fixture);
-      expect(order.status).toBe(isDelivered ? 'delivered' : 'cancelled');
-      expect(await sumEntriesByAccount(order.id)).toMatchObject({
-        merchant: merchantAmount - cashback,
-        courier: courierAmount,
-        courier_cash: cashOutlay - (isDelivered ? getCharge('cash') : 0),
-        platform: platformAmount,
-      });
-      expect(await call(customer, 'GET /wallet')).toMatchObject({
-        balance: INITIAL_BALANCE - getCharge('wallet') + cashback,
-        held: 0,
-        cashbackEarned: cashback,
-        outstandingBalance: isDelivered ? 0 : getCharge('cash'),
-      });
-      const hold = gateway.holdsByPaymentId.get(order.paymentId);
-      if (paymentMethod === 'card')
-        expect(hold).toMatchObject({ state: charge > 0 ? 'captured' : 'voided', capturedAmount: charge });
-      else expect(hold).toBeUndefined();
+  async function createEndedOrder(service) {
+    const { request, paymentMethod, merchantColumns } = service;
+    const customer = await server.createCustomer({ walletBalance: INITIAL_BALANCE });
+    const merchant = merchantColumns && (await server.createMerchant({ cashbackBps: 500, ...merchantColumns }));
+    const fixture = await server.createOrder({ ...request, status, paymentMethod, customer, merchant });
+    await endOrder?.(fixture, getAmounts(service)[0]);
+    fixturesByService.set(service, fixture);
+  }
+
+  beforeAll(async () => {
+    await Promise.all(SERVICE_METHOD_PAIRS.map(createEndedOrder));
+    await server.advanceTime(elapsedMs);
+    await server.runPendingJobs(JOB_NAMES.filter((name) => name !== 'send_notification'));
+  });
+
+  test.each(SERVICE_METHOD_PAIRS)('$name paid by $paymentMethod', async (service) => {
+    const { paymentMethod } = service;
+    const fixture = fixturesByService.get(service);
+    const { customer } = fixture;
+    const [charge, merchantAmount, courierAmount, cashOutlay, platformAmount] = getAmounts(service);
+    const isDelivered = status === 'delivered';
+    const cashback = isDelivered && paymentMethod !== 'cash' ? (service.cashback ?? 0) : 0;
+    const getCharge = (method) => (paymentMethod === method ? charge : 0);
+
+    const order = await call(customer, 'GET /orders/{orderId}', fixture);
+    expect(order.status).toBe(isDelivered ? 'delivered' : 'cancelled');
+    expect(await sumEntriesByAccount(order.id)).toMatchObject({
+      merchant: merchantAmount - cashback,
+      courier: courierAmount,
+      courier_cash: cashOutlay - (isDelivered ? getCharge('cash') : 0),
+      platform: platformAmount,
     });
+    expect(await call(customer, 'GET /wallet')).toMatchObject({
+      balance: INITIAL_BALANCE - getCharge('wallet') + cashback,
+      held: 0,
+      cashbackEarned: cashback,
+      outstandingBalance: isDelivered ? 0 : getCharge('cash'),
+    });
+    const hold = gateway.holdsByPaymentId.get(order.paymentId);
+    if (paymentMethod === 'card')
+      expect(hold).toMatchObject({ state: charge > 0 ? 'captured' : 'voided', capturedAmount: charge });
+    else expect(hold).toBeUndefined();
   });
 });
 

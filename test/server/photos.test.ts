@@ -9,8 +9,17 @@ const customer = await server.createCustomer();
 
 const createImage = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
 
+/** Overwrites the dimensions in the start-of-frame segment of a small JPEG. */
+async function createJpegWithDeclaredSize(width, height) {
+  const file = await createImage(8, 8).jpeg().toBuffer();
+  const segmentOffset = file.indexOf('ffc0', 0, 'hex');
+  file.writeUInt16BE(height, segmentOffset + 5);
+  file.writeUInt16BE(width, segmentOffset + 7);
+  return file;
+}
+
 test('stores a photo upright, downscaled and without metadata', async () => {
-  const body = await createImage(4000, 2000)
+  const body = await createImage(1600, 800)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '14/1 5/1 0/1' } })
     .jpeg()
@@ -32,7 +41,7 @@ test.each([
     'invalid_image',
   ],
   ['a truncated JPEG', async () => (await createImage(900, 900).jpeg().toBuffer()).subarray(0, 800), 'invalid_image'],
-  ['too many pixels', () => createImage(8000, 5001).jpeg({ optimiseCoding: false }).toBuffer(), 'image_too_large'],
+  ['too many pixels', () => createJpegWithDeclaredSize(8000, 5001), 'image_too_large'],
   ['too many bytes', async () => Buffer.alloc(LIMITS.photoBytes + 1), 'payload_too_large'],
 ])('refuses %s', async (_name, createBody, code) => {
   expect(

@@ -14,7 +14,7 @@ const PRESENCE_TIMEOUT_TICKS = 30;
 const SOCKET_TOKEN_PATTERN = /"token":\s*"([^"]+)"/;
 
 /**
- * Tracks the merchants and couriers that people are playing. A person is present while they have an open socket or a
+ * Tracks the merchants and couriers that people control. A person is present while they have an open socket or a
  * recent request. A session alone does not count, because closing a tab does not end it.
  */
 export class PersonPresence {
@@ -35,12 +35,16 @@ export class PersonPresence {
     });
   }
 
-  async runTick(): Promise<void> {
+  runTick(): void {
     this.socketTokens.forEach((token) => this.recordActivity(token));
     for (const [userId, remainingTicks] of this.remainingTicksByUserId) {
       if (remainingTicks === 0) this.remainingTicksByUserId.delete(userId);
       else this.remainingTicksByUserId.set(userId, remainingTicks - 1);
     }
+  }
+
+  /** Reads which of the present users are merchant staff or online couriers. */
+  async loadRoles(): Promise<void> {
     const userIds = [...this.remainingTicksByUserId.keys()];
     if (userIds.length === 0) {
       [this.merchantIds, this.onlineCouriers] = [[], []];

@@ -10,6 +10,9 @@ import { SimulatedCourier } from './simulated-courier.ts';
 import { SimulatedMerchant } from './simulated-merchant.ts';
 import type { SimulatedUser } from './simulated-user.ts';
 
+/** In real time. A sped-up simulation does not query the database on every tick. */
+const MIN_REFRESH_INTERVAL_MS = 100;
+
 export interface SimulatorOptions {
   /** The initial value of both switches. */
   isEnabled: boolean;
@@ -83,15 +86,24 @@ export function registerSimulator(
         }),
     );
     let hasStartedCouriers = await hasOnlineSimulatedCourier();
+    let busyMerchants: SimulatedMerchant[] = [];
+    let lastRefreshMs = 0;
 
     async function runTick(): Promise<void> {
-      await presence.runTick();
+      presence.runTick();
+      if (
+        Date.now() - lastRefreshMs >= MIN_REFRESH_INTERVAL_MS &&
+        (hasStartedCouriers || Object.values(switches).includes(true))
+      ) {
+        lastRefreshMs = Date.now();
+        // A merchant signs in on its first tick, so those that never receive an order cost nothing.
+        busyMerchants = (await listBusyMerchantIds()).flatMap((id) => merchantsById.get(id) ?? []);
+        await presence.loadRoles();
+      }
       // Switched-off couriers keep running, to go offline and to complete a job in progress.
       hasStartedCouriers ||= switches.areCouriersEnabled;
       if (hasStartedCouriers) simulatedCouriers.forEach(startTick);
-      // A merchant signs in on its first tick, so those that never receive an order cost nothing.
-      if (switches.areMerchantsEnabled)
-        (await listBusyMerchantIds()).flatMap((id) => merchantsById.get(id) ?? []).forEach(startTick);
+      if (switches.areMerchantsEnabled) busyMerchants.forEach(startTick);
     }
 
     while (!isStopped) {

@@ -4,6 +4,7 @@ import { CITY_CENTER } from '../../support/fixture-values.ts';
 import { sendHttpRequest } from './deployment.ts';
 
 const POLL_INTERVAL_MS = 250;
+const POLLS_PER_POSITION_REPORT = 8;
 const MAX_ATTEMPTS = 600;
 
 /** Clients that behave like the app: they repeat a request with its idempotency key until some process answers it. */
@@ -68,9 +69,10 @@ export function createWorkload(server, instances, merchant, stopSignal) {
   }
 
   async function runCourier(courier) {
-    while (!stopSignal.aborted) {
+    for (let pollCount = 1; !stopSignal.aborted; pollCount += 1) {
       await sleep(POLL_INTERVAL_MS);
-      await sendUntilAnswered(courier, 'PUT /courier/state', { body: { online: true, ...CITY_CENTER } });
+      if (pollCount % POLLS_PER_POSITION_REPORT === 0)
+        await sendUntilAnswered(courier, 'PUT /courier/state', { body: { online: true, ...CITY_CENTER } });
       const [offer] = (await sendUntilAnswered(courier, 'GET /courier/offers')).body.items;
       const acceptance =
         offer && (await sendUntilAnswered(courier, 'POST /courier/offers/{orderId}/accept', { params: offer }));

@@ -27,13 +27,18 @@ export function createHttpApp(config: ServerConfig, errorReporter: ErrorReporter
     trustProxy: (_address, hopIndex) => hopIndex < config.trustedProxyCount,
     bodyLimit: config.maxBodyBytes,
     frameworkErrors: handleError,
+    // Unlike `setValidatorCompiler`, factories keep Fastify from loading its default compilers.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: () => compileValidator as never,
+        buildSerializer: () => compileSerializer as never,
+      },
+    },
   });
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request completed');
     done();
   });
-  app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
     handleError(new DomainError('not_found', `No route matches ${request.method} ${request.url}`), request, reply),

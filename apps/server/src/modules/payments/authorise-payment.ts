@@ -6,7 +6,7 @@ import { runTransaction } from '../../transaction.ts';
 import { callGateway, GATEWAY_TIMEOUT_MS, getPaymentGateway } from './call-gateway.ts';
 import { getCard } from './cards.ts';
 import { PAYMENT_METHOD_POLICIES, requiresGateway } from './payment-methods.ts';
-import { lockPayment, postPaymentEntries, updatePayment, type PaymentRow } from './payment-records.ts';
+import { getPaymentState, lockPayment, type PaymentRow, postPaymentEntries, updatePayment } from './payment-records.ts';
 
 /** Longer than the gateway timeout, so that a status query does not overtake the authorisation. */
 const RECONCILIATION_DELAY_SECONDS = GATEWAY_TIMEOUT_MS / SECOND_MS + 5;
@@ -114,11 +114,7 @@ export async function requestAuthorisation(
 
 /** Job: resolves a payment whose authorisation result never arrived. */
 export async function reconcilePayment(context: ServerContext, paymentId: string): Promise<void> {
-  const { status } = await context.db
-    .selectFrom('payments')
-    .select('status')
-    .where('id', '=', paymentId)
-    .executeTakeFirstOrThrow();
+  const { status } = await getPaymentState(context.db, paymentId);
   if (status !== 'pending') return;
   const result = await callGateway(context, (gateway) => gateway.getPaymentStatus({ paymentId }));
   if (result.status === 'unknown') throw new Error(`The status of paymentId=${paymentId} is unknown`);

@@ -2,8 +2,8 @@ import type { LedgerKind, PaymentStatus } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../context.ts';
-import type { Row } from '../../db/database.ts';
-import { defineStatement } from '../../db/statements.ts';
+import type { Database, Row } from '../../db/database.ts';
+import { defineLookup, defineStatement } from '../../db/statements.ts';
 import type { LedgerEntry } from '../ledger/ledger-entry.ts';
 import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 
@@ -49,11 +49,27 @@ const selectLockedPayment = defineStatement<{ paymentId: string }, PaymentRow>(
     WHERE payments.id = ${paymentId} FOR NO KEY UPDATE OF payments`,
 );
 
+const findPaymentState = defineLookup('id', (db, anyId) =>
+  db.selectFrom('payments').select(['id', 'status', 'settlementAmount', 'cashback']).where('id', '=', anyId),
+);
+
+function requirePayment<Payment>(payment: Payment | undefined, paymentId: string): Payment {
+  if (!payment) throw new DomainError('not_found', `paymentId=${paymentId} does not exist`);
+  return payment;
+}
+
+/** Reads, without a lock, what a job needs to decide whether to call the gateway. */
+export async function getPaymentState(
+  db: Database,
+  paymentId: string,
+): Promise<Pick<PaymentRow, 'status' | 'settlementAmount' | 'cashback'>> {
+  return requirePayment(await findPaymentState(db, paymentId), paymentId);
+}
+
 /** Locks the payment's order first, if it has one. Every transaction locks in the sequence order, payment, wallet. */
 export async function lockPayment({ db }: Transaction, paymentId: string): Promise<PaymentRow> {
   const [payment] = await selectLockedPayment(db, { paymentId });
-  if (!payment) throw new DomainError('not_found', `paymentId=${paymentId} does not exist`);
-  return payment;
+  return requirePayment(payment, paymentId);
 }
 
 function publishPaymentEvent(transaction: Transaction, { id, purpose, userId, merchantId }: PaymentRow): void {

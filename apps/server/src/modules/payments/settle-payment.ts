@@ -5,7 +5,7 @@ import { selectAccountBalance } from '../ledger/balances.ts';
 import type { AccountReference, LedgerEntry } from '../ledger/ledger-entry.ts';
 import { callGateway } from './call-gateway.ts';
 import { PAYMENT_METHOD_POLICIES, requiresGateway } from './payment-methods.ts';
-import { lockPayment, postPaymentEntries, updatePayment, type PaymentRow } from './payment-records.ts';
+import { getPaymentState, lockPayment, type PaymentRow, postPaymentEntries, updatePayment } from './payment-records.ts';
 
 export interface Settlement {
   /** The amount to capture. The rest of the hold is released. */
@@ -96,11 +96,7 @@ export async function settlePayment(
 
 /** Sends a decided capture or void to the gateway and records the result. Resolves to false if the result is unknown. */
 export async function sendSettlement(context: ServerContext, paymentId: string): Promise<boolean> {
-  const { status, settlementAmount, cashback } = await context.db
-    .selectFrom('payments')
-    .select(['status', 'settlementAmount', 'cashback'])
-    .where('id', '=', paymentId)
-    .executeTakeFirstOrThrow();
+  const { status, settlementAmount, cashback } = await getPaymentState(context.db, paymentId);
   if (status !== 'authorised' || settlementAmount === null) return true;
 
   const result = await callGateway(context, (gateway) =>
