@@ -136,7 +136,7 @@ test("refunds part of a QR payment at the merchant's cost", async () => {
   const payment = await server.call(await server.createCustomer(), 'POST /merchant-payments', { body });
   const { listItems } = await openConsole('Money', 'QR payments');
   await pressControl(`Refund payment #${payment.number}`);
-  await typeText('Amount', '5');
+  await typeText('Amount to refund', '5');
   await pressControl('Merchant', 'radio');
   await typeText('Reason', 'Charged twice');
   await pressSheetButton(/^Refund/);

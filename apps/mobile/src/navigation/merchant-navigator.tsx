@@ -7,7 +7,7 @@ import { NewOrderAlert } from '../features/merchant-orders/new-order-alert.ts';
 import { INCOMING_ORDERS_TAB, MERCHANT_ORDER_SCREENS } from '../features/merchant-orders/routes.ts';
 import { SALES_TAB, STATEMENT_SCREEN } from '../features/merchant-sales/routes.ts';
 import { SETTINGS_SCREENS, SETTINGS_TAB } from '../features/merchant-settings/routes.ts';
-import { MerchantSidebarHeader } from '../features/own-merchant/own-merchant.tsx';
+import { MerchantSidebarHeader } from '../features/own-merchant/merchant-sidebar-header.tsx';
 import { RoleNavigator } from './role-navigator.tsx';
 
 const TABS = [INCOMING_ORDERS_TAB, CATALOGUE_TAB, COUNTER_TAB, SALES_TAB, SETTINGS_TAB];

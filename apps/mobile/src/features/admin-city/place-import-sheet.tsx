@@ -6,15 +6,16 @@ import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { useServices } from '../../platform/services.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
+import { UploadProgress } from '../../ui/file-transfer.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
-import { UploadProgress } from '../../ui/file-transfer.tsx';
 import { useRefreshConsole } from '../admin/admin-queries.ts';
 import { useAuditTexts } from '../admin/audit-texts.ts';
+import { formatCount } from '../back-office/format-numbers.ts';
 import { useCityTexts } from './texts.ts';
 
 function ImportErrors({ error }: { error: Error }): ReactNode {
@@ -61,7 +62,7 @@ export function PlaceImportSheet({ country, onClose }: { country: CountryCode; o
           illustration="success"
           title={
             count > 0
-              ? translateAudit('placeCount', { count, formattedCount: count.toLocaleString('en-US') })
+              ? translateAudit('placeCount', { count, formattedCount: formatCount(count) })
               : translate('alreadyImported')
           }
           message={translate('importedHint')}

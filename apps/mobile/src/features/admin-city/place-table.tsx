@@ -5,12 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { DataTable, FilterBar } from '../../ui/data-table.tsx';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { useShowErrorToast } from '../../ui/toast.tsx';
-import { useAdminAction, useListSearch } from '../admin/admin-queries.ts';
-import { ListEmptyState } from '../admin/console-parts.tsx';
+import { useAdminAction } from '../admin/admin-queries.ts';
+import { SearchTable } from '../admin/search-table.tsx';
+import { useListSearch } from '../admin/use-list-search.ts';
 import { PlaceImportSheet } from './place-import-sheet.tsx';
 import { useCityTexts } from './texts.ts';
 
@@ -18,8 +18,8 @@ export function PlaceTable(): ReactNode {
   const translate = useCityTexts();
   const translateCommon = useCommonTexts();
   const requestConfirmation = useRequestConfirmation();
-  const { searchField, query } = useListSearch(translate('searchPlaces'));
-  const places = usePagedQuery('GET /admin/places', { query }, { keepsPreviousData: true });
+  const search = useListSearch(translate('searchPlaces'));
+  const places = usePagedQuery('GET /admin/places', { query: search.query }, { keepsPreviousData: true });
   const deletePlace = useAdminAction('DELETE /admin/places/{placeId}', { onError: useShowErrorToast() });
   const [isImporting, setIsImporting] = useState(false);
 
@@ -39,28 +39,20 @@ export function PlaceTable(): ReactNode {
 
   return (
     <>
-      <FilterBar search={searchField}>
-        <Button size="small" icon={Upload} label={translate('importPlaces')} onPress={() => setIsImporting(true)} />
-      </FilterBar>
-      <DataTable
+      <SearchTable
+        search={search}
         query={places}
         columns={[
           { title: translate('place'), flex: 3, renderCell: ({ text }) => text },
           { title: translate('placeKind'), renderCell: ({ kind }) => translate(`placeKind.${kind}`) },
           { title: translate('coordinates'), flex: 1.2, renderCell: ({ lat, lng }) => `${lat}, ${lng}` },
         ]}
-        getRowKey={({ id }) => id}
         rowActions={{ width: TOUCH_TARGET_SIZE, render: renderRemoveButton }}
-        emptyState={
-          <ListEmptyState
-            search={query.search}
-            illustration="pin"
-            title={translate('noPlaces')}
-            message={translate('noPlacesHint')}
-          />
-        }
-      />
-      {isImporting && <PlaceImportSheet country={query.country} onClose={() => setIsImporting(false)} />}
+        emptyState={{ illustration: 'pin', title: translate('noPlaces'), message: translate('noPlacesHint') }}
+      >
+        <Button size="small" icon={Upload} label={translate('importPlaces')} onPress={() => setIsImporting(true)} />
+      </SearchTable>
+      {isImporting && <PlaceImportSheet country={search.query.country} onClose={() => setIsImporting(false)} />}
     </>
   );
 }

@@ -14,16 +14,14 @@ import { CalendarSheet, useFormatRange } from '../../ui/date-range-picker.tsx';
 import { DraftNotice } from '../../ui/draft-notice.tsx';
 import { FormChoiceField, FormMoneyField, FormTextField } from '../../ui/form-fields.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { ChoiceRow } from '../../ui/list-row.tsx';
-import { ErrorNotice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { Field } from '../../ui/text-field.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAdminAction, useConsoleCountry } from '../admin/admin-queries.ts';
-import { FieldUnit } from '../admin/console-parts.tsx';
 import { useFieldTexts } from '../admin/field-texts.ts';
+import { FormDecimalField, FormSwitchField } from '../back-office/setting-fields.tsx';
+import { EndPromotionButton } from './end-promotion-button.tsx';
 import {
   convertFieldsToPromotion,
   convertPromotionToFields,
@@ -41,7 +39,6 @@ function AvailabilityFields({ control }: { control: PromotionControl }): ReactNo
   const formatRange = useFormatRange('withYear');
   const { field: orderTypes, fieldState } = useController({ control, name: 'orderTypes' });
   const { field: period } = useController({ control, name: 'period' });
-  const { field: isListed } = useController({ control, name: 'isListed' });
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   return (
     <>
@@ -83,12 +80,11 @@ function AvailabilityFields({ control }: { control: PromotionControl }): ReactNo
           placeholder={translate('unlimited')}
         />
       </Row>
-      <ChoiceRow
-        role="switch"
-        title={translateField('isListed')}
-        subtitle={translate('listedHint')}
-        isSelected={isListed.value}
-        onPress={() => isListed.onChange(!isListed.value)}
+      <FormSwitchField
+        control={control}
+        name="isListed"
+        label={translateField('isListed')}
+        hint={translate('listedHint')}
       />
       {isCalendarOpen && (
         <CalendarSheet
@@ -99,40 +95,6 @@ function AvailabilityFields({ control }: { control: PromotionControl }): ReactNo
             period.onChange(range);
           }}
         />
-      )}
-    </>
-  );
-}
-
-function EndPromotionButton({
-  promotion: { id, code },
-  onEnded,
-}: {
-  promotion: AdminPromotion;
-  onEnded: () => void;
-}): ReactNode {
-  const translate = usePromotionTexts();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const endPromotion = useAdminAction('POST /admin/promotions/{promotionId}/end', { onSuccess: onEnded });
-  return (
-    <>
-      <Button variant="dangerLink" size="small" label={translate('end')} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <Sheet
-          title={translate('endTitle', { code })}
-          onClose={() => setIsConfirming(false)}
-          footer={
-            <Button
-              variant="danger"
-              label={translate('endNow')}
-              isLoading={endPromotion.isPending}
-              onPress={() => endPromotion.mutate({ params: { promotionId: id } })}
-            />
-          }
-        >
-          <Text color="mutedText">{translate('endMessage')}</Text>
-          <ErrorNotice error={endPromotion.error} />
-        </Sheet>
       )}
     </>
   );
@@ -194,13 +156,7 @@ export function PromotionSheet({
         choices={PROMOTION_KINDS.map((value) => ({ value, label: translate(`kind.${value}`) }))}
       />
       {kind === 'percent' && (
-        <FormTextField
-          control={control}
-          name="percent"
-          label={translateField('value')}
-          inputMode="decimal"
-          trailing={<FieldUnit unit="%" />}
-        />
+        <FormDecimalField control={control} name="percent" label={translateField('value')} unit="%" />
       )}
       {kind === 'fixed' && (
         <FormMoneyField control={control} name="fixed" currency={currency} label={translateField('value')} />

@@ -6,12 +6,14 @@ import { usePagedQuery } from '../../api/queries.ts';
 import { useLanguage } from '../../i18n/i18n.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
-import { DataTable, FilterBar, type TableColumn } from '../../ui/data-table.tsx';
+import type { TableColumn } from '../../ui/data-table.tsx';
 import { useFormatRange } from '../../ui/date-range-picker.tsx';
-import { useConsoleCountry, useListSearch } from '../admin/admin-queries.ts';
-import { ListEmptyState, TitleCell } from '../admin/console-parts.tsx';
+import { useConsoleCountry } from '../admin/admin-queries.ts';
 import { useFieldTexts } from '../admin/field-texts.ts';
+import { SearchTable } from '../admin/search-table.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
+import { TitleCell } from '../admin/title-cell.tsx';
+import { useListSearch } from '../admin/use-list-search.ts';
 import { PromotionSheet } from './promotion-sheet.tsx';
 import { usePromotionTexts } from './promotion-texts.ts';
 
@@ -24,8 +26,12 @@ export function PromotionTable(): ReactNode {
   const language = useLanguage();
   const formatRange = useFormatRange('withYear');
   const [{ currency }] = useConsoleCountry();
-  const { searchField, query } = useListSearch(translate('search'));
-  const promotions = usePagedQuery('GET /admin/promotions', { query }, { keepsPreviousData: true, staleTime: 0 });
+  const search = useListSearch(translate('search'));
+  const promotions = usePagedQuery(
+    'GET /admin/promotions',
+    { query: search.query },
+    { keepsPreviousData: true, staleTime: 0 },
+  );
   const [editor, setEditor] = useState<{ promotion?: AdminPromotion }>();
   const columns: TableColumn<AdminPromotion>[] = [
     {
@@ -75,23 +81,15 @@ export function PromotionTable(): ReactNode {
   ];
   return (
     <>
-      <FilterBar search={searchField}>
-        <Button size="small" icon={Plus} label={translate('newPromotion')} onPress={() => setEditor({})} />
-      </FilterBar>
-      <DataTable
+      <SearchTable
+        search={search}
         query={promotions}
         columns={columns}
-        getRowKey={({ id }) => id}
         onRowPress={(promotion) => setEditor({ promotion })}
-        emptyState={
-          <ListEmptyState
-            search={query.search}
-            illustration="ticket"
-            title={translate('empty')}
-            message={translate('emptyHint')}
-          />
-        }
-      />
+        emptyState={{ illustration: 'ticket', title: translate('empty'), message: translate('emptyHint') }}
+      >
+        <Button size="small" icon={Plus} label={translate('newPromotion')} onPress={() => setEditor({})} />
+      </SearchTable>
       {editor && <PromotionSheet promotion={editor.promotion} onClose={() => setEditor(undefined)} />}
     </>
   );

@@ -1,59 +1,24 @@
-import type { CountryCode, Currency } from '@superapp/domain/countries.ts';
+import type { Currency } from '@superapp/domain/countries.ts';
 import { ORDER_TYPES, RIDE_CLASSES, type OrderType } from '@superapp/domain/enums.ts';
-import type { Point } from '@superapp/domain/geo.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import type { TariffName } from '@superapp/domain/pricing.ts';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
 import { FormMoneyField, FormTextField } from '../../ui/form-fields.tsx';
 import { Divider, Row, Stack } from '../../ui/layout.tsx';
-import { ChoiceRow, ListRow } from '../../ui/list-row.tsx';
-import { SearchField } from '../../ui/text-field.tsx';
+import { ChoiceRow } from '../../ui/list-row.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
-import { FieldUnit } from '../admin/console-parts.tsx';
 import { useFieldTexts } from '../admin/field-texts.ts';
+import { FormDecimalField } from '../back-office/setting-fields.tsx';
 import { toggleOrderType } from './toggle-order-type.ts';
 import { TARIFF_PARTS, type ZoneControl } from './zone-form.ts';
 import { useZoneTexts } from './zone-texts.ts';
 
-const MAX_TOWN_RESULTS = 4;
 const CASH_LIMIT_ROWS = [
   ['minimum', 'maximum'],
   ['step', 'dailyMaximum'],
 ] as const;
-
-export function TownSearch({
-  country,
-  onSelect,
-}: {
-  country: CountryCode;
-  onSelect: (center: Point, townName: string) => void;
-}): ReactNode {
-  const translate = useZoneTexts();
-  const [searchText, setSearchText] = useState('');
-  return (
-    <Stack>
-      <SearchField label={translate('searchTown')} value={searchText} onChangeText={setSearchText} />
-      {getGazetteer()
-        .searchPlaces(country, searchText)
-        .slice(0, MAX_TOWN_RESULTS)
-        .map((town) => (
-          <ListRow
-            key={[town.text, town.lat].join()}
-            icon={MapPin}
-            title={town.text}
-            onPress={() => {
-              setSearchText('');
-              onSelect(town, town.text.replace(/,.*/, ''));
-            }}
-          />
-        ))}
-    </Stack>
-  );
-}
 
 interface ZoneFieldProps {
   control: ZoneControl;
@@ -147,12 +112,7 @@ export function ZoneSettingFields({ control, currency }: ZoneFieldProps): ReactN
       ))}
       <Divider />
       <Heading>{translate('allServices')}</Heading>
-      <FormTextField
-        control={control}
-        {...describeField('courierShareBps')}
-        inputMode="decimal"
-        trailing={<FieldUnit unit="%" />}
-      />
+      <FormDecimalField control={control} {...describeField('courierShareBps')} unit="%" />
       <FormTextField control={control} {...describeField('roadFactor')} inputMode="decimal" />
       <FormMoneyField control={control} {...describeField('roundingStep')} currency={currency} />
     </>

@@ -26,7 +26,8 @@ import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAdminAction, useConsoleCountry } from '../admin/admin-queries.ts';
 import { NEW_ZONE_PARAMS } from '../admin/routes.ts';
 import { DeleteZoneButton } from './delete-zone-button.tsx';
-import { TownSearch, ZoneSettingFields } from './zone-fields.tsx';
+import { TownSearch } from './town-search.tsx';
+import { ZoneSettingFields } from './zone-fields.tsx';
 import { convertFieldsToZone, convertZoneToFields, createZoneSchema, formatArea } from './zone-form.ts';
 import { useZoneTexts } from './zone-texts.ts';
 
@@ -87,8 +88,8 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
     onDragEnd: (target) => changeArea(area.map((vertex) => (vertex === point ? target : vertex))),
   }));
   const isSelfIntersecting = area.length >= 3 && !isSimplePolygon(area);
-  const submitProblem = fieldState.error && (area.length < 3 ? translate('tooFewCorners') : fieldState.error.message);
-  const areaProblem = isSelfIntersecting ? translateError('area_self_intersects') : submitProblem;
+  const submitError = fieldState.error && (area.length < 3 ? translate('tooFewCorners') : fieldState.error.message);
+  const areaError = isSelfIntersecting ? translateError('area_self_intersects') : submitError;
   return (
     <MapScreen
       title={zone?.name ?? translate('newZone')}
@@ -135,7 +136,7 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
       }
       footer={
         <>
-          {areaProblem ? <Notice tone="danger" message={areaProblem} /> : null}
+          {areaError ? <Notice tone="danger" message={areaError} /> : null}
           {isMapExpanded ? (
             <Button label={translate('showSettings')} onPress={() => setIsMapExpanded(false)} />
           ) : (

@@ -11,8 +11,9 @@ import { QueryPlaceholder } from '../../ui/states.tsx';
 import { SCREEN_MARGIN } from '../../ui/theme.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { useConsoleCountry, usePollingOptions } from '../admin/admin-queries.ts';
-import { FigureRow } from '../admin/console-parts.tsx';
 import { NoZonesState } from '../admin/no-zones-state.tsx';
+import { FigureRow } from '../back-office/figure-row.tsx';
+import { formatCount } from '../back-office/format-numbers.ts';
 import { useLiveTexts } from './texts.ts';
 
 const MIN_VIEW_RADIUS_KM = 1;
@@ -72,7 +73,7 @@ export function LiveMapPanel(): ReactNode {
     <Stack flex={1} gap={12} padding={SCREEN_MARGIN} style={{ paddingTop: 0 }}>
       <FigureRow
         figures={[
-          { label: translate('activeOrders'), value: String(liveMap.activeOrderCount) },
+          { label: translate('activeOrders'), value: formatCount(liveMap.activeOrderCount) },
           {
             label: translate('freeCouriers'),
             value: translate('countOfTotal', { part: liveMap.freeCourierCount, total: liveMap.onlineCourierCount }),

@@ -17,7 +17,7 @@ import { Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useAdminAction } from '../admin/admin-queries.ts';
-import { ReasonSheet } from '../admin/reason-sheet.tsx';
+import { ReasonSheet } from '../back-office/reason-sheet.tsx';
 import { useAdminOrderTexts } from './order-texts.ts';
 import { ReassignSheet } from './reassign-sheet.tsx';
 import { useLiveTexts } from './texts.ts';

@@ -15,8 +15,9 @@ import { Notice } from '../../ui/notice.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN } from '../../ui/theme.ts';
-import { useConsoleWorkload, useListSearch, usePollingOptions } from '../admin/admin-queries.ts';
-import { ListEmptyState } from '../admin/console-parts.tsx';
+import { useConsoleWorkload, usePollingOptions } from '../admin/admin-queries.ts';
+import { ListEmptyState } from '../admin/list-empty-state.tsx';
+import { useListSearch } from '../admin/use-list-search.ts';
 import { OrderStatusBadge } from './order-status-badge.tsx';
 import { useLiveTexts } from './texts.ts';
 
@@ -73,8 +74,8 @@ export function OrderList(): ReactNode {
   const translate = useLiveTexts();
   const { flaggedOrderCount } = useConsoleWorkload();
   const { searchField, query } = useListSearch(translate('search'));
-  const [chosenState, setState] = useState<OrderState>();
-  const state = chosenState ?? (flaggedOrderCount > 0 ? 'flagged' : 'active');
+  const [selectedState, setSelectedState] = useState<OrderState>();
+  const state = selectedState ?? (flaggedOrderCount > 0 ? 'flagged' : 'active');
   const orders = usePagedQuery(
     'GET /admin/orders',
     { query: { ...query, state } },
@@ -90,7 +91,9 @@ export function OrderList(): ReactNode {
   return (
     <>
       <FilterBar search={searchField}>
-        {!query.search && <ChipGroup label={translate('orders')} choices={choices} value={state} onChange={setState} />}
+        {!query.search && (
+          <ChipGroup label={translate('orders')} choices={choices} value={state} onChange={setSelectedState} />
+        )}
       </FilterBar>
       {orders.data && orders.error ? (
         <Stack padding={SCREEN_MARGIN} style={{ paddingTop: 0 }}>

@@ -11,9 +11,10 @@ import { Row } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAdminAction } from '../admin/admin-queries.ts';
-import { TitleCell, TitledCard } from '../admin/console-parts.tsx';
-import { RefundSheet } from '../admin/refund-sheet.tsx';
-import { useAdminTexts } from '../admin/texts.ts';
+import { TitleCell } from '../admin/title-cell.tsx';
+import { TitledCard } from '../admin/titled-card.tsx';
+import { RefundSheet } from '../back-office/refund-sheet.tsx';
+import { useBackOfficeTexts } from '../back-office/texts.ts';
 import { useAdminOrderTexts } from './order-texts.ts';
 
 function AmountRow({ title, detail, amount }: { title: string; detail: string; amount: string }): ReactNode {
@@ -29,7 +30,7 @@ function AmountRow({ title, detail, amount }: { title: string; detail: string; a
 
 function PaymentRows({ detail: { order, refunds }, payment }: { detail: OrderDetail; payment: Payment }): ReactNode {
   const translate = useAdminOrderTexts();
-  const translateAdmin = useAdminTexts();
+  const translateBackOffice = useBackOfficeTexts();
   const translateCommon = useCommonTexts();
   const { formatDayAndTime } = useTimeFormatters(order.country);
   const refundPayment = useAdminAction('POST /admin/orders/{orderId}/refunds');
@@ -66,7 +67,7 @@ function PaymentRows({ detail: { order, refunds }, payment }: { detail: OrderDet
             variant="tinted"
             size="small"
             icon={Undo2}
-            label={isTip ? translate('refundTip') : translateAdmin('refund')}
+            label={isTip ? translate('refundTip') : translateBackOffice('refund')}
             onPress={() => setIsRefunding(true)}
           />
         </Row>

@@ -1,19 +1,13 @@
 import type { OrderDetail } from '@superapp/domain/contract/admin-orders.ts';
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
-import { hasActiveCourier } from '@superapp/domain/order-transitions.ts';
-import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import Bike from 'lucide-react-native/icons/bike';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
-import { useLiveCourierState } from '../../api/orders.ts';
 import { useApiQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
-import { getVehicleMarkerKind, type MapMarker } from '../../platform/map.ts';
-import { useServices } from '../../platform/services.ts';
 import { Columns } from '../../ui/columns.tsx';
 import { OrderPhoto } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
@@ -24,56 +18,18 @@ import { QueryContent } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { usePollingOptions } from '../admin/admin-queries.ts';
 import { CallButton } from '../admin/call-button.tsx';
-import { formatContactDetails, TitleCell, TitledCard, useFormatContactName } from '../admin/console-parts.tsx';
+import { formatContactDetails, useFormatContactName } from '../admin/format-contact.ts';
 import { useAdminTexts } from '../admin/texts.ts';
+import { TitleCell } from '../admin/title-cell.tsx';
+import { TitledCard } from '../admin/titled-card.tsx';
 import { OrderAmounts } from '../orders/order-amounts.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
 import { OrderActions } from './order-actions.tsx';
 import { OrderPayments } from './order-payments.tsx';
 import { OrderStatusBadge } from './order-status-badge.tsx';
 import { useAdminOrderTexts } from './order-texts.ts';
+import { RouteCard } from './route-card.tsx';
 import { useLiveTexts } from './texts.ts';
-
-function RouteCard({ order }: { order: Order }): ReactNode {
-  const translate = useAdminOrderTexts();
-  const { MapView } = useServices();
-  const courierState = useLiveCourierState(hasActiveCourier(order) ? order.courierId : null);
-  const stopKinds = ORDER_TYPE_TRAITS[order.type].hasPickupLeg
-    ? (['pickup', 'dropoff'] as const)
-    : (['dropoff'] as const);
-  const stops = stopKinds.flatMap((kind) =>
-    order[kind] ? { id: kind, kind, point: order[kind], label: translate(kind) } : [],
-  );
-  if (stops.length === 0) return null;
-
-  const markers: MapMarker[] = [...stops];
-  if (order.courier && courierState && courierState.lat !== null && courierState.lng !== null) {
-    const kind = getVehicleMarkerKind(order.courier.vehicle.class);
-    markers.push({
-      id: courierState.courierId,
-      kind,
-      point: { lat: courierState.lat, lng: courierState.lng },
-      label: order.courier.name,
-    });
-  }
-  return (
-    <TitledCard title={translate('route')}>
-      <Stack radius="control" style={{ height: 240, overflow: 'hidden' }}>
-        <MapView
-          accessibilityLabel={translate('route')}
-          framedPoints={stops.map(({ point }) => point)}
-          markers={markers}
-          route={order.route ?? undefined}
-        />
-      </Stack>
-      <Stack>
-        {stops.map(({ id, point, label }) => (
-          <ListRow key={id} icon={MapPin} title={point.text} subtitle={joinDetails(label, point.note)} />
-        ))}
-      </Stack>
-    </TitledCard>
-  );
-}
 
 function PeopleCard({ detail: { order, customer, courier } }: { detail: OrderDetail }): ReactNode {
   const translate = useAdminTexts();

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { formatDistance, joinDetails } from '../../i18n/formatters.ts';
-import { Button } from '../../ui/button.tsx';
+import { IrreversibleButton } from '../../ui/button.tsx';
 import { Avatar } from '../../ui/images.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
@@ -24,6 +24,10 @@ export function ReassignSheet({ order, onClose }: { order: Order; onClose: () =>
   );
   const reassignOrder = useAdminAction('POST /admin/orders/{orderId}/reassign', { onSuccess: onClose });
   const [courierId, setCourierId] = useState<string>();
+  // A selected courier leaves the list by taking another job or going offline.
+  const hasSelection = courierId
+    ? couriers.data?.items.some(({ id }) => id === courierId)
+    : couriers.data && order.courierId;
   const title = translate(order.courierId ? 'reassign' : 'assign');
   return (
     <Sheet
@@ -32,9 +36,9 @@ export function ReassignSheet({ order, onClose }: { order: Order; onClose: () =>
       footer={
         <>
           <ErrorNotice error={reassignOrder.error} />
-          <Button
-            label={title}
-            isDisabled={!courierId && !order.courierId}
+          <IrreversibleButton
+            label={hasSelection ? title : translate('chooseCourier')}
+            isDisabled={!hasSelection}
             isLoading={reassignOrder.isPending}
             onPress={() => reassignOrder.mutate({ params, body: { courierId } })}
           />

@@ -56,7 +56,7 @@ export const useLiveTexts = defineTexts('adminLive', {
     countOfTotal: '{{part}} de {{total}}',
     busyCourier: '{{name}} tiene un pedido',
     freeCourier: '{{name}} está libre',
-    withCourier: 'Reparte {{name}}',
+    withCourier: 'Repartidor: {{name}}',
     'state.flagged': 'Atención',
     'state.active': 'Activos',
     'state.past': 'Finalizados',

@@ -1,26 +1,33 @@
 import type { Payment } from '@superapp/domain/contract/payments.ts';
 import { COUNTER_REFUND_BEARERS } from '@superapp/domain/enums.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
-import { IconButton } from '../../ui/button.tsx';
-import { DataTable, FilterBar, type TableColumn } from '../../ui/data-table.tsx';
-import { useAdminAction, useListSearch } from '../admin/admin-queries.ts';
-import { ListEmptyState, TitleCell } from '../admin/console-parts.tsx';
-import { RefundSheet } from '../admin/refund-sheet.tsx';
+import type { TableColumn } from '../../ui/data-table.tsx';
+import { useAdminAction } from '../admin/admin-queries.ts';
+import { SearchTable } from '../admin/search-table.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
+import { TitleCell } from '../admin/title-cell.tsx';
+import { useListSearch } from '../admin/use-list-search.ts';
+import { RefundButton } from '../back-office/refund-button.tsx';
+import { RefundSheet } from '../back-office/refund-sheet.tsx';
+import { useBackOfficeTexts } from '../back-office/texts.ts';
 import { useMoneyTexts } from './texts.ts';
 
 export function CounterPaymentTable(): ReactNode {
   const translate = useMoneyTexts();
   const translateAdmin = useAdminTexts();
+  const translateBackOffice = useBackOfficeTexts();
   const translateCommon = useCommonTexts();
-  const { searchField, query } = useListSearch(translate('searchPayments'));
-  const { formatDayAndTime } = useTimeFormatters(query.country);
-  const payments = usePagedQuery('GET /admin/counter-payments', { query }, { keepsPreviousData: true, staleTime: 0 });
+  const search = useListSearch(translate('searchPayments'));
+  const { formatDayAndTime } = useTimeFormatters(search.query.country);
+  const payments = usePagedQuery(
+    'GET /admin/counter-payments',
+    { query: search.query },
+    { keepsPreviousData: true, staleTime: 0 },
+  );
   const refundPayment = useAdminAction('POST /admin/counter-payments/{paymentId}/refunds');
   const [selectedPayment, setSelectedPayment] = useState<Payment>();
 
@@ -44,7 +51,8 @@ export function CounterPaymentTable(): ReactNode {
         joinDetails(
           translateCommon(`paymentMethod.${paymentMethod}`),
           card?.last4,
-          refundedAmount > 0 && translate('refundedAmount', { amount: formatMoney(refundedAmount, currency) }),
+          refundedAmount > 0 &&
+            translateBackOffice('refundedAmount', { amount: formatMoney(refundedAmount, currency) }),
         ),
     },
     {
@@ -55,33 +63,20 @@ export function CounterPaymentTable(): ReactNode {
     },
   ];
   const renderRefundButton = (payment: Payment): ReactNode => (
-    <IconButton
-      icon={Undo2}
-      label={translate('refundTitle', { number: payment.number })}
-      isDisabled={payment.refundedAmount === payment.capturedAmount}
-      onPress={() => setSelectedPayment(payment)}
-    />
+    <RefundButton payment={payment} onPress={() => setSelectedPayment(payment)} />
   );
   return (
     <>
-      <FilterBar search={searchField} />
-      <DataTable
+      <SearchTable
+        search={search}
         query={payments}
         columns={columns}
-        getRowKey={({ id }) => id}
-        rowActions={{ width: 88, title: translateAdmin('refund'), render: renderRefundButton }}
-        emptyState={
-          <ListEmptyState
-            search={query.search}
-            illustration="clipboard"
-            title={translate('noPayments')}
-            message={translate('noPaymentsHint')}
-          />
-        }
+        rowActions={{ width: 88, title: translateBackOffice('refund'), render: renderRefundButton }}
+        emptyState={{ illustration: 'clipboard', title: translate('noPayments'), message: translate('noPaymentsHint') }}
       />
       {selectedPayment && (
         <RefundSheet
-          title={translate('refundTitle', { number: selectedPayment.number })}
+          title={translateBackOffice('refundPayment', { number: selectedPayment.number })}
           payment={selectedPayment}
           bearers={COUNTER_REFUND_BEARERS}
           onSubmit={(body) => refundPayment.mutateAsync({ params: { paymentId: selectedPayment.id }, body })}

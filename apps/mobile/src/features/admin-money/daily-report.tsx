@@ -13,7 +13,8 @@ import { EmptyState, QueryContent } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN } from '../../ui/theme.ts';
 import { useConsoleCountry } from '../admin/admin-queries.ts';
-import { FigureRow } from '../admin/console-parts.tsx';
+import { FigureRow } from '../back-office/figure-row.tsx';
+import { formatCount } from '../back-office/format-numbers.ts';
 import { useMoneyTexts } from './texts.ts';
 
 function ReportCharts({ report: { totals, days }, currency }: { report: Report; currency: Currency }): ReactNode {
@@ -40,8 +41,8 @@ function ReportCharts({ report: { totals, days }, currency }: { report: Report; 
       <FigureRow
         figures={[
           { label: translate('sales'), value: formatAmount(totals.sales), isEmphasized: true },
-          { label: translate('completed'), value: totals.deliveredCount.toLocaleString('en-US') },
-          { label: translate('cancelled'), value: totals.cancelledCount.toLocaleString('en-US') },
+          { label: translate('completed'), value: formatCount(totals.deliveredCount) },
+          { label: translate('cancelled'), value: formatCount(totals.cancelledCount) },
           { label: translate('deliveryTime'), value: formatMinutes(totals.averageDeliveryMinutes) },
         ]}
       />

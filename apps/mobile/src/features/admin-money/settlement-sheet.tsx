@@ -12,12 +12,14 @@ import { useWatch } from 'react-hook-form';
 import { ChipGroup } from '../../ui/chips.tsx';
 import { FormMoneyField, FormTextField } from '../../ui/form-fields.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { useIsInDoublePressWindow } from '../../ui/open-sheets.ts';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAdminAction } from '../admin/admin-queries.ts';
-import { formatTypedAmount, FigureRow } from '../admin/console-parts.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
+import { FigureRow } from '../back-office/figure-row.tsx';
+import { formatTypedAmount } from '../back-office/format-numbers.ts';
 import { useMoneyTexts } from './texts.ts';
 
 export function SettlementSheet({
@@ -35,8 +37,8 @@ export function SettlementSheet({
   const isCourier = 'cashBalance' in partner;
   const kinds = SETTLEMENT_KINDS.filter((candidate) => getMaxSettlementAmount(candidate, partner) > 0);
   const [kind, setKind] = useState(kinds[0] ?? 'payout');
-  const suggestAmount = (chosenKind: SettlementKind): string =>
-    chosenKind === 'float_issue' ? '' : formatDecimalAmount(getMaxSettlementAmount(chosenKind, partner));
+  const suggestAmount = (selectedKind: SettlementKind): string =>
+    selectedKind === 'float_issue' ? '' : formatDecimalAmount(getMaxSettlementAmount(selectedKind, partner));
   const form = useAppForm({
     schema: Joi.object<Omit<SettlementInput, 'kind'>>({
       amount: createMoneyRule(currency, { minimum: 1, maximum: getMaxSettlementAmount(kind, partner) }),
@@ -49,11 +51,12 @@ export function SettlementSheet({
         : settleMerchant.mutateAsync({ params: { merchantId: partner.id }, body: { ...values, kind } }),
   });
   const { control } = form;
+  const isInDoublePressWindow = useIsInDoublePressWindow();
   const typedAmount = formatTypedAmount(useWatch({ control, name: 'amount' }), currency);
 
-  function selectKind(chosenKind: SettlementKind): void {
-    setKind(chosenKind);
-    form.setValue('amount', suggestAmount(chosenKind));
+  function selectKind(selectedKind: SettlementKind): void {
+    setKind(selectedKind);
+    form.setValue('amount', suggestAmount(selectedKind));
     form.clearErrors();
   }
 
@@ -64,12 +67,21 @@ export function SettlementSheet({
     <Sheet
       title={partner.name || translateAdmin('deletedUser')}
       onClose={onClose}
-      footer={kinds.length > 0 && <SubmitButton form={form} label={translate(`submit.${kind}`)} detail={typedAmount} />}
+      footer={
+        kinds.length > 0 && (
+          <SubmitButton
+            form={form}
+            label={translate(`submit.${kind}`)}
+            detail={typedAmount}
+            ignoresPresses={isInDoublePressWindow}
+          />
+        )
+      }
     >
       <FigureRow figures={figures} />
       {kinds.length > 1 && (
         <ChipGroup
-          label={translate('movement')}
+          label={translate('kind')}
           choices={kinds.map((value) => ({ value, label: translate(`kind.${value}`) }))}
           value={kind}
           onChange={selectKind}

@@ -10,7 +10,6 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Columns } from '../../ui/columns.tsx';
 import { DraftNotice } from '../../ui/draft-notice.tsx';
-import { FormTextField } from '../../ui/form-fields.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryContent } from '../../ui/states.tsx';
@@ -19,11 +18,14 @@ import { Text } from '../../ui/text.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAdminAction } from '../admin/admin-queries.ts';
-import { FieldUnit, FigureRow, TitledCard } from '../admin/console-parts.tsx';
 import { useFieldTexts } from '../admin/field-texts.ts';
-import { ReasonSheet } from '../admin/reason-sheet.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
-import { PartnerStatusBadge } from './partner-labels.tsx';
+import { TitledCard } from '../admin/titled-card.tsx';
+import { FigureRow } from '../back-office/figure-row.tsx';
+import { formatCount } from '../back-office/format-numbers.ts';
+import { ReasonSheet } from '../back-office/reason-sheet.tsx';
+import { FormDecimalField } from '../back-office/setting-fields.tsx';
+import { PartnerStatusBadge } from './partner-status-badge.tsx';
 import { StaffCard } from './staff-card.tsx';
 import { usePartnerTexts } from './texts.ts';
 
@@ -58,14 +60,13 @@ function TermsCard({ merchant }: { merchant: AdminMerchantDetail }): ReactNode {
     <TitledCard title={translate('terms')}>
       <DraftNotice draftKey={draftKey} onDiscard={() => form.reset(savedFields)} />
       {TERM_UNITS.map(([name, unit]) => (
-        <FormTextField
+        <FormDecimalField
           key={name}
           control={form.control}
           name={name}
           label={translateField(name)}
           hint={translate(`hint.${name}`)}
-          inputMode="decimal"
-          trailing={<FieldUnit unit={unit} />}
+          unit={unit}
         />
       ))}
       <SubmitButton form={form} label={translate('saveTerms')} />
@@ -131,13 +132,12 @@ export function MerchantScreen({ route: { params } }: ScreenProps<'AdminMerchant
                   label: translateAdmin('balance'),
                   value: formatMoney(merchant.balance, getCountry(merchant.country).currency),
                 },
-                { label: translate('itemCount'), value: String(merchant.itemCount) },
+                { label: translate('itemCount'), value: formatCount(merchant.itemCount) },
                 { label: translate('payCode'), value: merchant.payCode },
               ]}
             />
             <Columns weights={[3, 2]}>
               <TermsCard key={TERM_UNITS.map(([name]) => merchant[name]).join()} merchant={merchant} />
-
               <>
                 <StaffCard merchant={merchant} />
                 <AccessCard merchant={merchant} />

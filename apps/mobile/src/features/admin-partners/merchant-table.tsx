@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { useFieldTexts } from '../admin/field-texts.ts';
 import { MerchantSearchTable } from '../admin/partner-tables.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
-import { PartnerStatusBadge } from './partner-labels.tsx';
+import { PartnerStatusBadge } from './partner-status-badge.tsx';
 
 const TERM_COLUMN = { isNumeric: true, compactPosition: 'hidden' } as const;
 

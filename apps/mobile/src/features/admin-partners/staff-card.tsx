@@ -15,7 +15,8 @@ import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAdminAction } from '../admin/admin-queries.ts';
 import { CallButton } from '../admin/call-button.tsx';
-import { formatContactDetails, TitledCard, useFormatContactName } from '../admin/console-parts.tsx';
+import { formatContactDetails, useFormatContactName } from '../admin/format-contact.ts';
+import { TitledCard } from '../admin/titled-card.tsx';
 import { usePartnerTexts } from './texts.ts';
 
 const STAFF_SCHEMA = Joi.object<{ contact: string }>({

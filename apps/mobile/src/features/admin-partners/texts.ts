@@ -16,7 +16,7 @@ export const usePartnerTexts = defineTexts('adminPartners', {
     'approvalHint.merchant_staff': 'Once approved, they add their catalogue and hours. You set their commission next.',
     approve: 'Approve',
     reject: 'Reject',
-    rejectTitle: 'Reject the application of {{name}}?',
+    rejectTitle: "Reject {{name}}'s application?",
     rejectMessage: 'They see the reason in the app, and can apply again.',
     suspended: 'Suspended',
     open: 'Open',
@@ -72,7 +72,7 @@ export const usePartnerTexts = defineTexts('adminPartners', {
     suspended: 'Suspendido',
     open: 'Abierto',
     closed: 'Cerrado',
-    online: 'Conectado',
+    online: 'En línea',
     offline: 'Desconectado',
     vehicle: 'Vehículo',
     rating: 'Calificación',
@@ -80,7 +80,7 @@ export const usePartnerTexts = defineTexts('adminPartners', {
     reinstate: 'Reactivar',
     suspendTitle: '¿Suspender a {{name}}?',
     suspendCourierMessage:
-      'Pierde el acceso de inmediato. Un pedido sin recoger pasa a otro repartidor; uno ya recogido se marca en En vivo. Solo los administradores ven el motivo.',
+      'Pierde el acceso de inmediato. Un pedido sin recoger pasa a otro repartidor; uno ya recogido aparece en la pestaña En vivo. Solo los administradores ven el motivo.',
     suspendMerchantMessage:
       'Los clientes dejan de verlo y su equipo pierde el acceso de inmediato. Los pedidos que no estén listos se cancelan sin cobro. Solo los administradores ven el motivo.',
     access: 'Acceso',

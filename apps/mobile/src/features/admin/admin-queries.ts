@@ -1,9 +1,9 @@
-import type { Workload } from '@superapp/domain/contract/admin-orders.ts';
-import type { AdminListQuery, AuditEntry } from '@superapp/domain/contract/audit.ts';
-import { getCountry, type Country, type CountryCode } from '@superapp/domain/countries.ts';
 import { useIsFocused } from '@react-navigation/native';
+import type { Workload } from '@superapp/domain/contract/admin-orders.ts';
+import type { AuditEntry } from '@superapp/domain/contract/audit.ts';
+import { getCountry, type Country, type CountryCode } from '@superapp/domain/countries.ts';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useState, type ComponentProps } from 'react';
+import { useCallback } from 'react';
 import { hasErrorCode } from '../../api/api-error.ts';
 import {
   useIdempotentMutation,
@@ -14,9 +14,7 @@ import {
 import { useApiQuery, type ApiQueryOptions } from '../../api/queries.ts';
 import { useDraft } from '../../state/drafts.ts';
 import { useCountry } from '../../state/session.ts';
-import type { SearchField } from '../../ui/text-field.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
-import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
 import { useAuditTexts } from './audit-texts.ts';
 
 const POLL_INTERVAL_MS = 5000;
@@ -46,17 +44,6 @@ export function useWorkloads(): (country: CountryCode) => Workload {
 export function useConsoleWorkload(): Workload {
   const [country] = useConsoleCountry();
   return useWorkloads()(country.code);
-}
-
-/** The state of a list's search field, and the query that it yields. */
-export function useListSearch(label: string): {
-  searchField: ComponentProps<typeof SearchField>;
-  query: AdminListQuery;
-} {
-  const [country] = useConsoleCountry();
-  const [value, onChangeText] = useState('');
-  const search = useDebouncedValue(value.trim()) || undefined;
-  return { searchField: { label, value, onChangeText }, query: { country: country.code, search } };
 }
 
 export function useRefreshConsole(): () => void {

@@ -5,13 +5,16 @@ import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { Button } from '../../ui/button.tsx';
-import { DataTable, FilterBar, type TableColumn } from '../../ui/data-table.tsx';
+import type { TableColumn } from '../../ui/data-table.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useConsoleCountry, useListSearch } from './admin-queries.ts';
+import { formatCount } from '../back-office/format-numbers.ts';
+import { useConsoleCountry } from './admin-queries.ts';
 import { useAuditTexts } from './audit-texts.ts';
-import { ListEmptyState, TitleCell } from './console-parts.tsx';
 import { useFieldTexts } from './field-texts.ts';
+import { SearchTable } from './search-table.tsx';
 import { useAdminTexts } from './texts.ts';
+import { TitleCell } from './title-cell.tsx';
+import { useListSearch } from './use-list-search.ts';
 
 interface AuditTableProps {
   isSettlement?: boolean;
@@ -27,10 +30,10 @@ export function AuditTable({ isSettlement, onReverse, children }: AuditTableProp
   const translateField = useFieldTexts();
   const [{ code, currency }] = useConsoleCountry();
   const { formatDayAndTime } = useTimeFormatters(code);
-  const { searchField, query } = useListSearch(translate('search'));
+  const search = useListSearch(translate('search'));
   const entries = usePagedQuery(
     'GET /admin/audit-entries',
-    { query: { ...query, isSettlement } },
+    { query: { ...search.query, isSettlement } },
     { keepsPreviousData: true },
   );
 
@@ -39,8 +42,7 @@ export function AuditTable({ isSettlement, onReverse, children }: AuditTableProp
     const details = joinDetails(
       isReversed && translate('reversed'),
       ...changes.map(({ field, description }) => translateField(field) + (description ? `: ${description}` : '')),
-      rowCount !== null &&
-        translate('placeCount', { count: rowCount, formattedCount: rowCount.toLocaleString('en-US') }),
+      rowCount !== null && translate('placeCount', { count: rowCount, formattedCount: formatCount(rowCount) }),
       note,
     );
     return (
@@ -70,36 +72,27 @@ export function AuditTable({ isSettlement, onReverse, children }: AuditTableProp
     },
   ];
   return (
-    <>
-      <FilterBar search={searchField}>{children}</FilterBar>
-      <DataTable
-        query={entries}
-        columns={columns}
-        getRowKey={({ id }) => id}
-        rowActions={
-          onReverse && {
-            width: 100,
-            render: (entry) =>
-              isSettlementKind(entry.action) &&
-              !entry.isReversed && (
-                <Button
-                  variant="secondary"
-                  size="small"
-                  label={translate('reverse')}
-                  onPress={() => onReverse(entry)}
-                />
-              ),
-          }
+    <SearchTable<AuditEntry>
+      search={search}
+      query={entries}
+      columns={columns}
+      rowActions={
+        onReverse && {
+          width: 100,
+          render: (entry) =>
+            isSettlementKind(entry.action) &&
+            !entry.isReversed && (
+              <Button variant="secondary" size="small" label={translate('reverse')} onPress={() => onReverse(entry)} />
+            ),
         }
-        emptyState={
-          <ListEmptyState
-            search={query.search}
-            illustration="clipboard"
-            title={translate('empty')}
-            message={translate(isSettlement ? 'emptySettlementsHint' : 'emptyHint')}
-          />
-        }
-      />
-    </>
+      }
+      emptyState={{
+        illustration: 'clipboard',
+        title: translate('empty'),
+        message: translate(isSettlement ? 'emptySettlementsHint' : 'emptyHint'),
+      }}
+    >
+      {children}
+    </SearchTable>
   );
 }

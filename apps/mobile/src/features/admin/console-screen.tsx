@@ -1,62 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { COUNTRY_CODES } from '@superapp/domain/countries.ts';
-import Globe from 'lucide-react-native/icons/globe';
-import { useState, type ComponentType, type ReactNode } from 'react';
-import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { joinDetails } from '../../i18n/formatters.ts';
+import type { ComponentType, ReactNode } from 'react';
 import { useDraft } from '../../state/drafts.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { Button } from '../../ui/button.tsx';
 import { ScrollRow } from '../../ui/chips.tsx';
 import { Divider, Row, Stack, Touchable } from '../../ui/layout.tsx';
-import { ChoiceRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme.ts';
-import { useConsoleCountry, useRefreshConsole, useWorkloads } from './admin-queries.ts';
-import { useAdminTexts } from './texts.ts';
-
-function CountryButton(): ReactNode {
-  const translate = useAdminTexts();
-  const translateCommon = useCommonTexts();
-  const [country, setCountry] = useConsoleCountry();
-  const getWorkload = useWorkloads();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        variant="secondary"
-        size="small"
-        icon={Globe}
-        label={translateCommon(`country.${country.code}`)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title={translate('chooseCountry')} onClose={() => setIsOpen(false)}>
-          <Stack role="radiogroup" aria-label={translate('chooseCountry')}>
-            {COUNTRY_CODES.map(getWorkload).map(({ country: code, flaggedOrderCount, applicationCount }) => (
-              <ChoiceRow
-                key={code}
-                role="radio"
-                title={translateCommon(`country.${code}`)}
-                subtitle={joinDetails(
-                  flaggedOrderCount > 0 && translate('flaggedOrders', { count: flaggedOrderCount }),
-                  applicationCount > 0 && translate('applications', { count: applicationCount }),
-                )}
-                isSelected={code === country.code}
-                onPress={() => {
-                  setIsOpen(false);
-                  setCountry(code);
-                }}
-              />
-            ))}
-          </Stack>
-        </Sheet>
-      )}
-    </>
-  );
-}
+import { useConsoleCountry, useRefreshConsole } from './admin-queries.ts';
+import { CountryButton } from './country-button.tsx';
 
 interface ConsoleSection {
   label: string;

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails } from '../../i18n/formatters.ts';
-import { DataTable, FilterBar, type TableColumn } from '../../ui/data-table.tsx';
-import { useListSearch } from './admin-queries.ts';
-import { formatContactDetails, ListEmptyState, TitleCell, useFormatContactName } from './console-parts.tsx';
+import type { TableColumn } from '../../ui/data-table.tsx';
+import { formatContactDetails, useFormatContactName } from './format-contact.ts';
+import { SearchTable } from './search-table.tsx';
 import { useAdminTexts } from './texts.ts';
+import { TitleCell } from './title-cell.tsx';
+import { useListSearch } from './use-list-search.ts';
 
 const QUERY_OPTIONS = { keepsPreviousData: true, staleTime: 0 };
 
@@ -28,28 +30,24 @@ export function MerchantSearchTable({
 }: PartnerTableProps<AdminMerchant>): ReactNode {
   const translate = useAdminTexts();
   const translateCommon = useCommonTexts();
-  const { searchField, query } = useListSearch(translate('searchMerchants'));
+  const search = useListSearch(translate('searchMerchants'));
   const renderCell = ({ name, category, addressText }: AdminMerchant): ReactNode => (
     <TitleCell title={name} detail={joinDetails(translateCommon(`category.${category}`), addressText)} />
   );
   return (
-    <>
-      <FilterBar search={searchField}>{children}</FilterBar>
-      <DataTable
-        query={usePagedQuery('GET /admin/merchants', { query: { ...query, isUnsettled } }, QUERY_OPTIONS)}
-        columns={[{ title: translate('merchant'), flex: 4, renderCell }, ...columns]}
-        getRowKey={({ id }) => id}
-        onRowPress={onRowPress}
-        emptyState={
-          <ListEmptyState
-            search={query.search}
-            illustration="store"
-            title={translate(isUnsettled ? 'allSettled' : 'noMerchants')}
-            message={isUnsettled ? undefined : translate('noPartnersHint')}
-          />
-        }
-      />
-    </>
+    <SearchTable
+      search={search}
+      query={usePagedQuery('GET /admin/merchants', { query: { ...search.query, isUnsettled } }, QUERY_OPTIONS)}
+      columns={[{ title: translate('merchant'), flex: 4, renderCell }, ...columns]}
+      onRowPress={onRowPress}
+      emptyState={{
+        illustration: 'store',
+        title: translate(isUnsettled ? 'allSettled' : 'noMerchants'),
+        message: isUnsettled ? undefined : translate('noPartnersHint'),
+      }}
+    >
+      {children}
+    </SearchTable>
   );
 }
 
@@ -61,27 +59,23 @@ export function CourierSearchTable({
 }: PartnerTableProps<AdminCourier>): ReactNode {
   const translate = useAdminTexts();
   const formatContactName = useFormatContactName();
-  const { searchField, query } = useListSearch(translate('searchCouriers'));
+  const search = useListSearch(translate('searchCouriers'));
   const renderCell = (courier: AdminCourier): ReactNode => (
     <TitleCell title={formatContactName(courier)} detail={formatContactDetails(courier)} />
   );
   return (
-    <>
-      <FilterBar search={searchField}>{children}</FilterBar>
-      <DataTable
-        query={usePagedQuery('GET /admin/couriers', { query: { ...query, isUnsettled } }, QUERY_OPTIONS)}
-        columns={[{ title: translate('courier'), flex: 3, renderCell }, ...columns]}
-        getRowKey={({ id }) => id}
-        onRowPress={onRowPress}
-        emptyState={
-          <ListEmptyState
-            search={query.search}
-            illustration="scooter"
-            title={translate(isUnsettled ? 'allSettled' : 'noCouriers')}
-            message={isUnsettled ? undefined : translate('noPartnersHint')}
-          />
-        }
-      />
-    </>
+    <SearchTable
+      search={search}
+      query={usePagedQuery('GET /admin/couriers', { query: { ...search.query, isUnsettled } }, QUERY_OPTIONS)}
+      columns={[{ title: translate('courier'), flex: 3, renderCell }, ...columns]}
+      onRowPress={onRowPress}
+      emptyState={{
+        illustration: 'scooter',
+        title: translate(isUnsettled ? 'allSettled' : 'noCouriers'),
+        message: isUnsettled ? undefined : translate('noPartnersHint'),
+      }}
+    >
+      {children}
+    </SearchTable>
   );
 }

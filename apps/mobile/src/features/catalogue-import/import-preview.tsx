@@ -9,6 +9,7 @@ import { Card, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
+import { formatCount } from '../back-office/format-numbers.ts';
 import { useImportTexts } from './texts.ts';
 
 export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
@@ -20,7 +21,7 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
           key={name}
           minWidth={90}
           label={translate(name)}
-          value={String(result[`${name}Count`])}
+          value={formatCount(result[`${name}Count`])}
           isEmphasized={name !== 'unchanged' && result[`${name}Count`] > 0}
         />
       ))}

@@ -21,7 +21,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { EmptyState, SkeletonRows } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
-import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
+import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
 import { ImportCounts, ImportPreview } from './import-preview.tsx';
 import { useImportTexts } from './texts.ts';
 
@@ -46,13 +46,13 @@ function ImportInstructions(): ReactNode {
         <DownloadButton
           routeKey="GET /merchant/items/template"
           input={input}
-          fileName="template.csv"
+          fileName={translate('templateFile')}
           label={translate('template')}
         />
         <DownloadButton
           routeKey="GET /merchant/items/export"
           input={input}
-          fileName="catalogue.csv"
+          fileName={translate('exportFile')}
           label={translate('export')}
         />
       </Columns>

@@ -1,4 +1,3 @@
-import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
 import { useApiClient } from '../../api/connection.ts';
 import { useUpdateCourierState } from '../../api/courier-state.ts';
@@ -6,12 +5,10 @@ import { buildPositionReport } from '../../api/position-reports.ts';
 import { useServices } from '../../platform/services.ts';
 import { Touchable } from '../../ui/layout.tsx';
 import { SwitchIndicator } from '../../ui/list-row.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
-import { COURIER_TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { useShowErrorToast } from '../../ui/toast.tsx';
-import { useOpenSettingsAction } from '../../ui/use-open-settings-action.ts';
-import { readPosition, useLocationProblem } from './position-reporter.ts';
+import { MAP_PILL_LAYOUT } from './map-pill-layout.ts';
+import { readPosition, useLocationError } from './position-reporter.ts';
 import { useCourierTexts } from './texts.ts';
 
 interface AvailabilityControl {
@@ -25,34 +22,24 @@ export function useAvailabilityControl(): AvailabilityControl {
   const apiClient = useApiClient();
   const showErrorToast = useShowErrorToast();
   const updateState = useUpdateCourierState();
-  const [, setProblem] = useLocationProblem();
+  const [, setLocationError] = useLocationError();
   const [isChanging, setIsChanging] = useState(false);
 
   async function goOnline(): Promise<void> {
     const sample = await readPosition(location);
-    if (typeof sample === 'string') return setProblem(sample);
+    if (typeof sample === 'string') return setLocationError(sample);
     await updateState.mutateAsync({ online: true, ...buildPositionReport(apiClient, sample) });
   }
 
   function setOnline(isOnline: boolean): void {
     setIsChanging(true);
-    setProblem(undefined);
+    setLocationError(undefined);
     const change = isOnline ? goOnline() : updateState.mutateAsync({ online: false });
     void change.catch(showErrorToast).finally(() => setIsChanging(false));
   }
 
   return { setOnline, isChanging };
 }
-
-export const MAP_PILL_LAYOUT = {
-  direction: 'row',
-  gap: 10,
-  paddingX: 16,
-  background: 'raised',
-  radius: 'pill',
-  hasShadow: true,
-  style: { minHeight: COURIER_TOUCH_TARGET_SIZE, flexShrink: 1 },
-} as const;
 
 export function OnlineSwitch({
   isOnline,
@@ -74,15 +61,5 @@ export function OnlineSwitch({
       </Text>
       <SwitchIndicator isOn={isOnline} />
     </Touchable>
-  );
-}
-
-export function LocationNotice(): ReactNode {
-  const translate = useCourierTexts();
-  const openSettingsAction = useOpenSettingsAction();
-  const [problem] = useLocationProblem();
-  if (!problem) return null;
-  return (
-    <Notice tone="danger" icon={LocateOff} message={translate(`location.${problem}`)} action={openSettingsAction} />
   );
 }

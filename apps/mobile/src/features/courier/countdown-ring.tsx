@@ -26,7 +26,7 @@ export function CountdownRing({ startsAt, endsAt }: { startsAt: string; endsAt: 
     <Stack
       role="timer"
       accessible
-      aria-label={translate('secondsLeft', { seconds })}
+      aria-label={translate('secondsLeft', { count: seconds })}
       align="center"
       justify="center"
       style={{ width: RING_SIZE, height: RING_SIZE }}

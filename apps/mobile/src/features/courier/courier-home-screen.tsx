@@ -13,10 +13,12 @@ import { MapScreen } from '../../ui/map-screen.tsx';
 import { QueryPlaceholder, SkeletonRows } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { NotificationNotice } from '../notifications/notification-notice.tsx';
-import { LocationNotice, MAP_PILL_LAYOUT, OnlineSwitch, useAvailabilityControl } from './availability.tsx';
+import { OnlineSwitch, useAvailabilityControl } from './availability.tsx';
 import { CourierMap } from './courier-map.tsx';
 import { useActiveJob, useEarnings, useOffers, useOpenJobId } from './courier-queries.ts';
 import { getRemainingStops } from './job-steps.ts';
+import { LocationNotice } from './location-notice.tsx';
+import { MAP_PILL_LAYOUT } from './map-pill-layout.ts';
 import { OfferActions, OfferPanel } from './offer-panel.tsx';
 import { useCourierTexts } from './texts.ts';
 
@@ -65,7 +67,7 @@ export function CourierHomeScreen(): ReactNode {
   const state = stateQuery.data;
   const jobId = activeJob?.id ?? openJobId;
   const offer = activeJob ? undefined : (offers.find(({ orderId }) => orderId === selectedOrderId) ?? offers[0]);
-  // The displayed offer stays selected, so that a new one never replaces it under the courier's finger.
+  // The displayed offer stays selected, so that a new one never replaces it just before a press.
   if (offer && offer.orderId !== selectedOrderId) setSelectedOrderId(offer.orderId);
 
   useEffect(() => {

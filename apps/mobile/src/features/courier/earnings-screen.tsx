@@ -122,8 +122,8 @@ export function EarningsScreen(): ReactNode {
             <WeekSummary earnings={earnings} />
             <Card>
               <ValueRow
-                label={translate('unpaidBalance')}
-                value={formatMoney(earnings.unpaidBalance, earnings.currency)}
+                label={translate(earnings.unpaidBalance < 0 ? 'debt' : 'unpaidBalance')}
+                value={formatMoney(Math.abs(earnings.unpaidBalance), earnings.currency)}
                 color="text"
               />
               <Divider />

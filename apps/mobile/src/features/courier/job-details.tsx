@@ -1,7 +1,5 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import Banknote from 'lucide-react-native/icons/banknote';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -15,25 +13,11 @@ import { Notice } from '../../ui/notice.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { EmergencyButton } from '../orders/emergency-button.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
+import { CashNotice } from './cash-notice.tsx';
 import { getJobKind, getNextJobStep, getRemainingStops, isBeforePickup } from './job-steps.ts';
 import { useJobTexts } from './job-texts.ts';
 import { JobTypeBadge } from './job-type-badge.tsx';
 import { NextStop } from './next-stop.tsx';
-
-/** What the courier must do about money at the drop-off. */
-export function CashNotice({ order }: { order: Order }): ReactNode {
-  const translate = useJobTexts();
-  const cashAmount = order.cashAmount ?? order.cashToCollect;
-  if (!cashAmount) return <Notice icon={CircleCheck} message={translate('prepaid')} />;
-  const amount = formatMoney(cashAmount, order.currency);
-  return (
-    <Notice
-      tone="highlight"
-      icon={Banknote}
-      message={translate(order.cashAmount ? 'carryCash' : 'collectCash', { amount })}
-    />
-  );
-}
 
 function ReadinessBadge({ order }: { order: Order }): ReactNode {
   const translate = useJobTexts();

@@ -16,7 +16,6 @@ import { BackButton, Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ChatButton } from '../chat/chat-button.tsx';
-import { LocationNotice, MAP_PILL_LAYOUT } from './availability.tsx';
 import { CourierMap } from './courier-map.tsx';
 import { useActiveJob, useOpenJobId } from './courier-queries.ts';
 import { PrimaryJobAction, SecondaryJobActions } from './job-actions.tsx';
@@ -24,6 +23,8 @@ import { JobDetails } from './job-details.tsx';
 import { findJobOutcome, JobOutcomeView } from './job-outcome.tsx';
 import { getRemainingStops } from './job-steps.ts';
 import { useJobTexts } from './job-texts.ts';
+import { LocationNotice } from './location-notice.tsx';
+import { MAP_PILL_LAYOUT } from './map-pill-layout.ts';
 import { useJobWrites } from './use-job-step.ts';
 
 export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode {

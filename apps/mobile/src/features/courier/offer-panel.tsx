@@ -39,7 +39,7 @@ function OfferStops({ offer }: { offer: Offer }): ReactNode {
   const nowMs = useServerTimeMs();
   const { hasPickupLeg, hasMerchantStep } = ORDER_TYPE_TRAITS[offer.type];
   const readyAtMs = Date.parse(offer.readyAt);
-  const approach = translate('distanceAway', { distance: formatDistance(offer.pickupDistanceKm) });
+  const pickupDistance = translate('distanceAway', { distance: formatDistance(offer.pickupDistanceKm) });
   const readiness =
     hasMerchantStep && readyAtMs > nowMs && translate('readyIn', { minutes: countMinutesUntil(readyAtMs, nowMs) });
   const cashLabel = translate('collectCash', { amount: formatMoney(offer.cashToCollect, offer.currency) });
@@ -49,13 +49,13 @@ function OfferStops({ offer }: { offer: Offer }): ReactNode {
         <ListRow
           icon={hasMerchantStep ? Store : CircleDot}
           title={offer.pickup.text}
-          subtitle={joinDetails(approach, readiness)}
+          subtitle={joinDetails(pickupDistance, readiness)}
         />
       )}
       <ListRow
         icon={MapPin}
         title={offer.dropoff.text}
-        subtitle={hasPickupLeg ? formatDistance(offer.tripDistanceKm) : approach}
+        subtitle={hasPickupLeg ? formatDistance(offer.tripDistanceKm) : pickupDistance}
         trailing={offer.cashToCollect > 0 && <Badge tone="highlight" label={cashLabel} />}
       />
     </Stack>

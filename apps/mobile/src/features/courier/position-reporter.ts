@@ -9,13 +9,13 @@ import { useDraft } from '../../state/drafts.ts';
 import { useUser } from '../../state/session.ts';
 import { useBackgroundLocation } from './use-background-location.ts';
 
-type LocationProblem = 'denied' | 'unavailable';
+type LocationError = 'denied' | 'unavailable';
 
-export function useLocationProblem(): [LocationProblem | null, (problem: LocationProblem | undefined) => void] {
-  return useDraft<LocationProblem | null>('locationProblem', null);
+export function useLocationError(): [LocationError | null, (locationError: LocationError | undefined) => void] {
+  return useDraft<LocationError | null>('locationProblem', null);
 }
 
-export async function readPosition(location: LocationService): Promise<DevicePosition | LocationProblem> {
+export async function readPosition(location: LocationService): Promise<DevicePosition | LocationError> {
   try {
     return (await location.requestPermission()) ? await location.getCurrentPosition() : 'denied';
   } catch {
@@ -30,7 +30,7 @@ export async function readPosition(location: LocationService): Promise<DevicePos
 function samplePositions(
   location: LocationService,
   intervalMs: number,
-  listener: (sample: DevicePosition | LocationProblem) => void,
+  listener: (sample: DevicePosition | LocationError) => void,
 ): () => void {
   let isStopped = false;
   let watchedPosition: DevicePosition | undefined;
@@ -63,20 +63,20 @@ export function PositionReporter(): null {
   const connection = useConnection();
   const isInForeground = useIsInForeground();
   const updateState = useUpdateCourierState();
-  const [problem, setProblem] = useLocationProblem();
+  const [locationError, setLocationError] = useLocationError();
   const state = useLiveCourierState(useUser().id);
   const jobs = useActiveOrders('courier').data?.items;
   const hasJob = Boolean(jobs?.length);
   useBackgroundLocation(state && jobs && state.online && hasJob);
   const isReporting = useIsOnline() && state !== undefined && (state.online || hasJob);
 
-  const handleSample = useEffectEvent((sample: DevicePosition | LocationProblem) => {
+  const handleSample = useEffectEvent((sample: DevicePosition | LocationError) => {
     if (typeof sample === 'string') {
-      setProblem(sample);
+      setLocationError(sample);
       if (sample === 'denied' && state?.online) updateState.mutate({ online: false });
       return;
     }
-    if (problem) setProblem(undefined);
+    if (locationError) setLocationError(undefined);
     // In the background, a phone reports through its location task.
     if (isInForeground || !backgroundLocation) void sendPosition(connection, sample);
   });

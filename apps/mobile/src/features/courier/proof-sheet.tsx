@@ -12,12 +12,12 @@ import { Button } from '../../ui/button.tsx';
 import { FormCodeField } from '../../ui/code-field.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { FormPhotoField } from '../../ui/photo-field.tsx';
 import { useIsInDoublePressWindow } from '../../ui/open-sheets.ts';
+import { FormPhotoField } from '../../ui/photo-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
-import { CashNotice } from './job-details.tsx';
+import { CashNotice } from './cash-notice.tsx';
 import { useJobTexts } from './job-texts.ts';
 import { useJobStep } from './use-job-step.ts';
 

@@ -15,7 +15,7 @@ import { QueryContent } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
-import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
+import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
 import { useOwnSections } from './catalogue-queries.ts';
 import { ItemTable } from './item-table.tsx';
 import { useCatalogueTexts } from './texts.ts';
@@ -69,7 +69,8 @@ export function CatalogueScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isWideLayout = useIsWideLayout();
   const merchantQuery = useOwnMerchant();
-  const sections = useOwnSections().data ?? NO_SECTIONS;
+  const sectionsQuery = useOwnSections();
+  const sections = sectionsQuery.data ?? NO_SECTIONS;
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const [requestedSectionId, setRequestedSectionId] = useState<string>();
@@ -83,7 +84,7 @@ export function CatalogueScreen(): ReactNode {
       width="wide"
       isScrollable={false}
       title={translate('catalogue')}
-      subtitle={translate('itemCount', { count: itemCount })}
+      subtitle={sectionsQuery.data && translate('itemCount', { count: itemCount })}
       headerActions={
         <Row gap={8}>
           <HeaderButton

@@ -1,5 +1,6 @@
 import type { Currency } from '@superapp/domain/countries.ts';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { showTab, useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Columns } from '../../ui/columns.tsx';
@@ -12,11 +13,15 @@ import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder, type QueryState } from '../../ui/states.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useShowErrorToast, useShowToast } from '../../ui/toast.tsx';
-import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
+import { FormSwitchField } from '../back-office/setting-fields.tsx';
+import { applyChanges } from '../own-merchant/apply-changes.ts';
+import { ImageField } from '../own-merchant/image-field.tsx';
+import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
 import { useCatalogueWrite, useSetInStock } from './catalogue-commands.ts';
 import { useOwnItem } from './catalogue-queries.ts';
-import { AgeRestrictionField, ItemImageField, OptionGroupsField, SectionField } from './item-fields.tsx';
+import { OptionGroupsField } from './option-groups-field.tsx';
 import { BLANK_ITEM, type OwnItem } from './pending-changes.ts';
+import { SectionField } from './section-field.tsx';
 import { useCatalogueTexts } from './texts.ts';
 import { useItemForm } from './use-item-form.ts';
 
@@ -33,6 +38,7 @@ function ItemEditor({ title, item, currency }: { title: string; item: OwnItem; c
     showTab(navigation, 'Catalogue');
   });
   const { control } = form;
+  const { field: imageId } = useController({ control, name: 'imageId' });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -65,7 +71,11 @@ function ItemEditor({ title, item, currency }: { title: string; item: OwnItem; c
           <SectionField control={control} />
         </>
         <>
-          <ItemImageField control={control} item={item} />
+          <ImageField
+            label={translate('photo')}
+            imageUrl={applyChanges(item, { imageId: imageId.value }).imageUrl}
+            onChange={imageId.onChange}
+          />
           <Card gap={0} paddingY={4}>
             {item.id ? (
               <ChoiceRow
@@ -76,7 +86,12 @@ function ItemEditor({ title, item, currency }: { title: string; item: OwnItem; c
                 onPress={() => setInStock(item, !item.inStock)}
               />
             ) : null}
-            <AgeRestrictionField control={control} />
+            <FormSwitchField
+              control={control}
+              name="ageRestricted"
+              label={translate('ageRestricted')}
+              hint={translate('ageRestrictedHint')}
+            />
           </Card>
         </>
       </Columns>

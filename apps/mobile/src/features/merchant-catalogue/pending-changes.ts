@@ -4,8 +4,7 @@ import { moveSection } from '@superapp/domain/sections.ts';
 import type { QueuedWrite } from '../../api/queued-write.ts';
 import { applyChanges } from '../own-merchant/apply-changes.ts';
 
-/** Lays the writes that the server has not applied yet over its data, so that an edit shows at once. */
-
+/** The optimistic update of the section list for a queued `write`. */
 export function applySectionWrite(sections: OwnSection[], write: QueuedWrite): OwnSection[] {
   switch (write.routeKey) {
     case 'POST /merchant/sections': {
@@ -44,6 +43,7 @@ export const BLANK_ITEM: OwnItem = {
   options: [],
 };
 
+/** The optimistic update of an item list for a queued `write`. */
 export function applyItemWrite(items: OwnItem[], write: QueuedWrite): OwnItem[] {
   const writeStatus = write.status;
   switch (write.routeKey) {

@@ -29,7 +29,7 @@ function convertToInput(item: OwnItem): ItemInput {
   return { sectionId, name, description, ageRestricted, groups, price: item.id ? formatDecimalAmount(item.price) : '' };
 }
 
-/** An item without an id is new. Only changed fields are sent, so that a colleague's other edits survive. */
+/** An item without an id is new. Only changed fields are sent, so that concurrent edits of other fields are kept. */
 export function useItemForm(
   item: OwnItem,
   currency: Currency,

@@ -1,12 +1,12 @@
 import type { Payment } from '@superapp/domain/contract/payments.ts';
 import type { CountryCode } from '@superapp/domain/countries.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
-import { IconButton } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
+import { RefundButton } from '../back-office/refund-button.tsx';
+import { useBackOfficeTexts } from '../back-office/texts.ts';
 import { useCounterTexts } from './texts.ts';
 
 interface PaymentRowProps {
@@ -17,12 +17,13 @@ interface PaymentRowProps {
 
 export function PaymentRow({ payment, country, onRefund }: PaymentRowProps): ReactNode {
   const translate = useCounterTexts();
+  const translateBackOffice = useBackOfficeTexts();
   const { formatDayAndTime } = useTimeFormatters(country);
   const { number, capturedAmount, refundedAmount, currency } = payment;
   const isFullyRefunded = refundedAmount >= capturedAmount;
-  const refundLabel = translate(isFullyRefunded ? 'refunded' : 'partlyRefunded', {
-    amount: formatMoney(refundedAmount, currency),
-  });
+  const refundLabel = isFullyRefunded
+    ? translate('refunded')
+    : translateBackOffice('refundedAmount', { amount: formatMoney(refundedAmount, currency) });
   return (
     <ListRow
       title={payment.customerName}
@@ -37,12 +38,7 @@ export function PaymentRow({ payment, country, onRefund }: PaymentRowProps): Rea
           >
             {formatMoney(capturedAmount, currency)}
           </Text>
-          <IconButton
-            icon={Undo2}
-            label={translate('refundTitle', { number })}
-            isDisabled={isFullyRefunded}
-            onPress={onRefund}
-          />
+          <RefundButton payment={payment} onPress={onRefund} />
         </>
       }
     />

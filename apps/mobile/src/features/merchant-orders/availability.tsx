@@ -11,7 +11,7 @@ import { Stack } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TONES } from '../../ui/theme.ts';
-import { useUpdateMerchant } from '../own-merchant/own-merchant.tsx';
+import { useUpdateMerchant } from '../own-merchant/own-merchant.ts';
 import { useMerchantOrderTexts } from './texts.ts';
 
 const AVAILABILITY_TONES = { open: TONES.primary, paused: TONES.highlight, closed: TONES.neutral };

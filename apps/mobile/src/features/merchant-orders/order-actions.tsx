@@ -1,56 +1,39 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
-import { LIMITS } from '@superapp/domain/limits.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import { isOrderActionAllowed } from '@superapp/domain/order-transitions.ts';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useOrderCommand } from '../../api/orders.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
-import { Button, IconButton } from '../../ui/button.tsx';
-import { Chip } from '../../ui/chips.tsx';
+import { Button } from '../../ui/button.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
-import { RejectSheet } from './reject-sheet.tsx';
+import { ReasonSheet } from '../back-office/reason-sheet.tsx';
+import { PreparationTimePicker } from './preparation-time-picker.tsx';
 import { RemoveLineSheet } from './remove-line-sheet.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
 
-const SHORTER_STEP_MINUTES = 5;
-const LONGER_STEP_MINUTES = 10;
+const COMMON_REASON_KEYS = ['reasonOutOfStock', 'reasonBusy', 'reasonClosing'] as const;
 
-interface PreparationTimePickerProps {
-  usualMinutes: number;
-  value: number;
-  onChange: (minutes: number) => void;
-}
-
-/** Offers a shorter, the usual and a longer time. The button extends the longer one. */
-function PreparationTimePicker({ usualMinutes, value, onChange }: PreparationTimePickerProps): ReactNode {
-  const label = useMerchantOrderTexts()('preparationTime');
-  const translateCommon = useCommonTexts();
-  const longerMinutes = Math.max(value, usualMinutes + LONGER_STEP_MINUTES);
-  const extendedMinutes = longerMinutes + LONGER_STEP_MINUTES;
-  const choices = [usualMinutes - SHORTER_STEP_MINUTES, usualMinutes, longerMinutes].filter(
-    (minutes) => minutes >= 0 && minutes <= LIMITS.preparationMinutes,
-  );
+function RejectButton({ order }: { order: Order }): ReactNode {
+  const translate = useMerchantOrderTexts();
+  const [isOpen, setIsOpen] = useState(false);
+  const rejectOrder = useOrderCommand('POST /orders/{orderId}/reject');
   return (
-    <Row role="radiogroup" aria-label={label} wrap style={{ columnGap: 4 }}>
-      {choices.map((minutes) => (
-        <Chip
-          key={minutes}
-          label={translateCommon('minutes', { minutes })}
-          isSelected={minutes === value}
-          onPress={() => onChange(minutes)}
+    <>
+      <Button variant="secondary" size="small" label={translate('reject')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ReasonSheet
+          title={translate('rejectTitle', { number: order.number })}
+          message={translate('rejectMessage')}
+          confirmLabel={translate('rejectConfirm')}
+          draftKey={`rejection.${order.id}`}
+          commonReasons={COMMON_REASON_KEYS.map((key) => translate(key))}
+          onSubmit={(body) => rejectOrder.mutateAsync({ params: { orderId: order.id }, body })}
+          onClose={() => setIsOpen(false)}
         />
-      ))}
-      <IconButton
-        icon={Plus}
-        variant="plain"
-        label={translateCommon('increase', { label })}
-        isDisabled={extendedMinutes > LIMITS.preparationMinutes}
-        onPress={() => onChange(extendedMinutes)}
-      />
-    </Row>
+      )}
+    </>
   );
 }
 
@@ -58,7 +41,6 @@ export function ResponseActions({ order }: { order: Order }): ReactNode {
   const translate = useMerchantOrderTexts();
   const translateCommon = useCommonTexts();
   const [preparationMinutes, setPreparationMinutes] = useState(order.preparationMinutes);
-  const [isRejecting, setIsRejecting] = useState(false);
   const acceptOrder = useOrderCommand('POST /orders/{orderId}/accept', { onError: useShowErrorToast() });
   return (
     <>
@@ -75,7 +57,7 @@ export function ResponseActions({ order }: { order: Order }): ReactNode {
       />
       <Row gap={8} wrap>
         <Stack style={{ flexGrow: 1 }}>
-          <Button variant="secondary" size="small" label={translate('reject')} onPress={() => setIsRejecting(true)} />
+          <RejectButton order={order} />
         </Stack>
         <Stack style={{ flexGrow: 6 }}>
           <Button
@@ -86,7 +68,6 @@ export function ResponseActions({ order }: { order: Order }): ReactNode {
           />
         </Stack>
       </Row>
-      {isRejecting && <RejectSheet order={order} onClose={() => setIsRejecting(false)} />}
     </>
   );
 }

@@ -46,7 +46,7 @@ function CourierStatus({ order }: { order: Order }): ReactNode {
   const { courier, pickup } = order;
   if (!courier) return <Text variant="caption">{translate('findingCourier')}</Text>;
 
-  function describeApproach(): string {
+  function describeCourierEta(): string {
     if (order.arrivedAtPickupAt) return translate('courierWaiting');
     const point = getCourierPoint(state);
     const isPositionRecent = nowMs - Date.parse(state?.updatedAt ?? '') <= POSITION_DELAYED_AGE_MS;
@@ -59,7 +59,7 @@ function CourierStatus({ order }: { order: Order }): ReactNode {
   return (
     <Stack>
       <Text variant="captionStrong" color={order.arrivedAtPickupAt ? 'primary' : 'text'} aria-live="polite">
-        {describeApproach()}
+        {describeCourierEta()}
       </Text>
       <Text variant="caption">
         {joinDetails(courier.name, translateCommon(`vehicleClass.${courier.vehicle.class}`), courier.vehicle.plate)}

@@ -5,20 +5,14 @@ import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Divider, Stack } from '../../ui/layout.tsx';
-import { ListRow, ValueRow } from '../../ui/list-row.tsx';
-import { Notice } from '../../ui/notice.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
-import { OrderLines } from '../orders/order-lines.tsx';
 import { useOrderStatusLabel } from '../orders/use-order-status-label.ts';
+import { isPaidCancellation, PastOrderSheet } from './past-order-sheet.tsx';
 import { useMerchantOrderTexts } from './texts.ts';
-
-function isPaidCancellation({ status, readyAt }: Order): boolean {
-  return status === 'cancelled' && readyAt !== null;
-}
 
 function PastOrderRow({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {
   const translate = useMerchantOrderTexts();
@@ -38,29 +32,6 @@ function PastOrderRow({ order, onPress }: { order: Order; onPress: () => void })
       }
       onPress={onPress}
     />
-  );
-}
-
-function PastOrderSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
-  const translate = useMerchantOrderTexts();
-  const getStatusLabel = useOrderStatusLabel();
-  const { formatDayAndTime } = useTimeFormatters(order.country);
-  return (
-    <Sheet title={translate('orderLabel', { number: order.number })} onClose={onClose}>
-      {isPaidCancellation(order) && <Notice tone="primary" message={translate('stillPaidNotice')} />}
-      {order.cancelReason === 'merchant_timeout' && (
-        <Notice message={translate('timedOutNotice', { number: order.number })} />
-      )}
-      <Stack gap={8}>
-        <ValueRow label={translate('status')} value={getStatusLabel(order)} />
-        {order.cancelNote ? <ValueRow label={translate('reason')} value={order.cancelNote} /> : null}
-        {order.customerName ? <ValueRow label={translate('customer')} value={order.customerName} /> : null}
-        <ValueRow label={translate('date')} value={formatDayAndTime(order.createdAt)} />
-      </Stack>
-      <Divider />
-      <OrderLines order={order} />
-      <ValueRow label={translate('subtotal')} value={formatMoney(order.subtotal, order.currency)} isEmphasized />
-    </Sheet>
   );
 }
 

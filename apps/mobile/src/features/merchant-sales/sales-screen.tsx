@@ -10,13 +10,14 @@ import { BarChart } from '../../ui/bar-chart.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Columns } from '../../ui/columns.tsx';
 import { DateRangePicker, useDateRange, useFormatDate } from '../../ui/date-range-picker.tsx';
-import { FigureCard } from '../../ui/figure-card.tsx';
-import { Card, Divider, Row } from '../../ui/layout.tsx';
+import { Card, Divider } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState, QueryContent } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
-import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
+import { FigureRow } from '../back-office/figure-row.tsx';
+import { formatCount } from '../back-office/format-numbers.ts';
+import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
 import { useSalesTexts } from './texts.ts';
 
 const TOTAL_NAMES = ['openingBalance', 'sales', 'commission', 'cashback', 'refunds', 'payouts'] as const;
@@ -24,19 +25,21 @@ const TOTAL_NAMES = ['openingBalance', 'sales', 'commission', 'cashback', 'refun
 function SalesFigures({ report: { days, totals, balance, currency } }: { report: SalesReport }): ReactNode {
   const translate = useSalesTexts();
   return (
-    <Row wrap gap={12} align="stretch">
-      <FigureCard label={translate('sales')} value={formatMoney(totals.sales, currency)} />
-      <FigureCard label={translate('orders')} value={String(sumAmounts(days.map((day) => day.orderCount)))} />
-      <FigureCard
-        label={translate('counterPayments')}
-        value={String(sumAmounts(days.map((day) => day.counterPaymentCount)))}
-      />
-      <FigureCard
-        isEmphasized
-        label={translate(balance < 0 ? 'owedByYou' : 'owedToYou')}
-        value={formatMoney(Math.abs(balance), currency)}
-      />
-    </Row>
+    <FigureRow
+      figures={[
+        { label: translate('sales'), value: formatMoney(totals.sales, currency) },
+        { label: translate('orders'), value: formatCount(sumAmounts(days.map((day) => day.orderCount))) },
+        {
+          label: translate('counterPayments'),
+          value: formatCount(sumAmounts(days.map((day) => day.counterPaymentCount))),
+        },
+        {
+          label: translate(balance < 0 ? 'owedByYou' : 'owedToYou'),
+          value: formatMoney(Math.abs(balance), currency),
+          isEmphasized: true,
+        },
+      ]}
+    />
   );
 }
 

@@ -13,7 +13,7 @@ import { DateRangePicker } from '../../ui/date-range-picker.tsx';
 import { DownloadButton } from '../../ui/file-transfer.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState, QueryContent } from '../../ui/states.tsx';
-import { useOwnMerchant } from '../own-merchant/own-merchant.tsx';
+import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
 import { useSalesTexts } from './texts.ts';
 
 function StatementTable({
@@ -65,7 +65,7 @@ export function StatementScreen({ route: { params: range }, navigation }: Screen
         <DownloadButton
           routeKey="GET /merchant/statement/export"
           input={{ query: { ...range, language: useLanguage() } }}
-          fileName={`statement-${range.from}-${range.to}.csv`}
+          fileName={translate('statementFile', { ...range })}
         />
       }
     >

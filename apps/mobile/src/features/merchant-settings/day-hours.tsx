@@ -1,72 +1,20 @@
 import { LIMITS } from '@superapp/domain/limits.ts';
-import {
-  ALL_DAY,
-  DAYS_FROM_MONDAY,
-  isAllDay,
-  type TimeInterval,
-  type Weekday,
-} from '@superapp/domain/opening-hours.ts';
+import { ALL_DAY, isAllDay, type TimeInterval, type Weekday } from '@superapp/domain/opening-hours.ts';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chips.tsx';
-import { Card, Divider, Row, Stack } from '../../ui/layout.tsx';
+import { Card, Row } from '../../ui/layout.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useHoursTexts } from '../opening-hours/texts.ts';
 import { useFormatTimeOfDay } from '../opening-hours/weekly-hours.tsx';
+import { CopyHoursSheet } from './copy-hours-sheet.tsx';
 import { useSettingsTexts } from './texts.ts';
 import { TimeField } from './time-field.tsx';
 
 const DAYTIME: TimeInterval = { open: '08:00', close: '17:00' };
 const EVENING: TimeInterval = { open: '18:00', close: '22:00' };
-
-function CopySheet({
-  sourceDay,
-  onCopy,
-  onClose,
-}: {
-  sourceDay: Weekday;
-  onCopy: (days: Weekday[]) => void;
-  onClose: () => void;
-}): ReactNode {
-  const translate = useSettingsTexts();
-  const translateHours = useHoursTexts();
-  const otherDays = DAYS_FROM_MONDAY.filter((day) => day !== sourceDay);
-  const [days, setDays] = useState(otherDays);
-  const areAllSelected = days.length === otherDays.length;
-  function copyHours(): void {
-    onClose();
-    onCopy(days);
-  }
-  return (
-    <Sheet
-      title={translate('copyTitle')}
-      onClose={onClose}
-      footer={<Button label={translate('copyConfirm')} onPress={copyHours} />}
-    >
-      <Stack>
-        <ChoiceRow
-          role="checkbox"
-          title={translate('otherDays')}
-          isSelected={areAllSelected}
-          onPress={() => setDays(areAllSelected ? [] : otherDays)}
-        />
-        <Divider />
-        {otherDays.map((day) => (
-          <ChoiceRow
-            key={day}
-            role="checkbox"
-            title={translateHours(`day.${day}`)}
-            isSelected={days.includes(day)}
-            onPress={() => setDays(days.includes(day) ? days.filter((other) => other !== day) : [...days, day])}
-          />
-        ))}
-      </Stack>
-    </Sheet>
-  );
-}
 
 interface DayHoursProps {
   day: Weekday;
@@ -104,7 +52,7 @@ export function DayHours({ day, intervals, onChange }: DayHoursProps): ReactNode
             icon={Trash}
             variant="plain"
             label={translate('removeInterval', { open: formatTimeOfDay(open), close: formatTimeOfDay(close) })}
-            onPress={replaceInterval}
+            onPress={() => replaceInterval()}
           />
         )}
       </Row>
@@ -143,7 +91,11 @@ export function DayHours({ day, intervals, onChange }: DayHoursProps): ReactNode
         </Row>
       )}
       {isCopying && (
-        <CopySheet sourceDay={day} onCopy={(days) => onChange(days, intervals)} onClose={() => setIsCopying(false)} />
+        <CopyHoursSheet
+          sourceDay={day}
+          onCopy={(days) => onChange(days, intervals)}
+          onClose={() => setIsCopying(false)}
+        />
       )}
     </Card>
   );

@@ -10,7 +10,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { useHoursTexts } from '../opening-hours/texts.ts';
-import { useOwnMerchant, useUpdateMerchant } from '../own-merchant/own-merchant.tsx';
+import { useOwnMerchant, useUpdateMerchant } from '../own-merchant/own-merchant.ts';
 import { DayHours } from './day-hours.tsx';
 import { useSettingsTexts } from './texts.ts';
 

@@ -1,7 +1,5 @@
 import type { OwnMerchant } from '@superapp/domain/contract/merchant-counter.ts';
-import { createOptionalTextRule } from '@superapp/domain/field-rules.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
-import Joi from 'joi';
 import UserIcon from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
@@ -9,52 +7,19 @@ import { joinDetails } from '../../i18n/formatters.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Columns } from '../../ui/columns.tsx';
-import { FormTextField } from '../../ui/form-fields.tsx';
 import { Card, Divider } from '../../ui/layout.tsx';
 import { ChoiceRow, ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { QueryContent } from '../../ui/states.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
-import { SubmitButton } from '../../ui/submit-button.tsx';
-import { useAppForm } from '../../ui/use-app-form.ts';
 import { WeeklyHours } from '../opening-hours/weekly-hours.tsx';
 import { ImageField } from '../own-merchant/image-field.tsx';
-import { useOwnMerchant, useUpdateMerchant } from '../own-merchant/own-merchant.tsx';
+import { useOwnMerchant, useUpdateMerchant } from '../own-merchant/own-merchant.ts';
+import { DescriptionSheet } from './description-sheet.tsx';
 import { useSettingsTexts } from './texts.ts';
 
 const PREPARATION_STEP_MINUTES = 5;
-const DESCRIPTION_SCHEMA = Joi.object<{ description: string }>({
-  description: createOptionalTextRule(LIMITS.descriptionLength).default(''),
-});
-
-function DescriptionSheet({ description, onClose }: { description: string; onClose: () => void }): ReactNode {
-  const translate = useSettingsTexts();
-  const translateCommon = useCommonTexts();
-  const updateMerchant = useUpdateMerchant(translate('description'), onClose);
-  const form = useAppForm({
-    schema: DESCRIPTION_SCHEMA,
-    defaultValues: { description },
-    draftKey: 'merchantDescription',
-    onSubmit: (body) => updateMerchant.mutateAsync({ body }),
-  });
-  return (
-    <Sheet
-      title={translate('description')}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={translateCommon('save')} />}
-    >
-      <FormTextField
-        control={form.control}
-        name="description"
-        label={translate('descriptionHint')}
-        multiline
-        autoFocus
-      />
-    </Sheet>
-  );
-}
 
 function OrderSettings({ merchant: { paused, preparationMinutes } }: { merchant: OwnMerchant }): ReactNode {
   const translate = useSettingsTexts();

@@ -1,13 +1,9 @@
 import type { OwnMerchant } from '@superapp/domain/contract/merchant-counter.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
-import type { ReactNode } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
 import { useQueuedMutation, useQueuedWrites, type QueuedMutation } from '../../api/queued-mutations.ts';
 import type { QueuedWrite } from '../../api/queued-write.ts';
-import { CatalogueImage } from '../../ui/images.tsx';
-import { Row } from '../../ui/layout.tsx';
 import type { QueryState } from '../../ui/states.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { applyChanges } from './apply-changes.ts';
 
@@ -34,20 +30,4 @@ export function useUpdateMerchant(label: string, onSuccess?: () => void): Queued
     onSuccess,
     onError: useShowErrorToast(),
   });
-}
-
-export function MerchantSidebarHeader(): ReactNode {
-  const merchant = useOwnMerchant().data;
-  return (
-    <Row gap={12}>
-      <CatalogueImage
-        imageUrl={merchant?.imageUrl ?? null}
-        fallback="store"
-        style={{ width: 40, height: 40, borderRadius: 12 }}
-      />
-      <Text variant="label" flex={1} numberOfLines={2}>
-        {merchant?.name}
-      </Text>
-    </Row>
-  );
 }
