@@ -2,6 +2,7 @@ import { LIMITS } from '@superapp/domain/limits.ts';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { runConcurrently, setUpServer } from '../support/set-up-server.ts';
@@ -149,7 +150,8 @@ test('one bad row imports nothing, and every error has its row and column', asyn
 
 /** In the central directory of a zip file, the decompressed size of an entry starts 22 bytes before its name. */
 async function createWorkbookWithDeclaredSize(worksheetBytes) {
-  const file = await createWorkbook(WORKBOOK_ROWS);
+  // The incompressible padding keeps the declared size within DEFLATE's maximum ratio.
+  const file = Buffer.from(await editWorksheet((xml) => xml + randomBytes(100_000).toString('hex')));
   file.writeUInt32LE(worksheetBytes, file.lastIndexOf('xl/worksheets/sheet1.xml') - 22);
   return file;
 }
@@ -180,7 +182,7 @@ test.each([
   ['too many bytes', () => Buffer.alloc(LIMITS.spreadsheetBytes + 1), 'payload_too_large'],
   [
     'a workbook above the decompressed limit',
-    () => createWorkbookWithDeclaredSize(LIMITS.spreadsheetDecompressedBytes + 1),
+    () => createWorkbookWithDeclaredSize(LIMITS.spreadsheetDecompressedBytes),
     'spreadsheet_too_large',
   ],
   [

@@ -24,7 +24,7 @@ async function drawImage(format: ImageFormat, emoji: string, index: number): Pro
   const content = await sharp(createEmojiSvg(emoji, emojiSize))
     .flatten({ background })
     .extend({ top: marginY, bottom: marginY, left: marginX, right: marginX, background })
-    .webp({ quality: 90, effort: 2 })
+    .webp({ quality: 90, effort: 0 })
     .toBuffer();
   return { id: getImageId(format, emoji), content };
 }

@@ -16,7 +16,7 @@ const ACCEPT_DELAY_TICKS = 4;
 const LEG_DURATION_TICKS = { toPickup: 28, toDropoff: 48 };
 const MIN_DISTANCE_PER_TICK_KM = 0.015;
 /** In real time. A sped-up simulation moves on every tick, but does not report every position. */
-const MIN_REPORT_INTERVAL_MS = 400;
+const MIN_REPORT_INTERVAL_MS = 700;
 const STOP_DURATION_TICKS = 6;
 const ARRIVAL_RADIUS_KM = 0.001;
 /** The part of an errand's maximum that the purchase costs. */
