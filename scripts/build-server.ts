@@ -8,6 +8,9 @@ const BUNDLED_WORKSPACES = ['apps/server', 'packages/domain'];
 /** Each consists of hundreds of modules, whose separate loading costs start-up time and memory. */
 const BUNDLED_LIBRARIES = ['typebox', 'kysely', 'libphonenumber-js'];
 
+/** By default, V8 lets the heap grow to four times its live size before a full collection. */
+export const SERVER_NODE_FLAGS = ['--heap-growing-percent=25'];
+
 interface Lockfile {
   packages: Record<string, { dependencies?: Record<string, string>; engines?: object; link?: boolean }>;
 }
@@ -47,7 +50,7 @@ export async function writeServerManifest(outputDirectory: string): Promise<void
   const { packages } = await readJson<Lockfile>('package-lock.json');
   const dependencies = await listDependencies();
   const scripts = {
-    start: 'node main.js',
+    start: ['node', ...SERVER_NODE_FLAGS, 'main.js'].join(' '),
     'create-admin': 'node main.js create-admin',
     'verify-ledger': 'node main.js verify-ledger',
   };

@@ -52,6 +52,15 @@ test.each([
   expect(body.message).not.toContain(value);
 });
 
+test('accepts a retry of the tenth card, and refuses an eleventh', async () => {
+  const user = await server.createUser();
+  const addCard = (index) =>
+    send(user, 'POST /cards', { body: { number: '4242424242424242', expiry: `12/${30 + index}`, cvc: '123' } });
+  await runConcurrently(10, addCard);
+  expect([(await addCard(9)).code, (await addCard(10)).code]).toEqual(['ok', 'limit_reached']);
+  expect((await call(user, 'GET /cards')).items).toHaveLength(10);
+});
+
 test("refuses another user's card", async () => {
   const { cardId } = await server.createCustomer();
   expect(

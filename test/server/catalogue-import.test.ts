@@ -112,7 +112,7 @@ test('absent columns keep their values, and changed options keep their ids', asy
   ]);
 });
 
-test('one bad row imports nothing, and every error has its row and column', async () => {
+test('one invalid row imports nothing, and every error has its row and column', async () => {
   const staff = await createStaff();
   const content = [
     'Menú',

@@ -1,7 +1,7 @@
 import { Item } from '@superapp/domain/contract/catalogue.ts';
 import { expect, test } from 'vitest';
 import { CITY_CENTER, createDailyHours, createPlace } from '../support/fixture-values.ts';
-import { setUpServer } from '../support/set-up-server.ts';
+import { runConcurrently, setUpServer } from '../support/set-up-server.ts';
 
 const server = await setUpServer();
 const { call, send } = server;
@@ -107,4 +107,10 @@ test('answers 304 until a price, the stock or the permission changes, whichever 
   expect(Object.keys(body.items[0]).sort()).toEqual(Object.keys(Item.properties).sort());
   await server.updateRow('merchants', merchant.id, { status: 'suspended' });
   expect((await requestPage(headers.etag)).code).toBe('merchant_not_found');
+});
+
+test('lists 20 usable promotions, however many earlier ones are exhausted', async () => {
+  await server.createOrder({ type: 'ride', promoCode: (await server.createPromotion({ maxTotalUses: 1 })).code });
+  await runConcurrently(21, () => server.createPromotion());
+  expect((await call(customer, 'GET /promotions')).items).toHaveLength(20);
 });

@@ -89,8 +89,8 @@ test('pushes an offer with the fee and the neighbourhood, but not the address', 
   );
 });
 
-test('offers nothing to offline, silent, suspended, out-of-zone or busy couriers, or for their own order', async () => {
-  const silentCourier = await createCourierAt(0);
+test('offers nothing to offline, stale, suspended, out-of-zone or busy couriers, or for their own order', async () => {
+  const staleCourier = await createCourierAt(0);
   server.clock.advanceTime(91 * SECOND_MS);
   const suspendedCourier = await createCourierAt(0);
   await server.updateRow('users', suspendedCourier.id, { suspended: true });
@@ -112,7 +112,7 @@ test('offers nothing to offline, silent, suspended, out-of-zone or busy couriers
   expect(await listRecipientIds()).toEqual([]);
   await dispatchAfter(6 * MINUTE_MS);
   await dispatchAfter(3 * MINUTE_MS);
-  expect(await listRecipientIds()).toEqual([silentCourier.id]);
+  expect(await listRecipientIds()).toEqual([staleCourier.id]);
 });
 
 test.each([

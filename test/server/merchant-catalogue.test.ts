@@ -80,7 +80,7 @@ test.each([
   expect(body).toMatchObject({ code: 'invalid_input', details: { field: 'optionGroups' } });
 });
 
-test("a chosen id or section of another merchant is refused and leaves that merchant's item alone", async () => {
+test("a chosen id or section of another merchant is refused and leaves that merchant's item unchanged", async () => {
   const [own, other] = await Promise.all([server.createMerchant(), server.createMerchant()]);
   const body = { sectionId: own.items[0].sectionId, name: 'Nuevo', price: 1 };
   const [{ id, sectionId }] = other.items;

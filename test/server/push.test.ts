@@ -25,7 +25,7 @@ beforeEach(() => {
 });
 
 const createErrorStatus = (error) => ({ status: 'error', message: error, details: { error } });
-const takeRequestBodies = () => expo.requests.splice(0).map(({ body }) => JSON.parse(body));
+const drainRequestBodies = () => expo.requests.splice(0).map(({ body }) => JSON.parse(body));
 const sendToTokens = (pushTokens) =>
   notifier.sendNotifications([
     { userId: 'user', pushTokens, title: 'Title', body: 'Body', data: { subject: 'order' } },
@@ -37,7 +37,7 @@ async function createDevice() {
   await server.call(courier, 'PUT /me/push-token', { body: { pushToken } });
   async function sendOffer() {
     await sendOrderNotification(server.context, { kind: 'job_offer', orderId: order.id });
-    return takeRequestBodies().flat();
+    return drainRequestBodies().flat();
   }
   return { courier, order, pushToken, sendOffer };
 }
@@ -98,7 +98,7 @@ test('checks a receipt every 15 minutes until it is ready, and drops an unregist
   ]) {
     server.clock.advanceTime(minutes * MINUTE_MS);
     await checkPushReceipts(server.context);
-    expect(takeRequestBodies()).toEqual(expectedBodies);
+    expect(drainRequestBodies()).toEqual(expectedBodies);
   }
   expect(await sendOffer()).toEqual([]);
 });
@@ -107,7 +107,7 @@ test('sends at most 100 messages per authenticated request', async () => {
   const results = await sendToTokens(Array.from({ length: 101 }, (_, index) => `token-${index}`));
   expect(results).toHaveLength(101);
   expect(expo.requests[0]).toMatchObject({ url: '/--/api/v2/push/send', headers: { authorization: 'Bearer secret' } });
-  expect(takeRequestBodies().map(({ length }) => length)).toEqual([100, 1]);
+  expect(drainRequestBodies().map(({ length }) => length)).toEqual([100, 1]);
 });
 
 test('retries 429, 5xx and only the throttled messages', async () => {
@@ -120,7 +120,7 @@ test('retries 429, 5xx and only the throttled messages', async () => {
     { status: 'accepted' },
     { status: 'accepted', pushToken: 'b' },
   ]);
-  expect(takeRequestBodies().map((messages) => messages.map(({ to }) => to).join())).toEqual([
+  expect(drainRequestBodies().map((messages) => messages.map(({ to }) => to).join())).toEqual([
     'a,b',
     'a,b',
     'a,b',

@@ -11,7 +11,7 @@ export function requireField<Input, Field extends keyof Input & string>(
   return value;
 }
 
-/** Returns a nullable column that the row's state guarantees. A null is a defect, not bad input. */
+/** Returns a nullable column that the row's state guarantees. A null is a defect, not invalid input. */
 export function requireColumn<SourceRow extends { id: string }, Column extends keyof SourceRow & string>(
   row: SourceRow,
   column: Column,

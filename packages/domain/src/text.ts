@@ -18,3 +18,8 @@ export function includesEveryWord(text: string, searchText: string): boolean {
     .split(' ')
     .every((word) => normalizedText.includes(word));
 }
+
+/** The stored form of optional input: trimmed, and null if it is blank. */
+export function trimToNull(text: string | null | undefined): string | null {
+  return text?.trim() || null;
+}

@@ -1,7 +1,7 @@
 import type { CourierState } from '@superapp/domain/contract/couriers.ts';
 import { randomUUID } from 'node:crypto';
 
-/** Events name what changed and who may care. Except for positions, each process reads the record itself. */
+/** Events name what changed and whom it concerns. Except for positions, each process reads the record itself. */
 export type ServerEvent =
   | { type: 'order'; orderId: string; customerId: string; merchantId: string | null; courierId: string | null }
   | { type: 'courier_state'; state: CourierState; customerId: string | null; merchantId: string | null }

@@ -71,8 +71,9 @@ export function defineLookup<IdColumn extends string, ResultRow extends Record<I
   idColumn: IdColumn,
   buildQuery: (db: Database, anyId: RawBuilder<string>) => Compilable<ResultRow>,
 ): (db: Database, id: string) => Promise<ResultRow | undefined> {
+  // The subquery hides the number of ids from the planner, which would otherwise plan each execution again.
   const selectRows = defineStatement<{ ids: readonly string[] }, ResultRow>(
-    (db, { ids }) => buildQuery(db, sql`ANY(${ids}::uuid[])`),
+    (db, { ids }) => buildQuery(db, sql`ANY((SELECT ${ids}::uuid[])::uuid[])`),
     'lookup',
   );
   return defineBatchedOperation(async (db, ids) => {

@@ -1,3 +1,5 @@
+import type { CountryCode } from '@superapp/domain/countries.ts';
+import { getWallClock } from '@superapp/domain/local-time.ts';
 import { RawResponse } from '../http/route-handlers.ts';
 import { escapeFormula } from './formula-escaping.ts';
 
@@ -17,4 +19,9 @@ export async function createCsvResponse(fileName: string, rows: readonly CsvRow[
     'content-type': 'text/csv; charset=utf-8',
     'content-disposition': `attachment; filename="${fileName}"`,
   });
+}
+
+/** The country's wall-clock time, in a form that spreadsheet applications read as a date. */
+export function formatCsvTimestamp(instant: Date, country: CountryCode): string {
+  return getWallClock(instant, country).format('YYYY-MM-DD HH:mm');
 }

@@ -10,6 +10,7 @@ import {
 } from '../enums.ts';
 import { Contact, ReasonInput } from './admin-partners.ts';
 import { ADMIN_ACTION, AdminListQuery, CountryQuery } from './audit.ts';
+import { REFUND_FIELDS } from './merchant-counter.ts';
 import { Order } from './order-schemas.ts';
 import { Payment } from './payments.ts';
 import {
@@ -24,7 +25,6 @@ import {
   NullableString,
   NullableTimestamp,
   POINT_FIELDS,
-  PositiveAmount,
   Timestamp,
 } from './primitives.ts';
 import { ADMIN, type RouteDefinitions } from './route.ts';
@@ -143,9 +143,8 @@ export const ADMIN_ORDER_ROUTES = {
     summary: "Refund part or all of the order's payment or tip. A cash payment is refunded to the wallet.",
     body: createInput({
       paymentId: Id,
-      amount: PositiveAmount,
+      ...REFUND_FIELDS,
       bearer: createEnum(REFUND_BEARERS),
-      ...ReasonInput.properties,
     }),
   },
   'POST /admin/orders/{orderId}/reissue-code': {

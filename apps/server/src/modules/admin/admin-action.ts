@@ -1,5 +1,6 @@
 import type { AuditChange, AuditEntry } from '@superapp/domain/contract/audit.ts';
 import type { RouteKey } from '@superapp/domain/contract/index.ts';
+import { trimToNull } from '@superapp/domain/text.ts';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { runCommand, type Command } from '../../command.ts';
@@ -37,7 +38,7 @@ async function runAdminAction(performAction: AdminAction<Command>, request: Comm
         id: auditEntryId,
         adminId: userId,
         changes: encodeJson(record.changes ?? []),
-        note: record.note?.trim() || null,
+        note: trimToNull(record.note),
         createdAt: transaction.now,
       })
       .execute();

@@ -11,40 +11,28 @@ import { buildPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../db/pagination.
 import { buildSearchCondition } from '../../db/text-search.ts';
 import { getOptionalPoint } from '../../require-field.ts';
 import { buildNearbyFilter } from '../merchants/list-merchants.ts';
-import { listNearbyMerchants } from '../merchants/merchant-queries.ts';
+import { listNearbyMerchants } from '../merchants/nearby-merchants.ts';
 
 /** A search across merchants covers this many of the nearest matching ones. */
 const MAX_SEARCHED_MERCHANTS = 40;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
+/** It lists each field, because a cached page bypasses the response schema. */
 export function buildItemView(item: Row<'items'> & { section: string }, currency: Currency): Item {
-  const {
-    id,
-    merchantId,
-    sectionId,
-    section,
-    name,
-    description,
-    price,
-    inStock,
-    ageRestricted,
-    optionGroups,
-    options,
-  } = item;
   return {
-    id,
-    merchantId,
-    sectionId,
-    section,
-    name,
-    description,
-    price,
+    id: item.id,
+    merchantId: item.merchantId,
+    sectionId: item.sectionId,
+    section: item.section,
+    name: item.name,
+    description: item.description,
+    price: item.price,
     currency,
-    inStock,
-    ageRestricted,
+    inStock: item.inStock,
+    ageRestricted: item.ageRestricted,
     imageUrl: getImageUrl(item.imageId),
-    optionGroups,
-    options,
+    optionGroups: item.optionGroups,
+    options: item.options,
   };
 }
 

@@ -1,15 +1,14 @@
-import { getCountry } from '@superapp/domain/countries.ts';
 import type { VehicleClass } from '@superapp/domain/enums.ts';
 import { DROPOFF_SERVICE_MS, estimateEta, estimateTravelMs } from '@superapp/domain/eta.ts';
 import type { Transaction } from '../../context.ts';
 import { matchAnyId } from '../../db/database.ts';
 import { requireColumn } from '../../require-field.ts';
 import { listOnlineCouriers } from '../couriers/online-couriers.ts';
-import { selectCourierCashBalance } from '../ledger/balances.ts';
 import { ORDER_TYPE_POLICIES } from '../orders/policies/index.ts';
 import type { OrderRow } from '../orders/policies/order-type-policy.ts';
 import type { Zone } from '../zones/zone-queries.ts';
 import type { AssignmentProblem, PlannedCourier, PlannedOrder } from './assignment-problem.ts';
+import { isCourierEligible, loadCashBalances } from './courier-eligibility.ts';
 import type { WaitingOrder } from './plan-offers.ts';
 
 interface DispatchOrder extends WaitingOrder {
@@ -63,20 +62,6 @@ async function loadWaitingOrders({ db, now }: Transaction, zone: Zone): Promise<
   return [...ordersById.values()];
 }
 
-export async function loadCashBalances(
-  { db }: Pick<Transaction, 'db'>,
-  zone: Zone,
-  courierIds: string[],
-): Promise<Map<string, number>> {
-  const { currency } = getCountry(zone.country);
-  const rows = await db
-    .selectFrom('users')
-    .select(({ ref }) => ['id', selectCourierCashBalance(ref('users.id'), currency).as('cashBalance')])
-    .where('id', '=', matchAnyId(courierIds))
-    .execute();
-  return new Map(rows.map(({ id, cashBalance }) => [id, cashBalance]));
-}
-
 async function loadCouriers(
   transaction: Transaction,
   zone: Zone,
@@ -113,17 +98,6 @@ async function loadCouriers(
     });
     return { ...courier, position: plannedJob.dropoff, availableAtMs: deliveryAtMs + DROPOFF_SERVICE_MS };
   });
-}
-
-export function isCourierEligible(
-  { row, requiredCash }: Pick<DispatchOrder, 'row' | 'requiredCash'>,
-  courier: Pick<DispatchCourier, 'id' | 'vehicleClass' | 'cashBalance'>,
-): boolean {
-  return (
-    courier.id !== row.customerId &&
-    requiredCash <= Math.max(0, courier.cashBalance) &&
-    ORDER_TYPE_POLICIES[row.type].isVehicleSuitable(row, courier.vehicleClass)
-  );
 }
 
 export async function loadDispatchProblem(

@@ -16,6 +16,7 @@ import { ORDER_TYPE_POLICIES } from '../orders/policies/index.ts';
 import type { OrderRow } from '../orders/policies/order-type-policy.ts';
 import { lockOrder, transitionOrder } from '../orders/transition-order.ts';
 import { findAreaName } from '../places/place-queries.ts';
+import { hasEnoughCash } from './courier-eligibility.ts';
 import { buildPlannedOrder } from './load-dispatch-problem.ts';
 
 /** About 550 m. An offer reveals a private address only to this precision. */
@@ -110,7 +111,7 @@ export async function acceptOffer(command: Command, orderId: string): Promise<vo
         .executeTakeFirstOrThrow(() => createOfferUnavailableError(orderId));
       if (
         !isAwaitingCourier(order) ||
-        Math.max(0, cashBalance) < ORDER_TYPE_POLICIES[order.type].getCourierCashOutlay(order)
+        !hasEnoughCash(cashBalance, ORDER_TYPE_POLICIES[order.type].getCourierCashOutlay(order))
       ) {
         throw createOfferUnavailableError(orderId);
       }

@@ -22,6 +22,17 @@ export async function getWallet(db: Database, userId: string, currency: Currency
   return wallet ?? createEmptyWallet(userId, currency);
 }
 
+/** In a transaction, the rows stay locked until the commit. */
+export function listWallets(db: Database, userId: string): Promise<Row<'wallets'>[]> {
+  return db
+    .selectFrom('wallets')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('currency')
+    .$if(db.isTransaction, (query) => query.forNoKeyUpdate())
+    .execute();
+}
+
 export async function lockWallet({ db }: Transaction, userId: string, currency: Currency): Promise<Row<'wallets'>> {
   const wallet = await db
     .selectFrom('wallets')

@@ -1,11 +1,10 @@
 import type { DateRange } from '@superapp/domain/date-range.ts';
-import { getWallClock } from '@superapp/domain/local-time.ts';
 import { formatDecimalAmount } from '@superapp/domain/money.ts';
 import { STATEMENT_LINE_NAMES } from '@superapp/domain/statement-lines.ts';
 import type { Command } from '../../command.ts';
 import { buildPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../db/pagination.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
-import { createCsvResponse } from '../../spreadsheets/write-csv.ts';
+import { createCsvResponse, formatCsvTimestamp } from '../../spreadsheets/write-csv.ts';
 import { getOwnMerchant } from '../merchants/merchant-queries.ts';
 import { getSalesReport } from './sales-report.ts';
 import { createStatementPeriod, getBalances, selectStatementLines, type StatementPeriod } from './statement-lines.ts';
@@ -55,7 +54,7 @@ export const MERCHANT_SALES_HANDLERS = {
     const rows = lines.map(({ createdAt, type, referenceNumber, sales, commission, amount }) => {
       balance += amount;
       return [
-        getWallClock(createdAt, period.merchant.country).format('YYYY-MM-DD HH:mm'),
+        formatCsvTimestamp(createdAt, period.merchant.country),
         STATEMENT_LINE_NAMES[language][type],
         // Without the sign, a spreadsheet application would read a number such as 12E4 as 120000.
         referenceNumber && `#${referenceNumber}`,

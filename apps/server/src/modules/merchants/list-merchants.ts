@@ -6,7 +6,7 @@ import type { Actor, ServerContext } from '../../context.ts';
 import { buildPage, decodeCursor, DEFAULT_PAGE_SIZE } from '../../db/pagination.ts';
 import { getOptionalPoint } from '../../require-field.ts';
 import { listZones } from '../zones/zone-queries.ts';
-import { listNearbyMerchants, type NearbyMerchant, type NearbyMerchantFilter } from './merchant-queries.ts';
+import { listNearbyMerchants, type NearbyMerchant, type NearbyMerchantFilter } from './nearby-merchants.ts';
 import { buildMerchantProfile, estimateDelivery } from './merchant-view.ts';
 
 /** The largest delivery radius, plus the error of the planar approximation. */

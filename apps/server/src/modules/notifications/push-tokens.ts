@@ -1,31 +1,8 @@
-import { DomainError } from '@superapp/domain/errors.ts';
 import { addMilliseconds, MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { MAX_RECEIPTS_PER_REQUEST, type PushResult } from '../../adapters/messaging.ts';
 import type { ServerContext } from '../../context.ts';
-import type { RouteHandlers } from '../../http/route-handlers.ts';
-import { runTransaction } from '../../transaction.ts';
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
-
-export const PUSH_TOKEN_HANDLERS = {
-  /** A token moves to the device's newest session, so a shared phone stops receiving its previous user's orders. */
-  'PUT /me/push-token': ({ context, actor: { sessionId }, body: { pushToken } }) =>
-    runTransaction(context, async ({ db }) => {
-      await db
-        .selectFrom('sessions')
-        .select('id')
-        .where('id', '=', sessionId)
-        .forNoKeyUpdate()
-        .executeTakeFirstOrThrow(() => new DomainError('unauthenticated', `sessionId=${sessionId} is revoked`));
-      await db.deleteFrom('pushTokens').where('sessionId', '=', sessionId).execute();
-      await db
-        .insertInto('pushTokens')
-        .values({ pushToken, sessionId })
-        .onConflict((conflict) => conflict.column('pushToken').doUpdateSet({ sessionId }))
-        .execute();
-      return {};
-    }),
-} satisfies Partial<RouteHandlers>;
 
 export function listPushTokens(
   { db, clock }: ServerContext,

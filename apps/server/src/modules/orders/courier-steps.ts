@@ -4,6 +4,7 @@ import { DomainError } from '@superapp/domain/errors.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import { calculateTotal } from '@superapp/domain/pricing.ts';
+import { trimToNull } from '@superapp/domain/text.ts';
 import { SECOND_MS, UNREACHABLE_WAIT_MS } from '@superapp/domain/timeouts.ts';
 import type { Transaction } from '../../context.ts';
 import { requireColumn } from '../../require-field.ts';
@@ -145,7 +146,7 @@ export function failDelivery(
   }
   return endOrder(transaction, order, 'fail_delivery', actor, {
     cancelReason: reason,
-    cancelNote: note?.trim() || null,
+    cancelNote: trimToNull(note),
     attentionReason: 'delivery_failed',
   });
 }

@@ -3,6 +3,7 @@ import type { RouteBody } from '@superapp/domain/contract/index.ts';
 import type { Payment } from '@superapp/domain/contract/payments.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { calculateCancellationFee } from '@superapp/domain/pricing.ts';
+import { trimToNull } from '@superapp/domain/text.ts';
 import { sql, type SqlBool } from 'kysely';
 import { chargeImmediately, type Funding } from '../payments/charge-immediately.ts';
 import { IS_PAYMENT_EFFECTIVE } from '../payments/payment-records.ts';
@@ -41,7 +42,7 @@ export async function rateOrder(
       orderId: order.id,
       fromUserId: order.customerId,
       stars,
-      comment: comment?.trim() || null,
+      comment: trimToNull(comment),
       createdAt: now,
     })
     .onConflict((conflict) => conflict.doNothing())

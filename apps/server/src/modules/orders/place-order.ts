@@ -1,6 +1,7 @@
 import type { Order, OrderRequest, Quote } from '@superapp/domain/contract/order-schemas.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
+import { trimToNull } from '@superapp/domain/text.ts';
 import { addMilliseconds, PAYMENT_PENDING_TIMEOUT_MS } from '@superapp/domain/timeouts.ts';
 import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -84,7 +85,7 @@ async function buildOrder(
     distanceMeters: draft.route.distanceMeters,
     roadFactor: draft.route.roadFactor,
     route: draft.route.path,
-    note: request.note?.trim() || null,
+    note: trimToNull(request.note),
     photoId: request.photoId ?? null,
     currency: quote.currency,
     ...draft.charges,

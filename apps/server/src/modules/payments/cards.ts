@@ -67,10 +67,8 @@ export async function addCard(command: Command, fields: CardFields): Promise<Car
   }
 
   return changeCards(command, async (db, userId) => {
-    const cardCount = (await listCards(db, userId)).length;
-    if (cardCount >= LIMITS.cardsPerUser)
-      throw new DomainError('limit_reached', `A user can save at most ${LIMITS.cardsPerUser} cards`);
-    return db
+    const existingCards = await listCards(db, userId);
+    const savedCard = await db
       .insertInto('cards')
       .values({
         userId,
@@ -78,13 +76,16 @@ export async function addCard(command: Command, fields: CardFields): Promise<Car
         brand: result.brand,
         last4: card.number.slice(-4),
         expiry: card.expiry,
-        isDefault: cardCount === 0,
+        isDefault: existingCards.length === 0,
       })
       .onConflict((conflict) =>
         conflict.columns(['userId', 'brand', 'last4', 'expiry']).doUpdateSet({ providerToken: result.token }),
       )
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (existingCards.filter(({ id }) => id !== savedCard.id).length >= LIMITS.cardsPerUser)
+      throw new DomainError('limit_reached', `A user can save at most ${LIMITS.cardsPerUser} cards`);
+    return savedCard;
   });
 }
 

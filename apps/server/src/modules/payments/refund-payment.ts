@@ -5,6 +5,7 @@ import type { ServerContext, Transaction } from '../../context.ts';
 import { runTransaction } from '../../transaction.ts';
 import { lockWallet } from '../ledger/balances.ts';
 import type { AccountReference, LedgerEntry } from '../ledger/ledger-entry.ts';
+import { lockUserAgainstDeletion } from '../users/user-queries.ts';
 import { callGateway } from './call-gateway.ts';
 import { requiresGateway } from './payment-methods.ts';
 import { lockPayment, postPaymentEntries, updatePayment, type PaymentRow } from './payment-records.ts';
@@ -84,25 +85,20 @@ export async function refundPayment(
 }
 
 /**
- * A refund by an admin or a merchant. The share lock blocks the payer's deletion until the commit. A deleted payer can
- * be refunded only to a card, and `reason` is dropped, because no later deletion would erase it. Returns the stored reason.
+ * A refund by an admin or a merchant. A deleted payer can be refunded only to a card, and `reason` is dropped, because
+ * no later deletion would erase it. Returns the stored reason.
  */
 export async function refundPayer(
   transaction: Transaction,
   paymentId: string,
   request: RefundRequest,
 ): Promise<string> {
-  const { db } = transaction;
-  const { deleted } = await db
-    .selectFrom('users')
-    .select('deleted')
-    .where('id', '=', db.selectFrom('payments').select('userId').where('payments.id', '=', paymentId))
-    .forShare()
-    .executeTakeFirstOrThrow();
+  const payerId = transaction.db.selectFrom('payments').select('userId').where('payments.id', '=', paymentId);
+  const { isDeleted } = await lockUserAgainstDeletion(transaction, payerId);
   const payment = await lockPayment(transaction, paymentId);
-  if (deleted && !requiresGateway(payment))
+  if (isDeleted && !requiresGateway(payment))
     throw new DomainError('recipient_deleted', `The payer of paymentId=${paymentId} is deleted and has no wallet`);
-  const reason = deleted ? '' : request.reason;
+  const reason = isDeleted ? '' : request.reason;
   await refundPayment(transaction, payment, { ...request, reason });
   return reason;
 }

@@ -5,7 +5,7 @@ import { findNearestPlace, MAX_NEAREST_DISTANCE_KM } from '@superapp/domain/gaze
 import { calculateDistanceKm, KM_PER_DEGREE, type Point } from '@superapp/domain/geo.ts';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { LONGITUDE_SCALE, PLANAR_LOCATION } from '../../db/planar-location.ts';
+import { LONGITUDE_SCALE, PLANAR_LOCATION, selectPlanarDistance } from '../../db/planar-location.ts';
 import { defineBatchedOperation, defineStatement } from '../../db/statements.ts';
 import { buildSearchCondition } from '../../db/text-search.ts';
 
@@ -27,7 +27,7 @@ export function searchImportedPlaces(
 ): Promise<ImportedPlace[]> {
   const name = sql`split_part(search_text, ',', 1)`;
   const searchText = sql`normalize_search_text(${search.trim()})`;
-  const distanceKm = sql`(${PLANAR_LOCATION} <-> point(${lng * LONGITUDE_SCALE}, ${lat})) * ${KM_PER_DEGREE}`;
+  const distanceKm = sql`${selectPlanarDistance({ lat, lng })} * ${KM_PER_DEGREE}`;
   return db
     .selectFrom('places')
     .selectAll()

@@ -43,7 +43,6 @@ export async function listUsablePromotions(db: Database, actor: Actor, now: Date
     .where('startsAt', '<=', now)
     .where('endsAt', '>', now)
     .orderBy('sequence')
-    .limit(MAX_LISTED_PROMOTIONS)
     .execute();
   return promotions
     .filter((promotion) =>
@@ -52,6 +51,7 @@ export async function listUsablePromotions(db: Database, actor: Actor, now: Date
           !findPromotionError(promotion, { ...promotion, now, orderType, subtotal: promotion.minSubtotal }),
       ),
     )
+    .slice(0, MAX_LISTED_PROMOTIONS)
     .map(buildPromotionView);
 }
 

@@ -1,5 +1,6 @@
 import type { RoleRequest, User } from '@superapp/domain/contract/accounts.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
+import type { OperandExpression } from 'kysely';
 import type { Transaction } from '../../context.ts';
 import type { Database, Row } from '../../db/database.ts';
 
@@ -37,4 +38,18 @@ export function lockUser({ db }: Transaction, userId: string): Promise<Row<'user
     .where('deleted', '=', false)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new DomainError('not_found', `userId=${userId} does not exist`));
+}
+
+/** Blocks the user's deletion until the transaction ends, unless it has already happened. */
+export async function lockUserAgainstDeletion(
+  { db }: Transaction,
+  userIdQuery: OperandExpression<string>,
+): Promise<{ isDeleted: boolean }> {
+  const user = await db
+    .selectFrom('users')
+    .select('deleted')
+    .where('id', '=', userIdQuery)
+    .forShare()
+    .executeTakeFirst();
+  return { isDeleted: user?.deleted === true };
 }

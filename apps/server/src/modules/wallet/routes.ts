@@ -2,7 +2,7 @@ import { assertAmountInRange, getTopUpRange } from '@superapp/domain/amount-rule
 import { getActorCountry } from '../../actor.ts';
 import { fetchPageBySequence } from '../../db/pagination.ts';
 import type { RouteHandlers } from '../../http/route-handlers.ts';
-import { createEmptyWallet, lockWallet } from '../ledger/balances.ts';
+import { createEmptyWallet, listWallets, lockWallet } from '../ledger/balances.ts';
 import { chargeImmediately } from '../payments/charge-immediately.ts';
 import { IS_PAYMENT_EFFECTIVE } from '../payments/payment-records.ts';
 import { buildPaymentView, selectPaymentRecords } from '../payments/payment-view.ts';
@@ -10,12 +10,7 @@ import { buildPaymentView, selectPaymentRecords } from '../payments/payment-view
 export const WALLET_HANDLERS = {
   async 'GET /wallet'({ context, actor }) {
     const { currency } = getActorCountry(actor);
-    const wallets = await context.db
-      .selectFrom('wallets')
-      .selectAll()
-      .where('userId', '=', actor.userId)
-      .orderBy('currency')
-      .execute();
+    const wallets = await listWallets(context.db, actor.userId);
     return {
       ...(wallets.find((wallet) => wallet.currency === currency) ?? createEmptyWallet(actor.userId, currency)),
       otherWallets: wallets.filter(

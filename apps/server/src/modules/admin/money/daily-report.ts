@@ -13,6 +13,7 @@ const EMPTY_TOTALS: ReportTotals = { deliveredCount: 0, cancelledCount: 0, sales
 /** An order counts on the day on which it ended. One whose payment was never confirmed does not count. */
 export async function getDailyReport(db: Database, query: RouteQuery<'GET /admin/daily-report'>): Promise<DailyReport> {
   const { country } = query;
+  const dates = listDates(query);
   const { startsAt, endsAt } = getRangeBounds(query, country);
   const { rows } = await sql<ReportTotals & { date: string | null }>`
     SELECT ${selectLocalDate('endedAt', country)} AS date,
@@ -28,6 +29,6 @@ export async function getDailyReport(db: Database, query: RouteQuery<'GET /admin
   const totalsByDate = new Map(rows.map(({ date, ...totals }) => [date, totals]));
   return {
     totals: totalsByDate.get(null) ?? EMPTY_TOTALS,
-    days: listDates(query).map((date) => ({ date, ...(totalsByDate.get(date) ?? EMPTY_TOTALS) })),
+    days: dates.map((date) => ({ date, ...(totalsByDate.get(date) ?? EMPTY_TOTALS) })),
   };
 }

@@ -4,12 +4,11 @@ import type { Page } from '@superapp/domain/contract/primitives.ts';
 import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
 import { getRangeBounds } from '@superapp/domain/date-range.ts';
 import { SETTLEMENT_AUDIT_ACTIONS } from '@superapp/domain/enums.ts';
-import { getWallClock } from '@superapp/domain/local-time.ts';
 import { formatDecimalAmount } from '@superapp/domain/money.ts';
 import { isSettlementKind } from '@superapp/domain/settlement.ts';
 import type { ServerContext } from '../../../context.ts';
 import type { RawResponse } from '../../../http/route-handlers.ts';
-import { createCsvResponse } from '../../../spreadsheets/write-csv.ts';
+import { createCsvResponse, formatCsvTimestamp } from '../../../spreadsheets/write-csv.ts';
 import { selectAuditRows } from '../audit-log.ts';
 import { listAdminCouriers, listAdminMerchants } from '../partners/partner-queries.ts';
 
@@ -107,7 +106,7 @@ export async function exportSettlements(
   return createCsvResponse(`settlements-${country}.csv`, [
     texts.settlementHeader,
     ...entries.map((entry) => [
-      getWallClock(entry.createdAt, country).format('YYYY-MM-DD HH:mm'),
+      formatCsvTimestamp(entry.createdAt, country),
       texts[entry.action],
       entry.merchantId ? texts.merchant : texts.courier,
       entry.label ?? entry.userName,

@@ -9,10 +9,11 @@ import { acquireNamedLock } from '../../../transaction.ts';
 import { selectAccountBalance, selectCourierCashBalance } from '../../ledger/balances.ts';
 import type { LedgerEntry } from '../../ledger/ledger-entry.ts';
 import { postLedgerTransaction } from '../../ledger/post-ledger-transaction.ts';
+import { listActiveOrders } from '../../orders/order-queries.ts';
 import { ORDER_TYPE_POLICIES } from '../../orders/policies/index.ts';
 import type { AdminActions, AdminTransaction, AuditRecord } from '../admin-action.ts';
 import { selectAuditRows } from '../audit-log.ts';
-import { getMerchant, lockActiveOrders, lockCourier } from '../partners/partner-queries.ts';
+import { getMerchant, lockCourier } from '../partners/partner-queries.ts';
 
 /** `sign` is that of the partner's entry. The bank account takes the opposite entry. */
 const POSTING_RULES: Record<SettlementKind, { sign: 1 | -1; account?: 'courier_cash' }> = {
@@ -127,7 +128,7 @@ export const SETTLEMENT_ACTIONS = {
 
   async 'POST /admin/couriers/{courierId}/settlements'(transaction, { params: { courierId }, body }) {
     const { country, deleted } = await lockCourier(transaction, courierId);
-    const jobs = await lockActiveOrders(transaction, { courierId });
+    const jobs = await listActiveOrders(transaction.db, { courierId });
     const reservedCash = sumAmounts(jobs.map((job) => ORDER_TYPE_POLICIES[job.type].getCourierCashOutlay(job)));
     const record = await recordSettlement(
       transaction,

@@ -11,6 +11,7 @@ import type { OrderRow } from '../../orders/policies/order-type-policy.ts';
 import { lockOrder, transitionOrder, updateOrder } from '../../orders/transition-order.ts';
 import { lockPayment } from '../../payments/payment-records.ts';
 import { refundPayer } from '../../payments/refund-payment.ts';
+import { lockUserAgainstDeletion } from '../../users/user-queries.ts';
 import type { AdminActions, AuditRecord } from '../admin-action.ts';
 import { getFailedDeliveryCharge } from './order-detail.ts';
 import { reassignOrder } from './reassignment.ts';
@@ -24,14 +25,9 @@ async function lockOrderWithCustomer(
   transaction: Transaction,
   orderId: string,
 ): Promise<{ order: OrderRow; isCustomerDeleted: boolean }> {
-  const { db } = transaction;
-  const customer = await db
-    .selectFrom('users')
-    .select('deleted')
-    .where('id', '=', db.selectFrom('orders').select('customerId').where('orders.id', '=', orderId))
-    .forShare()
-    .executeTakeFirst();
-  return { order: await lockOrder(transaction, orderId), isCustomerDeleted: customer?.deleted === true };
+  const customerId = transaction.db.selectFrom('orders').select('customerId').where('orders.id', '=', orderId);
+  const { isDeleted } = await lockUserAgainstDeletion(transaction, customerId);
+  return { order: await lockOrder(transaction, orderId), isCustomerDeleted: isDeleted };
 }
 
 function getFundingAccount(order: OrderRow, bearer: RefundBearer): AccountReference {

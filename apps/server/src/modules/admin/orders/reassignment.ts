@@ -6,7 +6,7 @@ import type { Transaction } from '../../../context.ts';
 import { matchAnyId } from '../../../db/database.ts';
 import { listOnlineCouriers } from '../../couriers/online-couriers.ts';
 import { expireOpenOffers } from '../../couriers/open-offers.ts';
-import { isCourierEligible, loadCashBalances } from '../../dispatch/load-dispatch-problem.ts';
+import { isCourierEligible, loadCashBalances } from '../../dispatch/courier-eligibility.ts';
 import { releaseCourier } from '../../orders/courier-steps.ts';
 import { ORDER_TYPE_POLICIES } from '../../orders/policies/index.ts';
 import type { OrderRow } from '../../orders/policies/order-type-policy.ts';

@@ -5,10 +5,11 @@ import { matchAnyId } from '../../../db/database.ts';
 import { expireOpenOffers } from '../../couriers/open-offers.ts';
 import { releaseCourier } from '../../orders/courier-steps.ts';
 import { endOrder } from '../../orders/end-order.ts';
+import { listActiveOrders } from '../../orders/order-queries.ts';
 import { isCodeLocked } from '../../orders/order-view.ts';
 import { updateOrder } from '../../orders/transition-order.ts';
 import type { AdminActions, AdminTransaction, AuditRecord } from '../admin-action.ts';
-import { getMerchant, lockActiveOrders, lockCourier } from './partner-queries.ts';
+import { getMerchant, lockCourier } from './partner-queries.ts';
 
 /** Suspension also deletes the sessions, so that a reinstatement does not revive a token. */
 async function setUsersSuspended(
@@ -58,7 +59,7 @@ export const SUSPENSION_ACTIONS = {
   async 'POST /admin/merchants/{merchantId}/suspend'(transaction, { params: { merchantId }, body }) {
     const record = await setMerchantSuspended(transaction, merchantId, true);
     // A ready order needs nothing more from the merchant, so it continues.
-    for (const order of await lockActiveOrders(transaction, { merchantId })) {
+    for (const order of await listActiveOrders(transaction.db, { merchantId })) {
       if (!order.readyAt)
         await endOrder(transaction, order, 'cancel', transaction.admin, { cancelReason: 'admin_cancelled' });
     }
@@ -77,7 +78,7 @@ export const SUSPENSION_ACTIONS = {
       .execute();
     await expireOpenOffers(transaction.db, courierId);
     // After pickup the courier has the goods or the passenger, so a person decides what happens to the order.
-    for (const order of await lockActiveOrders(transaction, { courierId })) {
+    for (const order of await listActiveOrders(transaction.db, { courierId })) {
       if (isOrderActionAllowed(order, 'release_courier', 'admin'))
         await releaseCourier({ transaction, order, actor: transaction.admin });
       else await updateOrder(transaction, order, { attentionReason: 'courier_suspended' });
@@ -87,7 +88,7 @@ export const SUSPENSION_ACTIONS = {
 
   async 'POST /admin/couriers/{courierId}/reinstate'(transaction, { params: { courierId } }) {
     const record = await setCourierSuspended(transaction, courierId, false);
-    for (const order of await lockActiveOrders(transaction, { courierId }))
+    for (const order of await listActiveOrders(transaction.db, { courierId }))
       await updateOrder(transaction, order, { attentionReason: isCodeLocked(order) ? 'code_locked' : null });
     return record;
   },
