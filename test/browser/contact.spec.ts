@@ -23,10 +23,8 @@ test('a passenger chats with the driver and shares the trip with someone who has
   });
 
   await expectText(driver, 'Waze');
-  await driver.waitForTimeout(2500);
   await pressButton(driver, 'Chat');
   await pressButton(driver, 'Estoy afuera');
-  await passenger.waitForTimeout(1500);
   await pressButton(passenger, 'Chat, 1 new message');
   await fillField(passenger, 'Message', 'Blue shirt, by the gate');
   await passenger.keyboard.press('Enter');
@@ -40,7 +38,7 @@ test('a passenger chats with the driver and shares the trip with someone who has
   await pressButton(passenger, 'Share tracking');
   await pressButton(passenger, 'Share link');
   const link = await passenger.getByText(/\/follow\//).innerText();
-  const relative = await openPage(undefined, { path: link });
+  const relative = await openPage(undefined, { path: link, hasWebGl: true });
   await expectText(relative, /^The driver is picking up/);
   await expect(relative.getByRole('img', { name: /'s position/ })).toBeVisible();
   await expect(relative.getByText(order.deliveryCode, { exact: true })).toHaveCount(0);

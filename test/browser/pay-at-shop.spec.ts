@@ -16,7 +16,11 @@ const FRAME_HEIGHT = 480;
 test.use({
   launchOptions: {
     ...LAUNCH_OPTIONS,
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${VIDEO_PATH}`],
+    args: [
+      ...LAUNCH_OPTIONS.args,
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
+    ],
   },
 });
 test.afterEach(() => rm(VIDEO_PATH, { force: true }));

@@ -2,7 +2,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // The first use of a React Native component compiles it, which takes long on a busy machine.
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // Cache expiry timers must not keep the Jest worker alive.
 timeoutManager.setTimeoutProvider({
@@ -16,3 +16,6 @@ timeoutManager.setTimeoutProvider({
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 6;

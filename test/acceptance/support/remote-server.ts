@@ -15,7 +15,7 @@ function createRemoteMember(path: string[]) {
 }
 
 /**
- * The functions of `createTestServer`, in this file's server process. Arguments and results travel as JSON:
+ * The functions of `createTestServer`, in the server process. Arguments and results travel as JSON:
  * `await server.createOrder({ status: 'picked_up' })`, `await server.gateway.listCalls(paymentId)`.
  */
 export const server = createRemoteMember([]);

@@ -1,10 +1,23 @@
-/** A test server with running workers and a running clock. A second port lets the Jest process call its members. */
+/** Hosts one test server at a time, with running workers and a running clock, and lets Jest call its members. */
 import Fastify from 'fastify';
 import { TestClock } from '../../doubles/test-clock.ts';
+import createTemplateDatabase from '../../support/template-database.ts';
 import { createTestServer } from '../../support/test-server.ts';
 
-const server = await createTestServer({ clock: new TestClock() });
-server.startWorkers();
+const dropTemplateDatabase = await createTemplateDatabase();
+
+const server = {
+  async start() {
+    Object.assign(server, await createTestServer({ clock: new TestClock() }));
+    server.startWorkers();
+    return server.url;
+  },
+  async stop() {
+    // A connection that is not idle when the server starts closing would stay open until its keep-alive timeout.
+    const timer = setInterval(() => server.app.server.closeAllConnections(), 100);
+    await server.close().finally(() => clearInterval(timer));
+  },
+};
 
 const reviveBuffer = (_key, value) => (value?.type === 'Buffer' ? Buffer.from(value.data) : value);
 
@@ -14,13 +27,5 @@ controlApp.post('/', async ({ body: { path, args } }) => {
   return { result: await owner[path.at(-1)](...JSON.parse(JSON.stringify(args), reviveBuffer)) };
 });
 
-process.once('disconnect', async () => {
-  await controlApp.close();
-  // A connection that is not idle when the server starts closing would stay open until its keep-alive timeout.
-  setInterval(() => server.app.server.closeAllConnections(), 100).unref();
-  await server.close();
-});
-process.send({
-  apiUrl: server.url,
-  controlUrl: await controlApp.listen({ host: '127.0.0.1', port: 0 }),
-});
+process.once('disconnect', () => Promise.all([controlApp.close(), dropTemplateDatabase()]));
+process.send({ controlUrl: await controlApp.listen({ host: '127.0.0.1', port: 0 }) });

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { createMemoryStorage } from '../../doubles/memory-storage.ts';
 import { CITY_CENTER } from '../../support/fixture-values.ts';
 
-const { apiUrl, fetch, WebSocket } = globalThis.testEnvironment;
-
 /** A phone for `App`: real network clients, scripted hardware, and storage that outlives a render. */
 export function createTestDevice(serviceOverrides = {}) {
+  const { apiUrl, fetch, WebSocket } = globalThis.testEnvironment;
   const networkListeners = new Set();
   const positionListeners = new Set();
   const sockets = new Set();

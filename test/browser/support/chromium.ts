@@ -11,4 +11,11 @@ function findChromium() {
   return executablePath;
 }
 
-export const LAUNCH_OPTIONS = { executablePath: findChromium() };
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [
+    // Without a GPU, compositing in software is faster than emulating one.
+    '--disable-gpu-compositing',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  ],
+};

@@ -1,23 +1,29 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startDemoServer } from '../../support/demo-server.ts';
+import { GALLERY_DIRECTORY } from './gallery.ts';
 
 const SESSION_STORAGE_KEY = 'superapp.1.session';
 
-function isExternalUrl(url) {
-  return /^(http|ws)s?:$/.test(url.protocol) && url.hostname !== '127.0.0.1';
-}
+const EXTERNAL_URL_PATTERN = /^(http|ws)s?:\/\/(?!127\.0\.0\.1:)/;
 
-/** Appends the context's console errors, uncaught errors and external requests to `problems`, and blocks the requests. */
-async function monitorContext(context, problems) {
+/** Appends the context's console errors, uncaught errors and external requests to `problems`. */
+function monitorContext(context, problems) {
+  function checkRequest(request) {
+    if (EXTERNAL_URL_PATTERN.test(request.url())) problems.push(`External request: ${request.url()}`);
+  }
   context.on('console', (message) => {
     if (message.type() === 'error') problems.push(`${message.text()} (${message.location().url})`);
   });
   context.on('weberror', (webError) => problems.push(`Uncaught: ${webError.error().stack}`));
-  await context.route(isExternalUrl, (route) => {
-    problems.push(`External request: ${route.request().url()}`);
-    return route.abort();
-  });
-  await context.routeWebSocket(isExternalUrl, (socket) => problems.push(`External socket: ${socket.url()}`));
+  context.on('request', checkRequest);
+  context.on('page', (page) => page.on('websocket', checkRequest));
+}
+
+function disableWebGl() {
+  const { getContext } = HTMLCanvasElement.prototype;
+  HTMLCanvasElement.prototype.getContext = function (type, options) {
+    return type.startsWith('webgl') ? null : getContext.call(this, type, options);
+  };
 }
 
 export const test = baseTest.extend({
@@ -35,8 +41,8 @@ export const test = baseTest.extend({
   },
 
   /**
-   * `openPage(account?, { path, language, ...contextOptions })` opens the app in a new context, signed in as `account`:
-   * an e-mail address or a fixture user.
+   * `openPage(account?, { path, language, hasWebGl, ...contextOptions })` opens the app in a new context, signed in as
+   * `account`: an e-mail address or a fixture user. WebGL is off by default, because drawing maps without a GPU is slow.
    */
   async openPage({ browser, server, expectedConsoleError }, use) {
     const contexts = [];
@@ -47,20 +53,26 @@ export const test = baseTest.extend({
       return { token, user: await server.call({ token }, 'PATCH /me', { body: { language } }), isCustomerMode: false };
     }
 
-    await use(async (account, { path = '/', language = 'en', ...contextOptions } = {}) => {
-      const context = await browser.newContext({ baseURL: process.env.TEST_APP_URL, ...contextOptions });
-      contexts.push(context);
-      await monitorContext(context, problems);
-      const storageItems = { 'dev.apiUrl': server.apiUrl };
-      if (account) storageItems[SESSION_STORAGE_KEY] = JSON.stringify(await createSession(account, language));
-      await context.addInitScript((items) => {
-        // A reload keeps what the app has stored since.
-        if (location.protocol === 'http:' && sessionStorage.length === 0) Object.assign(sessionStorage, items);
-      }, storageItems);
-      const page = await context.newPage();
-      await page.goto(path);
-      return page;
-    });
+    await use(
+      async (
+        account,
+        { path = '/', language = 'en', hasWebGl = Boolean(GALLERY_DIRECTORY), ...contextOptions } = {},
+      ) => {
+        const context = await browser.newContext({ baseURL: process.env.TEST_APP_URL, ...contextOptions });
+        contexts.push(context);
+        monitorContext(context, problems);
+        if (!hasWebGl) await context.addInitScript(disableWebGl);
+        const storageItems = { 'dev.apiUrl': server.apiUrl };
+        if (account) storageItems[SESSION_STORAGE_KEY] = JSON.stringify(await createSession(account, language));
+        await context.addInitScript((items) => {
+          // A reload keeps what the app has stored since.
+          if (location.protocol === 'http:' && sessionStorage.length === 0) Object.assign(sessionStorage, items);
+        }, storageItems);
+        const page = await context.newPage();
+        await page.goto(path);
+        return page;
+      },
+    );
 
     const unexpectedProblems = problems.filter((problem) => !expectedConsoleError?.test(problem));
     await Promise.all(contexts.map((context) => context.close()));

@@ -2,13 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { SHARED_ORDER_SCREEN } from '../features/shared-order/routes.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { joinDetails } from '../i18n/formatters.ts';
 import { useServices } from '../platform/services.ts';
 import { ScreenBoundary } from '../ui/screen-boundary.tsx';
-import { useColors, useIsWideLayout } from '../ui/theme.ts';
+import { useColors, useIsDarkTheme, useIsWideLayout } from '../ui/theme.ts';
 import { RequestedScreenOpener } from './requested-screen-opener.ts';
 import type { ScreenDefinition, StackParamList, TabDefinition } from './routes.ts';
 import { TabBar } from './tab-bar.tsx';
@@ -65,7 +65,7 @@ export function RoleNavigator({ tabs, screens: roleScreens, sidebarHeader, child
   const { basePath, linkPrefixes } = useServices();
   const translate = useCommonTexts();
   const colors = useColors();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDarkTheme();
 
   const [isReady, setIsReady] = useState(false);
   // A share link opens for every role, and without a session.

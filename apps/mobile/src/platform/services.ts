@@ -118,6 +118,8 @@ export interface AppServices {
   enableOfflineStart?(): void;
   /** Web only: tells screen readers and the browser's translator the language of the page. */
   setDocumentLanguage?(language: Language): void;
+  /** Web only: reports Back while a sheet is open. Returns the unsubscribe function. */
+  watchCloseRequests?(listener: () => void): () => void;
   openUrl(url: string): Promise<void>;
   /** Null where the platform has no settings screen for the app. */
   openSettings: (() => Promise<void>) | null;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useCommonTexts } from '../i18n/common-texts.ts';
-import { ScrollRow } from './chips.tsx';
+import { ScrollRow } from './scroll-area.tsx';
 import { Row, Stack } from './layout.tsx';
-import { Skeleton } from './states.tsx';
+import { Skeleton, SkeletonGroup } from './states.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
 
 /** The number of columns of at least `minColumnWidth` that fit a wide screen beside `reservedWidth`. */
@@ -40,7 +39,6 @@ export function GridRow({
 }
 
 export function CardSkeletons({ columnCount, rowCount = 3 }: { columnCount: number; rowCount?: number }): ReactNode {
-  const translate = useCommonTexts();
   const cards = Array.from({ length: columnCount }, (_, columnIndex) => (
     <Stack key={columnIndex} gap={8}>
       <Skeleton height={110} />
@@ -49,13 +47,13 @@ export function CardSkeletons({ columnCount, rowCount = 3 }: { columnCount: numb
     </Stack>
   ));
   return (
-    <Stack role="progressbar" aria-label={translate('loading')}>
+    <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <GridRow key={rowIndex} columnCount={columnCount}>
           {cards}
         </GridRow>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { Icon, type IconComponent } from './icon.tsx';
 import { Row, Touchable } from './layout.tsx';
 import { Text } from './text.tsx';
-import { SCREEN_MARGIN, useIsWideLayout, useTouchTargetSize } from './theme.ts';
+import { useTouchTargetSize } from './theme.ts';
 
 interface ChipProps {
   label: string;
@@ -63,21 +62,5 @@ export function ChipGroup<Value>({ label, choices, value, onChange }: ChipGroupP
         />
       ))}
     </Row>
-  );
-}
-
-/** A horizontally scrolling row with the screen margin at both ends. */
-export function ScrollRow({ gap = 8, children }: { gap?: number; children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      horizontal
-      // A mouse cannot swipe, so the wide layout needs the scroll bar.
-      showsHorizontalScrollIndicator={useIsWideLayout()}
-      keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: 0, flexShrink: 0 }}
-      contentContainerStyle={{ gap, paddingHorizontal: SCREEN_MARGIN }}
-    >
-      {children}
-    </ScrollView>
   );
 }

@@ -1,8 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Fragment, memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { PagedQueryResult } from '../api/queries.ts';
 import { Divider, Row, Stack, Touchable } from './layout.tsx';
 import { PagedList } from './paged-list.tsx';
+import { Skeleton, SkeletonGroup } from './states.tsx';
 import { SearchField } from './text-field.tsx';
 import { Text } from './text.tsx';
 import { SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
@@ -111,6 +112,37 @@ const TableRow = memo(function TableRow<Item>({
   );
 }) as <Item>(props: TableRowProps<Item>) => ReactNode;
 
+const SKELETON_ROW_COUNT = 6;
+const COMPACT_SKELETON_COLUMNS = [{ flex: 3 }, { flex: 1, isNumeric: true }];
+
+function TableSkeleton({
+  columns,
+  actionsWidth,
+}: {
+  columns: readonly Pick<TableColumn<unknown>, 'flex' | 'isNumeric'>[];
+  actionsWidth: number | undefined;
+}): ReactNode {
+  const isWideLayout = useIsWideLayout();
+  const cells = (isWideLayout ? columns : COMPACT_SKELETON_COLUMNS).map(({ flex = 1, isNumeric }, index) => (
+    <Stack key={index} flex={flex} align={isNumeric ? 'flex-end' : undefined}>
+      <Skeleton width="65%" height={16} />
+    </Stack>
+  ));
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Fragment key={index}>
+          <Row gap={16} paddingX={isWideLayout ? 12 : 0} paddingY={20}>
+            {cells}
+            {isWideLayout && actionsWidth !== undefined && <Stack style={{ width: actionsWidth }} />}
+          </Row>
+          <Divider />
+        </Fragment>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 /** A paged, virtualized table: columns in the wide layout, compact rows on a phone. Its screen must not scroll. */
 export function DataTable<Item>({
   query,
@@ -127,9 +159,10 @@ export function DataTable<Item>({
   );
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+  const hasRows = query.data ? query.data.length > 0 : query.errorUpdateCount === 0 && !query.isPaused;
   return (
     <Stack flex={1}>
-      {isWideLayout && query.data?.length !== 0 && (
+      {isWideLayout && hasRows && (
         <Row background="surface" radius="badge" gap={16} padding={12} style={{ marginHorizontal: SCREEN_MARGIN }}>
           {columns.map(({ title, flex = 1, isNumeric }) => (
             <Text
@@ -155,8 +188,7 @@ export function DataTable<Item>({
         data={query.data}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        // Without controls in its rows, the list itself takes the focus, so that a keyboard can scroll it.
-        tabIndex={onRowPress || rowActions ? undefined : 0}
+        skeleton={<TableSkeleton columns={columns} actionsWidth={rowActions?.width} />}
         emptyState={emptyState}
       />
     </Stack>

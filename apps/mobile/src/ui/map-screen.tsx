@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack } from './layout.tsx';
+import { ScrollArea } from './scroll-area.tsx';
 import { useBottomInset, useScreenTitle } from './screen.tsx';
 import { RADII, SCREEN_MARGIN, SIDE_PANEL_WIDTH, useColors, useIsWideLayout } from './theme.ts';
 import { PASS_THROUGH_STYLE } from './pass-through-style.ts';
@@ -59,12 +60,7 @@ export function MapScreen({ title, map, mapControls, footer, children }: MapScre
           { paddingBottom: bottomInset },
         ]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ gap: 14, padding: SCREEN_MARGIN, paddingTop: 20 }}
-        >
-          {children}
-        </ScrollView>
+        <ScrollArea contentContainerStyle={{ gap: 14, padding: SCREEN_MARGIN, paddingTop: 20 }}>{children}</ScrollArea>
         {footer ? (
           <Stack gap={8} padding={SCREEN_MARGIN} style={{ paddingTop: 4 }}>
             {footer}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import type { PagedQueryResult } from '../api/queries.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { ErrorNotice } from './notice.tsx';
+import { VERTICAL_SCROLL_PROPS } from './scroll-area.tsx';
 import { QueryPlaceholder, SkeletonRows } from './states.tsx';
 import { SCREEN_MARGIN } from './theme.ts';
 
@@ -37,7 +38,7 @@ export function PagedList<ListItem>({
       data={data}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
+      {...VERTICAL_SCROLL_PROPS}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN }}
       ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}

@@ -2,12 +2,13 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton, type ButtonProps } from './button.tsx';
 import { DeferredContent } from './deferred-content.tsx';
 import { Divider, Row, Stack } from './layout.tsx';
+import { ScrollArea } from './scroll-area.tsx';
 import { Heading, Text } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
 
@@ -110,15 +111,14 @@ export function Screen({
       >
         <Stack style={columnStyle}>{header === undefined ? standardHeader : header}</Stack>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <ScrollArea
             contentContainerStyle={[
               columnStyle,
               { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 24 },
             ]}
           >
             {content}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <Stack flex={1} style={columnStyle}>
             {content}

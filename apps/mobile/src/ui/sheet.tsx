@@ -1,10 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../i18n/common-texts.ts';
+import { useServices } from '../platform/services.ts';
 import { IconButton } from './button.tsx';
 import { Row, Stack } from './layout.tsx';
+import { ScrollArea } from './scroll-area.tsx';
 import { useSheetRegistration } from './open-sheets.ts';
 import { Heading } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
@@ -27,6 +29,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const isWideLayout = useIsWideLayout();
   const { bottom } = useSafeAreaInsets();
   const { isCovered } = useSheetRegistration();
+  const { watchCloseRequests } = useServices();
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => watchCloseRequests?.(() => closeSheet()), [watchCloseRequests]);
   return (
     <Modal
       transparent
@@ -58,12 +63,11 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
             <Heading flex={1}>{title}</Heading>
             <IconButton icon={X} label={translate('close')} onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <ScrollArea
             contentContainerStyle={{ gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN }}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
           {footer ? (
             <Stack gap={8} padding={SCREEN_MARGIN} style={{ paddingTop: 8 }}>
               {footer}

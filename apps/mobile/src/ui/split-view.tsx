@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { Row, Stack } from './layout.tsx';
+import { ScrollArea } from './scroll-area.tsx';
 import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from './theme.ts';
 
 /** An optional scrolling panel of fixed width, beside content that scrolls by itself. */
@@ -8,13 +8,12 @@ export function SplitView({ panel, children }: { panel: ReactNode; children: Rea
   return (
     <Row flex={1} align="stretch">
       {panel ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <ScrollArea
           style={{ flexGrow: 0, flexShrink: 0, width: SIDE_PANEL_WIDTH }}
           contentContainerStyle={{ padding: SCREEN_MARGIN, paddingTop: 4 }}
         >
           {panel}
-        </ScrollView>
+        </ScrollArea>
       ) : null}
       <Stack flex={1}>{children}</Stack>
     </Row>

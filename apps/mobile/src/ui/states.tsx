@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, type DimensionValue } from 'react-native';
 import { ApiError, hasErrorCode } from '../api/api-error.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { useDescribeError } from '../i18n/describe-error.ts';
 import { Button } from './button.tsx';
 import { Illustration, type IllustrationName } from './images.tsx';
-import { Row, Stack } from './layout.tsx';
+import { Row, Stack, type BoxProps } from './layout.tsx';
 import type { Action } from './notice.tsx';
 import { Heading, Text } from './text.tsx';
 import { useColors } from './theme.ts';
@@ -64,10 +64,15 @@ export function Skeleton({ width, height }: { width?: DimensionValue; height: nu
   return <Stack background="surface" radius={height > 32 ? 'card' : 'badge'} style={{ width, height }} />;
 }
 
-export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }): ReactNode {
+/** Announces its skeletons as one loading indicator. */
+export function SkeletonGroup(props: BoxProps & { children: ReactNode }): ReactNode {
   const translate = useCommonTexts();
+  return <Stack role="progressbar" aria-label={translate('loading')} {...props} />;
+}
+
+export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }): ReactNode {
   return (
-    <Stack role="progressbar" aria-label={translate('loading')} gap={20} paddingY={8}>
+    <SkeletonGroup gap={20} paddingY={8}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index} gap={12}>
           <Skeleton width={56} height={56} />
@@ -77,7 +82,7 @@ export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }): ReactNode
           </Stack>
         </Row>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }
 
@@ -92,8 +97,18 @@ interface QueryPlaceholderProps<Data> {
 
 /** The error, offline or skeleton state of a query that has no data. */
 export function QueryPlaceholder<Data>({ query, skeleton = <SkeletonRows /> }: QueryPlaceholderProps<Data>): ReactNode {
-  const error = query.isPaused ? new ApiError('offline', 'The query is paused while offline') : query.error;
-  return error ? <ErrorState error={error} onRetry={() => void query.refetch()} /> : skeleton;
+  // Each periodic refetch clears `query.error`, which would bring the skeleton back.
+  const [lastError, setLastError] = useState(query.error);
+  if (query.error && query.error !== lastError) setLastError(query.error);
+  const [isRetrying, setIsRetrying] = useState(false);
+  function retryQuery(): void {
+    setIsRetrying(true);
+    void query.refetch().finally(() => setIsRetrying(false));
+  }
+
+  if (query.isPaused)
+    return <ErrorState error={new ApiError('offline', 'The query is paused while offline')} onRetry={retryQuery} />;
+  return lastError && !isRetrying ? <ErrorState error={lastError} onRetry={retryQuery} /> : skeleton;
 }
 
 /** Renders cached or fresh data as soon as there is any, and `QueryPlaceholder` until then. */

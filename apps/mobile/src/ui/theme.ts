@@ -107,6 +107,10 @@ export function useColors(): Colors {
   return use(ColorsContext);
 }
 
+export function useIsDarkTheme(): boolean {
+  return useColors() === DARK_COLORS;
+}
+
 /** The minimum size of a control for the displayed role. */
 export function useTouchTargetSize(): number {
   return use(TouchTargetSizeContext);

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { useDraft } from '../../state/drafts.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { ScrollRow } from '../../ui/chips.tsx';
+import { ScrollRow } from '../../ui/scroll-area.tsx';
 import { Divider, Row, Stack, Touchable } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';

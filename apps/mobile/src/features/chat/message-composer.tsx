@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useQueuedMutation } from '../../api/queued-mutations.ts';
 import { useDraft } from '../../state/drafts.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { ScrollRow } from '../../ui/chips.tsx';
+import { ScrollRow } from '../../ui/scroll-area.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { InputBox } from '../../ui/text-field.tsx';

@@ -11,6 +11,7 @@ import type { IconComponent } from '../../ui/icon.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { ChoiceRow, ListRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { SkeletonRows } from '../../ui/states.tsx';
 import { AddCardSheet } from './add-card-sheet.tsx';
 import { formatCard } from './card-format.ts';
 import { useCards, useWallet } from './payment-queries.ts';
@@ -22,11 +23,13 @@ const METHOD_ICONS: Record<PaymentMethod, IconComponent> = { cash: Banknote, car
 function MethodListSheet({ selection, onClose }: { selection: PaymentSelection; onClose: () => void }): ReactNode {
   const translate = usePaymentTexts();
   const translateCommon = useCommonTexts();
-  const cards = useCards().data?.items ?? [];
+  const cardsQuery = useCards();
+  const cards = cardsQuery.data?.items;
   const wallet = useWallet().data;
   const isCardAvailable = selection.availableMethods.includes('card');
-  const isListEmpty = isCardAvailable && selection.availableMethods.length === 1 && cards.length === 0;
-  const [isAddingCard, setIsAddingCard] = useState(isListEmpty);
+  const isListEmpty = isCardAvailable && selection.availableMethods.length === 1 && cards?.length === 0;
+  const [isAddingCard, setIsAddingCard] = useState(false);
+  if (isListEmpty && !isAddingCard) setIsAddingCard(true);
   const subtitles = {
     wallet: wallet && translate('walletBalance', { amount: formatMoney(wallet.balance, wallet.currency) }),
     cash: translate('cashHint'),
@@ -40,9 +43,10 @@ function MethodListSheet({ selection, onClose }: { selection: PaymentSelection; 
   if (isAddingCard) return <AddCardSheet onAdded={(card) => selectMethod('card', card.id)} onClose={onClose} />;
   return (
     <Sheet title={translate('paymentMethods')} onClose={onClose}>
+      {isCardAvailable && cardsQuery.isLoading && <SkeletonRows rowCount={1} />}
       <Stack role="radiogroup" aria-label={translate('paymentMethods')}>
         {isCardAvailable &&
-          cards.map((card) => (
+          cards?.map((card) => (
             <ChoiceRow
               key={card.id}
               role="radio"

@@ -5,6 +5,8 @@ import type { MapMarker } from '../map.ts';
 import { isVehicleMarker } from './marker-icon.tsx';
 
 const MIN_DURATION_MS = 300;
+/** A vehicle moves a few pixels per second, so the display's full frame rate would only drain the battery. */
+const FRAME_INTERVAL_MS = 66;
 /** A larger change is a corrected position, not travel. */
 const MAX_TRAVEL_DISTANCE_KM = 2;
 
@@ -28,12 +30,13 @@ export function useAnimatedPoint({ kind, point }: MapMarker): Point {
     if (!isAnimated || distanceKm === 0) return;
 
     const durationMs = Math.max(MIN_DURATION_MS, distanceKm > MAX_TRAVEL_DISTANCE_KM ? 0 : intervalMs);
-    let frameId = requestAnimationFrame(function drawFrame() {
+    let timer = setTimeout(function drawFrame() {
       const fraction = Math.min(1, (Date.now() - startTimeMs) / durationMs);
       setAnimatedPoint(interpolatePoint(origin, { lat, lng }, fraction));
-      if (fraction < 1) frameId = requestAnimationFrame(drawFrame);
+      // Frames are aligned to the clock, so that all markers move in one paint.
+      if (fraction < 1) timer = setTimeout(drawFrame, FRAME_INTERVAL_MS - (Date.now() % FRAME_INTERVAL_MS));
     });
-    return () => cancelAnimationFrame(frameId);
+    return () => clearTimeout(timer);
   }, [isAnimated, lat, lng]);
 
   return isAnimated ? animatedPoint : point;

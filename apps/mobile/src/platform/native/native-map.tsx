@@ -1,9 +1,9 @@
 import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polygon, Polyline, type LatLng, type Region } from 'react-native-maps';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useColors } from '../../ui/theme.ts';
+import { useColors, useIsDarkTheme } from '../../ui/theme.ts';
 import {
   calculateBounds,
   CAMERA_ANIMATION_MS,
@@ -103,7 +103,7 @@ export function NativeMap(props: MapViewProps): ReactNode {
       accessibilityLabel={accessibilityLabel}
       style={StyleSheet.absoluteFill}
       initialRegion={framedPoints.length > 0 ? calculateRegion(framedPoints) : undefined}
-      userInterfaceStyle={useColorScheme() === 'dark' ? 'dark' : 'light'}
+      userInterfaceStyle={useIsDarkTheme() ? 'dark' : 'light'}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

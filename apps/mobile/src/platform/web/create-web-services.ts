@@ -8,6 +8,7 @@ import { BROWSER_FILES } from './browser-files.ts';
 import { BROWSER_LOCATION } from './browser-location.ts';
 import { LazyMap, LazyQrScanner } from './lazy-views.tsx';
 import { registerServiceWorker } from './register-service-worker.ts';
+import { watchCloseRequests } from './watch-close-requests.ts';
 
 /** Downloads the SDK in the background. Reports made meanwhile are sent in order once it has loaded. */
 function createLazyMonitoring(dsn: string): Monitoring {
@@ -45,6 +46,7 @@ export function createWebServices(apiUrl: string): AppServices {
     openSettings: null,
     enableOfflineStart: registerServiceWorker,
     setDocumentLanguage: (language) => document.documentElement.setAttribute('lang', language),
+    watchCloseRequests,
     shareText,
     backgroundLocation: null,
     push: null,

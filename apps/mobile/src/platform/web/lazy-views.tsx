@@ -9,8 +9,20 @@ import type { WebMapProps } from './web-map.tsx';
 const WebMap = createLazyGazetteerComponent(async () => (await import('./web-map.tsx')).WebMap);
 const WebQrScanner = createLazyComponent(async () => (await import('./load-qr-scanner.ts')).loadQrScanner());
 
+let isWebGlSupported: boolean | undefined;
+
+function detectWebGl(): boolean {
+  if (isWebGlSupported !== undefined) return isWebGlSupported;
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('webgl2') ?? canvas.getContext('webgl');
+  context?.getExtension('WEBGL_lose_context')?.loseContext();
+  isWebGlSupported = context !== null;
+  return isWebGlSupported;
+}
+
 /** The rest of the screen stays usable while MapLibre downloads, and if the download fails. */
 export function LazyMap(props: WebMapProps): ReactNode {
+  if (!detectWebGl()) return <SchematicMap {...props} />;
   return (
     <ErrorBoundary fallback={<SchematicMap {...props} />} onError={resetFailedChunks}>
       <Suspense>

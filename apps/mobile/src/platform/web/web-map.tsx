@@ -5,11 +5,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { Map as MapLibreMap, PaddingOptions } from 'maplibre-gl';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, View, type LayoutChangeEvent, type TextStyle } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type TextStyle } from 'react-native';
 import { IconButton } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { FONT_FAMILIES, RADII, SCREEN_MARGIN, useColors, useIsWideLayout } from '../../ui/theme.ts';
+import { FONT_FAMILIES, RADII, SCREEN_MARGIN, useColors, useIsDarkTheme, useIsWideLayout } from '../../ui/theme.ts';
 import {
   calculateBounds,
   CAMERA_ANIMATION_MS,
@@ -18,7 +18,6 @@ import {
   useCameraFraming,
 } from '../expo/map-camera.ts';
 import { useMapTexts } from '../expo/map-texts.ts';
-import { SchematicMap } from '../expo/schematic-map.tsx';
 import type { MapViewProps } from '../map.ts';
 import { useMapOverlay } from './use-map-overlay.ts';
 import { useMapEvent, useMapLibre, useMapStyle } from './use-maplibre.ts';
@@ -46,15 +45,6 @@ export interface WebMapProps extends MapViewProps {
   isOffline?: boolean;
 }
 
-function detectWebGl(): boolean {
-  const canvas = document.createElement('canvas');
-  const context = canvas.getContext('webgl2') ?? canvas.getContext('webgl');
-  context?.getExtension('WEBGL_lose_context')?.loseContext();
-  return context !== null;
-}
-
-const HAS_WEBGL = detectWebGl();
-
 function calculatePadding(map: MapLibreMap): PaddingOptions {
   const { clientWidth, clientHeight } = map.getCanvas();
   const { top, right, bottom, left } = CAMERA_PADDING;
@@ -66,11 +56,11 @@ function calculatePadding(map: MapLibreMap): PaddingOptions {
 }
 
 function useStyleUrl(): string {
-  const styleName = useColorScheme() === 'dark' ? 'dark' : 'liberty';
+  const styleName = useIsDarkTheme() ? 'dark' : 'liberty';
   return process.env.EXPO_PUBLIC_MAP_STYLE_URL || `${OPEN_FREE_MAP_STYLES_URL}/${styleName}`;
 }
 
-function MapLibreView(props: WebMapProps): ReactNode {
+export function WebMap(props: WebMapProps): ReactNode {
   const { accessibilityLabel, framedPoints, markers = [], isOffline, onCenterChange, onPress } = props;
   const colors = useColors();
   const translate = useMapTexts();
@@ -141,8 +131,4 @@ function MapLibreView(props: WebMapProps): ReactNode {
       )}
     </View>
   );
-}
-
-export function WebMap(props: WebMapProps): ReactNode {
-  return HAS_WEBGL ? <MapLibreView {...props} /> : <SchematicMap {...props} />;
 }
