@@ -3,7 +3,6 @@ import { STRAIGHT_LINE_ROUTE_ESTIMATOR } from '@superapp/server/adapters/route-e
 import { DEFAULT_CONFIG, type ServerConfig } from '@superapp/server/config.ts';
 import type { ServerContext } from '@superapp/server/context.ts';
 import { createServer } from '@superapp/server/create-server.ts';
-import { SIMULATED_EMAIL_SUFFIX } from './demo/roster.ts';
 import { seedDemoData } from './demo/seed.ts';
 import { FakeMessaging } from './fakes/fake-messaging.ts';
 import { FakePaymentGateway } from './fakes/fake-payment-gateway.ts';
@@ -53,9 +52,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   };
   await ensureDatabase(databaseUrl);
 
-  const messaging = new FakeMessaging((line) => {
-    if (!line.includes(SIMULATED_EMAIL_SUFFIX)) options.logLine?.(line);
-  });
+  const messaging = new FakeMessaging((line) => options.logLine?.(line));
   const paymentGateway = new FakePaymentGateway(SYSTEM_CLOCK);
   const { app, context, startWorkers } = await createServer(config, {
     clock: SYSTEM_CLOCK,

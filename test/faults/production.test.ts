@@ -2,7 +2,7 @@ import { dropDatabase } from '@superapp/dev-server/local-database.ts';
 import { ENVIRONMENT_RULES } from '@superapp/server/production/environment.ts';
 import { sql } from 'kysely';
 import { readFile } from 'node:fs/promises';
-import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ROOT_DIRECTORY } from '../../scripts/build-server.ts';
 import { CITY_CENTER } from '../support/fixture-values.ts';
 import { startHttpDouble } from '../support/http-double.ts';
@@ -111,28 +111,50 @@ test('finishes a payment in progress before it exits on SIGTERM', async () => {
   expect([body.status, await instance.exitCode]).toEqual(['captured', 0]);
 });
 
-test.each([
-  ['before the gateway authorises', 'authorise', 'lose_request', 0],
-  ['after the gateway authorises', 'authorise', 'respond', 1000],
-  ['after the gateway captures', 'capture', 'respond', 1000],
-])('converges when the process is killed %s', async (_name, operation, outcome, expectedBalance) => {
-  const [instance, customer] = await Promise.all([startProcess(), server.createCustomer()]);
-  const performOperation = gateway[operation].bind(gateway);
-  gateway.scriptOutcomes(operation, outcome);
-  const spy = vi
-    .spyOn(gateway, operation)
-    .mockImplementation(async (request) => (await Promise.all([performOperation(request), stopProcess(instance)]))[0]);
-  const input = { body: { amount: 1000, cardId: customer.cardId }, idempotencyKey: 'key' };
-  await expect(sendHttpRequest(instance, customer, 'POST /wallet/topups', input)).rejects.toThrow();
+describe('a process that is killed during three top-ups', () => {
+  const stages = [
+    { name: 'before the gateway authorises', amount: 1001, operation: 'authorise', isProcessed: false },
+    { name: 'after the gateway authorises', amount: 1002, operation: 'authorise', isProcessed: true },
+    { name: 'after the gateway captures', amount: 1003, operation: 'capture', isProcessed: true },
+  ];
+  const buildInput = ({ amount, customer }) => ({ body: { amount, cardId: customer.cardId }, idempotencyKey: 'key' });
 
-  // The killed process may have held the job. This is what its expiry does.
-  await sql`UPDATE pgboss.job SET state = 'retry' WHERE state = 'active'`.execute(db);
-  await server.runPendingJobs();
-  expect((await server.send(customer, 'POST /wallet/topups', input)).code).toBe(
-    expectedBalance > 0 ? 'ok' : 'payment_declined',
-  );
-  expect((await server.call(customer, 'GET /wallet')).balance).toBe(expectedBalance);
-  expect(gateway.holdsByPaymentId.get(spy.mock.calls[0][0].paymentId)?.capturedAmount ?? 0).toBe(expectedBalance);
+  beforeAll(async () => {
+    for (const operation of ['authorise', 'capture']) {
+      const performOperation = gateway[operation].bind(gateway);
+      vi.spyOn(gateway, operation).mockImplementation(async (request) => {
+        const stage = stages.find(({ amount }) => amount === request.amount);
+        if (stage?.operation !== operation) return performOperation(request);
+        if (stage.isProcessed) await performOperation(request);
+        stage.paymentId = request.paymentId;
+        // The call gets no response.
+        return new Promise(() => undefined);
+      });
+    }
+    const instance = await startProcess();
+    const requestResults = Promise.allSettled(
+      stages.map(async (stage) => {
+        stage.customer = await server.createCustomer();
+        return sendHttpRequest(instance, stage.customer, 'POST /wallet/topups', buildInput(stage));
+      }),
+    );
+    await vi.waitUntil(() => stages.every(({ paymentId }) => paymentId), 15_000);
+    await stopProcess(instance);
+    vi.restoreAllMocks();
+    expect(await requestResults).toMatchObject(stages.map(() => ({ status: 'rejected' })));
+
+    // The killed process may have held a job. This is what its expiry does.
+    await sql`UPDATE pgboss.job SET state = 'retry' WHERE state = 'active'`.execute(db);
+    await server.runPendingJobs();
+  });
+
+  test.each(stages)('converges $name', async (stage) => {
+    const { customer, paymentId, amount, isProcessed } = stage;
+    const [expectedCode, expectedBalance] = isProcessed ? ['ok', amount] : ['payment_declined', 0];
+    expect((await server.send(customer, 'POST /wallet/topups', buildInput(stage))).code).toBe(expectedCode);
+    expect((await server.call(customer, 'GET /wallet')).balance).toBe(expectedBalance);
+    expect(gateway.holdsByPaymentId.get(paymentId)?.capturedAmount ?? 0).toBe(expectedBalance);
+  });
 });
 
 test('keeps card fields, sign-in codes and tokens out of the database, the logs and Sentry', async () => {

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SESSION_TTL_MS } from '@superapp/domain/timeouts.ts';
 import { createExpoPushNotifier } from '@superapp/server/adapters/expo-push-notifier.ts';
 import { sendOrderNotification } from '@superapp/server/modules/notifications/order-notifications.ts';
-import { checkPushReceipts } from '@superapp/server/modules/notifications/push-tokens.ts';
+import { checkPushReceipts } from '@superapp/server/modules/notifications/push-results.ts';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startHttpDouble } from '../support/http-double.ts';

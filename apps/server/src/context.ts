@@ -24,12 +24,15 @@ export interface Adapters {
   errorReporter?: ErrorReporter;
 }
 
+/** `sequence` is omitted, because the database assigns it after a deferred insert. */
+export type PaymentRow = Omit<Row<'payments'>, 'sequence'>;
+
 /** Connects a payment to what it pays for, so that the payments module does not import its callers. */
 export interface PaymentPurposePolicy {
   /** Returns the entries that credit `payment.capturedAmount` to its recipient. */
-  createCreditEntries(transaction: Transaction, payment: Row<'payments'>): LedgerEntry[] | Promise<LedgerEntry[]>;
+  createCreditEntries(transaction: Transaction, payment: PaymentRow): LedgerEntry[] | Promise<LedgerEntry[]>;
   /** Runs in the transaction that records a result from the gateway. */
-  handleGatewayResult?(transaction: Transaction, payment: Row<'payments'>): Promise<void>;
+  handleGatewayResult?(transaction: Transaction, payment: PaymentRow): Promise<void>;
 }
 
 export interface ServerContext extends Adapters {

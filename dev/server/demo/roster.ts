@@ -5,7 +5,7 @@ import { readMerchantTemplates, selectLanguage, type MerchantTemplate } from './
 import { createDemoId, DEMO_CITIES, getScatteredPoint, MARKETS, type DemoCity } from './cities.ts';
 import { getDemoEmail } from './demo-accounts.ts';
 
-export const SIMULATED_EMAIL_SUFFIX = '@simulator.example.com';
+const SIMULATED_EMAIL_SUFFIX = '@simulator.example.com';
 
 export interface DemoMerchant extends MerchantTemplate {
   id: string;

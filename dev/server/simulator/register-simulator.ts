@@ -1,5 +1,8 @@
+import type { UserRole } from '@superapp/domain/enums.ts';
 import { SECOND_MS } from '@superapp/domain/timeouts.ts';
 import type { ServerContext } from '@superapp/server/context.ts';
+import { createSession } from '@superapp/server/modules/auth/sessions.ts';
+import { runTransaction } from '@superapp/server/transaction.ts';
 import type { FastifyInstance } from 'fastify';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DEMO_CITIES } from '../demo/cities.ts';
@@ -8,7 +11,7 @@ import { SIMULATOR_SWITCH_NAMES, type SimulatorSwitches } from '../dev-client.ts
 import { PersonPresence } from './person-presence.ts';
 import { SimulatedCourier } from './simulated-courier.ts';
 import { SimulatedMerchant } from './simulated-merchant.ts';
-import type { SimulatedUser } from './simulated-user.ts';
+import type { SimulatedUser, SimulatorEnvironment } from './simulated-user.ts';
 
 /** In real time. A sped-up simulation does not query the database on every tick. */
 const MIN_REFRESH_INTERVAL_MS = 100;
@@ -71,15 +74,24 @@ export function registerSimulator(
   }
 
   async function runSimulation(apiUrl: string): Promise<void> {
+    const createEnvironment = (role: UserRole): SimulatorEnvironment => ({
+      apiUrl,
+      createSession: (userId) => runTransaction(context, (transaction) => createSession(transaction, userId, role)),
+    });
     const merchantsById = new Map<string | null, SimulatedMerchant>(
       merchants.map(({ id, simulatedEmail }) => [
         id,
-        new SimulatedMerchant(apiUrl, simulatedEmail, () => !presence.hasMerchantStaff(id)),
+        new SimulatedMerchant(
+          simulatedEmail,
+          createEnvironment('merchant_staff'),
+          () => !presence.hasMerchantStaff(id),
+        ),
       ]),
     );
     const simulatedCouriers = couriers.map(
       (courier) =>
-        new SimulatedCourier(apiUrl, courier, {
+        new SimulatedCourier(courier, {
+          ...createEnvironment('courier'),
           canAcceptJobs: () =>
             switches.areCouriersEnabled && !presence.hasOnlineCourier(courier.city, courier.vehicle.class),
           readDeliveryCode,
@@ -96,7 +108,7 @@ export function registerSimulator(
         (hasStartedCouriers || Object.values(switches).includes(true))
       ) {
         lastRefreshMs = Date.now();
-        // A merchant signs in on its first tick, so those that never receive an order cost nothing.
+        // A merchant connects on its first tick, so those that never receive an order cost nothing.
         busyMerchants = (await listBusyMerchantIds()).flatMap((id) => merchantsById.get(id) ?? []);
         await presence.loadRoles();
       }

@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { MARKETS } from '../demo/cities.ts';
 import type { DemoCourier } from '../demo/roster.ts';
 import { createEmojiSvg } from '../emoji-svg.ts';
-import { SimulatedUser } from './simulated-user.ts';
+import { SimulatedUser, type SimulatorEnvironment } from './simulated-user.ts';
 import { getNextStop, moveToward } from './travel.ts';
 
 const ACCEPT_DELAY_TICKS = 4;
@@ -24,7 +24,7 @@ const PURCHASE_FRACTION = 0.85;
 const RECEIPT_PHOTO_SIZE_PX = 480;
 const CHAT_REPLIES = { en: 'Got it, thanks. See you soon!', es: 'Entendido, gracias. ¡Ya casi llego!' };
 
-export interface CourierEnvironment {
+interface CourierEnvironment extends SimulatorEnvironment {
   /** False while the courier must stay offline. A job in progress is still completed. */
   canAcceptJobs(): boolean;
   /** Substitutes for the customer saying the code. */
@@ -39,8 +39,8 @@ export class SimulatedCourier extends SimulatedUser {
   private hasChatActivity = false;
   private lastReport: { online: boolean; timeMs: number } | undefined;
 
-  constructor(apiUrl: string, profile: DemoCourier, environment: CourierEnvironment) {
-    super(apiUrl, profile.email);
+  constructor(profile: DemoCourier, environment: CourierEnvironment) {
+    super(profile.email, environment);
     this.profile = profile;
     this.environment = environment;
     this.position = profile.idlePoint;

@@ -1,5 +1,5 @@
 import { isOrderActionAllowed } from '@superapp/domain/order-transitions.ts';
-import { SimulatedUser } from './simulated-user.ts';
+import { SimulatedUser, type SimulatorEnvironment } from './simulated-user.ts';
 
 const ACCEPT_DELAY_TICKS = 6;
 const READY_DELAY_TICKS = 30;
@@ -7,8 +7,8 @@ const READY_DELAY_TICKS = 30;
 export class SimulatedMerchant extends SimulatedUser {
   private readonly isEnabled: () => boolean;
 
-  constructor(apiUrl: string, email: string, isEnabled: () => boolean) {
-    super(apiUrl, email);
+  constructor(email: string, environment: SimulatorEnvironment, isEnabled: () => boolean) {
+    super(email, environment);
     this.isEnabled = isEnabled;
   }
 

@@ -3,9 +3,16 @@ import type { ClientMessage, ServerMessage, UserChannelData } from '@superapp/do
 import { isOrderActive } from '@superapp/domain/order-transitions.ts';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
+import { getDemoUserId } from '../demo/roster.ts';
 import { DevClient } from '../dev-client.ts';
 
 const MAX_RETRY_DELAY_TICKS = 60;
+
+export interface SimulatorEnvironment {
+  apiUrl: string;
+  /** Substitutes for a sign-in. Resolves to the token. */
+  createSession(userId: string): Promise<string>;
+}
 
 /**
  * A client of the public API and WebSocket that acts once per tick. A tick is one simulated second. It keeps no state
@@ -16,13 +23,15 @@ export abstract class SimulatedUser {
   protected client: DevClient;
   protected readonly activeOrders = new Map<string, Order>();
   protected tickCount = 0;
+  private readonly createSession: SimulatorEnvironment['createSession'];
   private readonly timerStartTicks = new Map<string, number>();
   private socket: WebSocket | undefined;
   private isBusy = false;
   private failureCount = 0;
   private retryTick = 0;
 
-  constructor(apiUrl: string, email: string) {
+  constructor(email: string, { apiUrl, createSession }: SimulatorEnvironment) {
+    this.createSession = createSession;
     this.client = new DevClient(apiUrl);
     this.email = email;
   }
@@ -78,7 +87,8 @@ export abstract class SimulatedUser {
 
   private async connect(): Promise<void> {
     const { apiUrl } = this.client;
-    const { token, user } = await new DevClient(apiUrl).signIn(this.email);
+    const userId = getDemoUserId(this.email);
+    const token = await this.createSession(userId);
     this.client = new DevClient(apiUrl, token);
 
     const socket = new WebSocket(`${apiUrl.replace('http', 'ws')}/ws`);
@@ -93,7 +103,7 @@ export abstract class SimulatedUser {
     await once(socket, 'open');
     const handshake: ClientMessage[] = [
       { type: 'auth', token },
-      { type: 'subscribe', channel: `users/${user.id}` },
+      { type: 'subscribe', channel: `users/${userId}` },
     ];
     handshake.forEach((message) => socket.send(JSON.stringify(message)));
     // The snapshot confirms the subscription, so no later change is missed.

@@ -20,7 +20,7 @@ import { MERCHANT_CATALOGUE_HANDLERS } from './merchant-catalogue/routes.ts';
 import { MERCHANT_SALES_HANDLERS } from './merchant-sales/routes.ts';
 import { MERCHANT_HANDLERS } from './merchants/routes.ts';
 import { sendOrderNotification } from './notifications/order-notifications.ts';
-import { checkPushReceipts } from './notifications/push-tokens.ts';
+import { checkPushReceipts } from './notifications/push-results.ts';
 import { PUSH_TOKEN_HANDLERS } from './notifications/routes.ts';
 import { ORDER_PAYMENT_POLICY, TIP_POLICY } from './orders/payment-purposes.ts';
 import { processDueDeadlines } from './orders/process-deadlines.ts';

@@ -7,7 +7,7 @@ import type { NotNull } from 'kysely';
 import { estimateRoadDistanceMeters } from '../../adapters/route-estimator.ts';
 import { runCommand, type Command } from '../../command.ts';
 import type { ServerContext } from '../../context.ts';
-import { isUniqueViolation } from '../../db/database.ts';
+import { type Database, isUniqueViolation } from '../../db/database.ts';
 import { requireColumn } from '../../require-field.ts';
 import { expireOpenOffers, OPEN_STATUS } from '../couriers/open-offers.ts';
 import { selectCourierCashBalance } from '../ledger/balances.ts';

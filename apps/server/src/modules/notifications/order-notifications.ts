@@ -1,8 +1,11 @@
+import type { Language } from '@superapp/domain/countries.ts';
 import type { OrderActorRole, OrderEventType, OrderType } from '@superapp/domain/enums.ts';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../context.ts';
 import type { Row } from '../../db/database.ts';
+import { defineStatement } from '../../db/statements.ts';
 import { NOTIFICATION_TEMPLATES, type NotificationKind, type NotificationTemplate } from './notification-texts.ts';
-import { listPushTokens, recordPushResults } from './push-tokens.ts';
+import { recordPushResults } from './push-results.ts';
 
 type KindsByEvent = Partial<Record<OrderEventType, NotificationKind[]>>;
 
@@ -50,35 +53,37 @@ export function listNotificationKinds(
   });
 }
 
+const selectRecipients = defineStatement<
+  { orderId: string; audience: NotificationTemplate['audience']; courierId?: string; now: Date },
+  { userId: string; language: Language; number: string; pushTokens: string[] }
+>(
+  (_db, { orderId, audience, courierId, now }) => sql`
+    SELECT users.id AS user_id, language, number, ARRAY(
+      SELECT push_token FROM sessions JOIN push_tokens ON session_id = sessions.id
+      WHERE user_id = users.id AND expires_at > ${now}) AS push_tokens
+    FROM orders JOIN users ON users.id = ANY(CASE (SELECT ${audience}::text)
+      WHEN 'merchant' THEN ARRAY(SELECT id FROM users WHERE merchant_id = orders.merchant_id)
+      WHEN 'customer' THEN ARRAY[customer_id]
+      ELSE ARRAY[coalesce(${courierId}, courier_id)] END)
+    WHERE orders.id = ${orderId} AND NOT deleted AND NOT suspended`,
+  'lookup',
+);
+
 /** Job: sends one notification to each recipient, in that recipient's language. */
 export async function sendOrderNotification(
   context: ServerContext,
   { kind, orderId, courierId }: { kind: NotificationKind; orderId: string; courierId?: string },
 ): Promise<void> {
-  const { db, notifier } = context;
+  const { db, clock, notifier } = context;
   if (!notifier) return;
   const template: NotificationTemplate = NOTIFICATION_TEMPLATES[kind];
   const { audience, subject = 'order', ttlSeconds } = template;
-  const recipients = await db
-    .selectFrom(['orders', 'users'])
-    .select(['users.id as userId', 'language', 'number'])
-    .where('orders.id', '=', orderId)
-    .where(({ eb: compare, ref }) => {
-      if (audience === 'merchant') return compare('users.merchantId', '=', ref('orders.merchantId'));
-      return compare('users.id', '=', audience === 'customer' ? ref('customerId') : (courierId ?? ref('courierId')));
-    })
-    .where(({ and }) => and({ deleted: false, suspended: false }))
-    .execute();
+  const recipients = await selectRecipients(db, { orderId, audience, courierId, now: clock.getNow() });
   if (recipients.length === 0) return;
 
-  const devices = await listPushTokens(
-    context,
-    recipients.map(({ userId }) => userId),
-  );
   const results = await notifier.sendNotifications(
-    recipients.map(({ userId, language, number }) => {
+    recipients.map(({ userId, language, number, pushTokens }) => {
       const [title = '', body = ''] = template[language].map((text) => text.replace('{number}', number));
-      const pushTokens = devices.filter((device) => device.userId === userId).map(({ pushToken }) => pushToken);
       return { userId, pushTokens, title, body, data: { audience, subject, orderId }, ttlSeconds };
     }),
   );

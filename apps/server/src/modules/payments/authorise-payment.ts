@@ -1,12 +1,12 @@
 import { SECOND_MS } from '@superapp/domain/timeouts.ts';
 import type { AuthorisationResult } from '../../adapters/payment-gateway.ts';
-import type { ServerContext, Transaction } from '../../context.ts';
+import type { PaymentRow, ServerContext, Transaction } from '../../context.ts';
 import { defineWritePerColumnSet } from '../../db/statements.ts';
 import { runTransaction } from '../../transaction.ts';
 import { callGateway, GATEWAY_TIMEOUT_MS, getPaymentGateway } from './call-gateway.ts';
 import { getCard } from './cards.ts';
 import { PAYMENT_METHOD_POLICIES, requiresGateway } from './payment-methods.ts';
-import { getPaymentState, lockPayment, type PaymentRow, postPaymentEntries, updatePayment } from './payment-records.ts';
+import { getPaymentState, lockPayment, postPaymentEntries, updatePayment } from './payment-records.ts';
 
 /** Longer than the gateway timeout, so that a status query does not overtake the authorisation. */
 const RECONCILIATION_DELAY_SECONDS = GATEWAY_TIMEOUT_MS / SECOND_MS + 5;

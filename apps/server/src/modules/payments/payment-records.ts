@@ -1,13 +1,11 @@
 import type { LedgerKind, PaymentStatus } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { sql, type SqlBool } from 'kysely';
-import type { Transaction } from '../../context.ts';
-import type { Database, Row } from '../../db/database.ts';
+import type { PaymentRow, Transaction } from '../../context.ts';
+import type { Database } from '../../db/database.ts';
 import { defineLookup, defineStatement } from '../../db/statements.ts';
 import type { LedgerEntry } from '../ledger/ledger-entry.ts';
 import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
-
-export type PaymentRow = Omit<Row<'payments'>, 'sequence'>;
 
 const PAYMENT_TRANSITIONS: Record<PaymentStatus, readonly PaymentStatus[]> = {
   pending: ['authorised', 'declined'],

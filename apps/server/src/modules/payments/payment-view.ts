@@ -2,10 +2,10 @@ import type { Payment } from '@superapp/domain/contract/payments.ts';
 import type { DeclineReason } from '@superapp/domain/enums.ts';
 import { DomainError } from '@superapp/domain/errors.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { PaymentRow } from '../../context.ts';
 import type { Database, Row } from '../../db/database.ts';
 import type { DB } from '../../db/generated/schema.ts';
 import { abbreviateName } from '../../view-fields.ts';
-import type { PaymentRow } from './payment-records.ts';
 
 const RECEIPT_NUMBER_LENGTH = 6;
 

@@ -1,14 +1,14 @@
 import { DomainError } from '@superapp/domain/errors.ts';
 import { calculateProportion } from '@superapp/domain/money.ts';
 import { randomUUID } from 'node:crypto';
-import type { ServerContext, Transaction } from '../../context.ts';
+import type { PaymentRow, ServerContext, Transaction } from '../../context.ts';
 import { runTransaction } from '../../transaction.ts';
 import { lockWallet } from '../ledger/balances.ts';
 import type { AccountReference, LedgerEntry } from '../ledger/ledger-entry.ts';
 import { lockUserAgainstDeletion } from '../users/user-queries.ts';
 import { callGateway } from './call-gateway.ts';
 import { requiresGateway } from './payment-methods.ts';
-import { lockPayment, postPaymentEntries, updatePayment, type PaymentRow } from './payment-records.ts';
+import { lockPayment, postPaymentEntries, updatePayment } from './payment-records.ts';
 
 export interface RefundRequest {
   amount: number;

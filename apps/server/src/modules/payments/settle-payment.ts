@@ -1,11 +1,11 @@
 import type { DeclineReason } from '@superapp/domain/enums.ts';
-import type { ServerContext, Transaction } from '../../context.ts';
+import type { PaymentRow, ServerContext, Transaction } from '../../context.ts';
 import { runTransaction } from '../../transaction.ts';
 import { selectAccountBalance } from '../ledger/balances.ts';
 import type { AccountReference, LedgerEntry } from '../ledger/ledger-entry.ts';
 import { callGateway } from './call-gateway.ts';
 import { PAYMENT_METHOD_POLICIES, requiresGateway } from './payment-methods.ts';
-import { getPaymentState, lockPayment, type PaymentRow, postPaymentEntries, updatePayment } from './payment-records.ts';
+import { getPaymentState, lockPayment, postPaymentEntries, updatePayment } from './payment-records.ts';
 
 export interface Settlement {
   /** The amount to capture. The rest of the hold is released. */

@@ -4,19 +4,6 @@ import type { ServerContext } from '../../context.ts';
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
-export function listPushTokens(
-  { db, clock }: ServerContext,
-  userIds: string[],
-): Promise<{ userId: string; pushToken: string }[]> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('pushTokens', 'sessionId', 'sessions.id')
-    .select(['userId', 'pushToken'])
-    .where('userId', 'in', userIds)
-    .where('expiresAt', '>', clock.getNow())
-    .execute();
-}
-
 /** Deletes the tokens of uninstalled apps. Any other failure needs an operator, so it is logged as an error. */
 async function handlePushFailures({ db, logger }: ServerContext, results: PushResult[]): Promise<void> {
   const unregisteredTokens = results.flatMap(({ status, pushToken }) => (status === 'unregistered' ? [pushToken] : []));
