@@ -42,6 +42,15 @@ export function invalidateRoutes(queryClient: QueryClient, ...routeKeys: RouteKe
   for (const routeKey of routeKeys) void queryClient.invalidateQueries({ queryKey: [routeKey] });
 }
 
+/**
+ * TanStack Query re-renders the caller only for properties that have been read. A deferred child first reads them
+ * after the caller has rendered, and would miss a response that arrives in between.
+ */
+function trackOutcome<Result extends Pick<UseQueryResult, 'data' | 'error' | 'isPaused'>>(result: Result): Result {
+  for (const name of ['data', 'error', 'isPaused']) Reflect.get(result, name);
+  return result;
+}
+
 /** A null `input` disables the query. */
 export function useApiQuery<Key extends RouteKey>(
   routeKey: Key,
@@ -49,7 +58,7 @@ export function useApiQuery<Key extends RouteKey>(
   { keepsPreviousData, isPersisted, ...options }: ApiQueryOptions = {},
 ): UseQueryResult<RouteResponse<Key>> {
   const apiClient = useApiClient();
-  return useQuery({
+  const result = useQuery({
     queryKey: [routeKey, input],
     queryFn: ({ signal }) =>
       apiClient.requestUntyped<RouteResponse<Key>>(routeKey, { ...(input as UntypedRouteInput), signal }),
@@ -58,6 +67,7 @@ export function useApiQuery<Key extends RouteKey>(
     ...(isPersisted && PERSISTED_QUERY_OPTIONS),
     ...options,
   });
+  return trackOutcome(result);
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
@@ -71,7 +81,7 @@ export function usePagedQuery<Key extends PagedRouteKey>(
   { keepsPreviousData, isPersisted, ...options }: ApiQueryOptions = {},
 ): PagedQueryResult<PageItem<Key>> {
   const apiClient = useApiClient();
-  return useInfiniteQuery({
+  const result = useInfiniteQuery({
     queryKey: [routeKey, input, 'pages'],
     queryFn: ({ signal, pageParam }) => {
       const { params, query } = input as UntypedRouteInput;
@@ -89,4 +99,5 @@ export function usePagedQuery<Key extends PagedRouteKey>(
     ...(isPersisted && PERSISTED_QUERY_OPTIONS),
     ...options,
   });
+  return trackOutcome(result);
 }

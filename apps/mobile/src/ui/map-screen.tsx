@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Stack } from './layout.tsx';
+import { PinnedFooter } from './pinned-footer.tsx';
 import { ScrollArea } from './scroll-area.tsx';
 import { useBottomInset, useScreenTitle } from './screen.tsx';
 import { RADII, SCREEN_MARGIN, SIDE_PANEL_WIDTH, useColors, useIsWideLayout } from './theme.ts';
@@ -61,11 +62,7 @@ export function MapScreen({ title, map, mapControls, footer, children }: MapScre
         ]}
       >
         <ScrollArea contentContainerStyle={{ gap: 14, padding: SCREEN_MARGIN, paddingTop: 20 }}>{children}</ScrollArea>
-        {footer ? (
-          <Stack gap={8} padding={SCREEN_MARGIN} style={{ paddingTop: 4 }}>
-            {footer}
-          </Stack>
-        ) : null}
+        {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
       </Stack>
     </KeyboardAvoidingView>
   );

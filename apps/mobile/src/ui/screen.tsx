@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton, type ButtonProps } from './button.tsx';
 import { DeferredContent } from './deferred-content.tsx';
-import { Divider, Row, Stack } from './layout.tsx';
+import { Row, Stack } from './layout.tsx';
+import { PinnedFooter } from './pinned-footer.tsx';
 import { ScrollArea } from './scroll-area.tsx';
 import { Heading, Text } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
@@ -124,19 +125,7 @@ export function Screen({
             {content}
           </Stack>
         )}
-        {footer ? (
-          <>
-            <Divider />
-            <Stack
-              gap={8}
-              paddingX={SCREEN_MARGIN}
-              paddingY={12}
-              style={[columnStyle, { maxWidth: CONTENT_WIDTHS.narrow }]}
-            >
-              {footer}
-            </Stack>
-          </>
-        ) : null}
+        {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
       </Stack>
     </KeyboardAvoidingView>
   );

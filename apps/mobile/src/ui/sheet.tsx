@@ -6,6 +6,7 @@ import { useCommonTexts } from '../i18n/common-texts.ts';
 import { useServices } from '../platform/services.ts';
 import { IconButton } from './button.tsx';
 import { Row, Stack } from './layout.tsx';
+import { PinnedFooter } from './pinned-footer.tsx';
 import { ScrollArea } from './scroll-area.tsx';
 import { useSheetRegistration } from './open-sheets.ts';
 import { Heading } from './text.tsx';
@@ -68,11 +69,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           >
             {children}
           </ScrollArea>
-          {footer ? (
-            <Stack gap={8} padding={SCREEN_MARGIN} style={{ paddingTop: 8 }}>
-              {footer}
-            </Stack>
-          ) : null}
+          {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
         </Stack>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
