@@ -26,13 +26,15 @@ async function exportWebApp() {
   await generateServiceWorker(`${APP_DIRECTORY}/dist`);
 }
 
+async function seedDatabase(databaseUrl) {
+  const server = await startDevServer({ databaseUrl, simulator: { isEnabled: false, tickIntervalMs: 1 } });
+  await server.close();
+}
+
 /** Exports and serves the dev app, and seeds the database of which each test gets a copy. */
 export default async function setUpBrowserTests() {
-  await exportWebApp();
   const templateUrl = await createTemporaryDatabase();
-  await (
-    await startDevServer({ databaseUrl: templateUrl, simulator: { isEnabled: false, tickIntervalMs: 1 } })
-  ).close();
+  await Promise.all([exportWebApp(), seedDatabase(templateUrl)]);
 
   const webServer = Fastify({ forceCloseConnections: true });
   await webServer.register(fastifyStatic, { root: `${APP_DIRECTORY}/dist` });
