@@ -90,3 +90,17 @@ test('a merchant answers orders and exports its sales on a phone', async ({ open
   await expectText(page, `QR payment · #${number}`);
   expect(String(await downloadFile(page, 'Export CSV'))).toContain(`QR payment,#${number},123.45,0.00,123.45,123.45`);
 });
+
+test('a list below another screen fetches no further page and keeps its scroll offset', async ({
+  openPage,
+  server,
+}) => {
+  const items = Array.from({ length: 60 }, (_, index) => ({ name: `Item ${100 + index}` }));
+  const page = await openPage((await server.createMerchant({ items })).staff, { path: '/catalogue' });
+  const pageUrls = [];
+  page.on('request', (request) => request.url().includes('cursor=') && pageUrls.push(request.url()));
+  await pressButton(page, /^Item 111/);
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Item 111/ })).toBeInViewport();
+  expect(pageUrls).toEqual([]);
+});

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { SHARED_ORDER_SCREEN } from '../features/shared-order/routes.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { joinDetails } from '../i18n/formatters.ts';
@@ -25,11 +25,20 @@ interface RoleNavigatorProps {
   children?: ReactNode;
 }
 
-/** On the web, a visited tab stays rendered under the focused one. `inert` takes its controls out of the tab order. */
-function TabLayout({ children }: { children: ReactNode }): ReactNode {
-  const webProps = { inert: !useIsFocused() };
+const IS_WEB = Platform.OS === 'web';
+/**
+ * On the web, a screen below an opaque one gets `display: none`. Its lists then measure empty rows, so they mount
+ * every row, fetch every page and lose their scroll offset. A screen below a transparent one keeps its layout.
+ */
+const STACK_OPTIONS = { headerShown: false, presentation: IS_WEB ? 'transparentModal' : 'card' } as const;
+const INVISIBLE_STYLE = { visibility: 'hidden' } as ViewStyle;
+
+/** On the web, an unfocused tab or screen keeps its layout, but is invisible and out of the tab order. */
+function SceneLayout({ children }: { children: ReactNode }): ReactNode {
+  const isCovered = !useIsFocused() && IS_WEB;
+  const webProps = { inert: isCovered };
   return (
-    <View {...webProps} style={{ flex: 1 }}>
+    <View {...webProps} style={[{ flex: 1, backgroundColor: useColors().background }, isCovered && INVISIBLE_STYLE]}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </View>
   );
@@ -46,7 +55,7 @@ function TabNavigator({
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false, tabBarPosition: useIsWideLayout() ? 'left' : 'bottom' }}
-      screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
+      screenLayout={({ children }) => <SceneLayout>{children}</SceneLayout>}
       tabBar={(props) => <TabBar {...props} tabs={tabs} sidebarHeader={sidebarHeader} />}
     >
       {tabs.map(({ name, component }) => (
@@ -96,8 +105,8 @@ export function RoleNavigator({ tabs, screens: roleScreens, sidebarHeader, child
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children: screen }) => <ScreenBoundary>{screen}</ScreenBoundary>}
+        screenOptions={STACK_OPTIONS}
+        screenLayout={({ children: screen }) => <SceneLayout>{screen}</SceneLayout>}
       >
         {tabs && (
           <Stack.Screen name="Tabs">{() => <TabNavigator tabs={tabs} sidebarHeader={sidebarHeader} />}</Stack.Screen>
