@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { CountBadge } from '../ui/badge.tsx';
 import { Icon } from '../ui/icon.tsx';
@@ -11,6 +11,9 @@ import { COURIER_TOUCH_TARGET_SIZE, TOUCH_TARGET_SIZE, useColors, useIsWideLayou
 import type { TabDefinition } from './routes.ts';
 
 const SIDEBAR_WIDTH = 232;
+const RAIL_WIDTH = 88;
+/** A narrower window, such as a tablet's, gets a rail of icons instead of the sidebar. */
+const SIDEBAR_MIN_WINDOW_WIDTH = 1200;
 const MIN_TAB_WIDTH = 68;
 
 function TabBadge({ useBadgeCount }: { useBadgeCount: () => number }): ReactNode {
@@ -20,26 +23,27 @@ function TabBadge({ useBadgeCount }: { useBadgeCount: () => number }): ReactNode
 function TabButton({
   tab,
   isSelected,
+  isInSidebar,
   onPress,
 }: {
   tab: TabDefinition;
   isSelected: boolean;
+  isInSidebar: boolean;
   onPress: () => void;
 }): ReactNode {
   const { useLabel, useBadgeCount } = tab;
   const label = useLabel();
-  const isWideLayout = useIsWideLayout();
-  const idleColor = isWideLayout ? 'text' : 'mutedText';
+  const idleColor = isInSidebar ? 'text' : 'mutedText';
   const color = isSelected ? 'primary' : idleColor;
   const tabProps = { role: 'tab', 'aria-selected': isSelected, onPress } as const;
   const icon = (
     <Stack>
-      <Icon icon={tab.icon} color={color} size={isWideLayout ? 20 : 22} />
+      <Icon icon={tab.icon} color={color} size={isInSidebar ? 20 : 22} />
       {useBadgeCount && <TabBadge useBadgeCount={useBadgeCount} />}
     </Stack>
   );
 
-  return isWideLayout ? (
+  return isInSidebar ? (
     <Touchable
       {...tabProps}
       direction="row"
@@ -99,10 +103,12 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({ tabs, sidebarHeader = <BrandHeader />, state, navigation, insets }: TabBarProps): ReactNode {
   const colors = useColors();
   const isWideLayout = useIsWideLayout();
+  const isSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
   const buttons = tabs.map((tab, index) => (
     <TabButton
       key={tab.name}
       tab={tab}
+      isInSidebar={isSidebar}
       isSelected={state.index === index}
       onPress={() => navigation.navigate(tab.name)}
     />
@@ -111,10 +117,15 @@ export function TabBar({ tabs, sidebarHeader = <BrandHeader />, state, navigatio
   return isWideLayout ? (
     <Stack
       role="navigation"
-      style={{ width: SIDEBAR_WIDTH, paddingTop: insets.top, borderRightWidth: 1, borderColor: colors.border }}
+      style={{
+        width: isSidebar ? SIDEBAR_WIDTH : RAIL_WIDTH,
+        paddingTop: insets.top,
+        borderRightWidth: 1,
+        borderColor: colors.border,
+      }}
     >
-      <ScrollView contentContainerStyle={{ gap: 22, paddingHorizontal: 16, paddingVertical: 22 }}>
-        {sidebarHeader}
+      <ScrollView contentContainerStyle={{ gap: 22, paddingHorizontal: isSidebar ? 16 : 4, paddingVertical: 22 }}>
+        {isSidebar && sidebarHeader}
         <Stack role="tablist" gap={4}>
           {buttons}
         </Stack>
