@@ -66,6 +66,10 @@ test('accepts with a preparation time, marks ready, rejects with a reason and pa
   await screen.findByText('Today: 1 order · L 100.00');
   await pressControl('Past orders');
   await screen.findByText('Rejected');
+
+  const payment = { payCode: merchant.payCode, amount: 2000, paymentMethod: 'card' };
+  await server.call(await server.createCustomer(), 'POST /merchant-payments', { body: payment });
+  await screen.findByText('Ana L. paid L 20.00');
 });
 
 test('the counter shows a payment of its code, alerts for a new order and refunds in part', async () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ACCOUNT_SCREENS } from '../features/account/routes.ts';
 import { CATALOGUE_IMPORT_SCREEN } from '../features/catalogue-import/routes.ts';
 import { CATALOGUE_SCREENS, CATALOGUE_TAB } from '../features/merchant-catalogue/routes.ts';
+import { CounterPaymentAlert } from '../features/merchant-counter/counter-payment-alert.ts';
 import { COUNTER_TAB } from '../features/merchant-counter/routes.ts';
 import { NewOrderAlert } from '../features/merchant-orders/new-order-alert.ts';
 import { INCOMING_ORDERS_TAB, MERCHANT_ORDER_SCREENS } from '../features/merchant-orders/routes.ts';
@@ -24,6 +25,7 @@ export function MerchantNavigator(): ReactNode {
   return (
     <RoleNavigator tabs={TABS} screens={SCREENS} sidebarHeader={<MerchantSidebarHeader />}>
       <NewOrderAlert />
+      <CounterPaymentAlert />
     </RoleNavigator>
   );
 }
