@@ -10,6 +10,7 @@ import { useServerTimeMs } from '../../api/connection.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { Button } from '../../ui/button.tsx';
 import { Chip } from '../../ui/chips.tsx';
+import { Columns } from '../../ui/columns.tsx';
 import { CalendarSheet, useFormatRange } from '../../ui/date-range-picker.tsx';
 import { DraftNotice } from '../../ui/draft-notice.tsx';
 import { FormChoiceField, FormMoneyField, FormTextField } from '../../ui/form-fields.tsx';
@@ -130,12 +131,7 @@ export function PromotionSheet({
     <Sheet
       title={promotion?.code ?? translate('newPromotion')}
       onClose={onClose}
-      footer={
-        <>
-          <SubmitButton form={form} label={translate('save')} />
-          {promotion && promotion.status !== 'ended' && <EndPromotionButton promotion={promotion} onEnded={onClose} />}
-        </>
-      }
+      footer={<SubmitButton form={form} label={translate('save')} />}
     >
       <DraftNotice draftKey={draftKey} onDiscard={() => form.reset(savedFields)} />
       <FormTextField
@@ -146,9 +142,11 @@ export function PromotionSheet({
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {LANGUAGES.map((language) => (
-        <FormTextField key={language} control={control} name={language} label={translate(`title.${language}`)} />
-      ))}
+      <Columns>
+        {LANGUAGES.map((language) => (
+          <FormTextField key={language} control={control} name={language} label={translate(`title.${language}`)} />
+        ))}
+      </Columns>
       <FormChoiceField
         control={control}
         name="kind"
@@ -179,6 +177,7 @@ export function PromotionSheet({
         />
       </Row>
       <AvailabilityFields control={control} />
+      {promotion && promotion.status !== 'ended' && <EndPromotionButton promotion={promotion} onEnded={onClose} />}
     </Sheet>
   );
 }

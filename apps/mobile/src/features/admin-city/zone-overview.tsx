@@ -20,6 +20,7 @@ import { SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme.ts';
 import { useConsoleCountry } from '../admin/admin-queries.ts';
 import { NoZonesState } from '../admin/no-zones-state.tsx';
 import { NEW_ZONE_PARAMS } from '../admin/routes.ts';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { formatArea } from './zone-form.ts';
 import { useZoneTexts } from './zone-texts.ts';
 
@@ -65,7 +66,13 @@ export function ZoneOverview(): ReactNode {
   const [{ code: country }] = useConsoleCountry();
   const query = useApiQuery('GET /admin/zones', { query: { country } });
   const zones = query.data?.items;
-  if (!zones) return <QueryPlaceholder query={query} />;
+  if (!zones)
+    return (
+      <QueryPlaceholder
+        query={query}
+        skeleton={<DashboardSkeleton columns={[[116, 116], [480]]} weights={[2, 3]} paddingX={SCREEN_MARGIN} />}
+      />
+    );
   if (zones.length === 0) return <NoZonesState />;
 
   const zoneList = (

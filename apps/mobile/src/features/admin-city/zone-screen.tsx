@@ -1,8 +1,8 @@
 import type { AdminZone } from '@superapp/domain/contract/admin-city.ts';
 import { createCircle, type Point } from '@superapp/domain/geo.ts';
 import { getDefaultZoneSettings, insertVertex, isSimplePolygon } from '@superapp/domain/zones.ts';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -25,6 +25,7 @@ import { useIsWideLayout } from '../../ui/theme.ts';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { useAdminAction, useConsoleCountry } from '../admin/admin-queries.ts';
 import { NEW_ZONE_PARAMS } from '../admin/routes.ts';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { DeleteZoneButton } from './delete-zone-button.tsx';
 import { TownSearch } from './town-search.tsx';
 import { ZoneSettingFields } from './zone-fields.tsx';
@@ -126,9 +127,9 @@ function ZoneEditor({ zone, otherZones }: { zone: AdminZone | undefined; otherZo
             />
             <IconButton
               variant="floating"
-              icon={Trash2}
+              icon={Eraser}
               label={translate('clearArea')}
-              isDisabled={area.length === 0}
+              isDisabled={area.length === 0 || !isOutlineEditable}
               onPress={() => changeArea([])}
             />
           </Row>
@@ -174,8 +175,10 @@ export function ZoneScreen({ route: { params } }: ScreenProps<'AdminZone'>): Rea
   if (zones && (zone || params.zoneId === NEW_ZONE_PARAMS.zoneId))
     return <ZoneEditor zone={zone} otherZones={zones.filter((otherZone) => otherZone !== zone)} />;
   return (
-    <Screen title={translate('zone')}>
-      <QueryContent query={query}>{() => <EmptyState illustration="map" title={translate('notFound')} />}</QueryContent>
+    <Screen width="wide" title={translate('zone')}>
+      <QueryContent query={query} skeleton={<DashboardSkeleton columns={[[300], [72, 72, 124]]} weights={[2, 1]} />}>
+        {() => <EmptyState illustration="map" title={translate('notFound')} />}
+      </QueryContent>
     </Screen>
   );
 }

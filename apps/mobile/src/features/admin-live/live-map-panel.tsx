@@ -12,11 +12,13 @@ import { SCREEN_MARGIN } from '../../ui/theme.ts';
 import { useShowToast } from '../../ui/toast.tsx';
 import { useConsoleCountry, usePollingOptions } from '../admin/admin-queries.ts';
 import { NoZonesState } from '../admin/no-zones-state.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { FigureRow } from '../back-office/figure-row.tsx';
 import { formatCount } from '../back-office/format-numbers.ts';
 import { useLiveTexts } from './texts.ts';
 
 const MIN_VIEW_RADIUS_KM = 1;
+const MAP_SKELETON = <DashboardSkeleton figureCount={2} columns={[[480]]} paddingX={SCREEN_MARGIN} />;
 
 function isInBoundingBox(point: Point, area: Point[]): boolean {
   return (['lat', 'lng'] as const).every(
@@ -44,9 +46,9 @@ export function LiveMapPanel(): ReactNode {
   const zonesQuery = useApiQuery('GET /admin/zones', { query: { country } });
   const liveQuery = useApiQuery('GET /admin/live-map', { query: { country } }, usePollingOptions());
   const [zoneId, setZoneId] = useState<string>();
-  if (!zonesQuery.data) return <QueryPlaceholder query={zonesQuery} />;
+  if (!zonesQuery.data) return <QueryPlaceholder query={zonesQuery} skeleton={MAP_SKELETON} />;
   const liveMap = liveQuery.data;
-  if (!liveMap) return <QueryPlaceholder query={liveQuery} />;
+  if (!liveMap) return <QueryPlaceholder query={liveQuery} skeleton={MAP_SKELETON} />;
 
   const measureCapitalDistance = ({ area }: { area: Point[] }): number =>
     Math.min(...area.map((vertex) => calculateDistanceKm(vertex, capital)));

@@ -22,6 +22,7 @@ import { formatContactDetails, useFormatContactName } from '../admin/format-cont
 import { useAdminTexts } from '../admin/texts.ts';
 import { TitleCell } from '../admin/title-cell.tsx';
 import { TitledCard } from '../admin/titled-card.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { OrderAmounts } from '../orders/order-amounts.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
 import { OrderActions } from './order-actions.tsx';
@@ -29,7 +30,6 @@ import { OrderPayments } from './order-payments.tsx';
 import { OrderStatusBadge } from './order-status-badge.tsx';
 import { useAdminOrderTexts } from './order-texts.ts';
 import { RouteCard } from './route-card.tsx';
-import { useLiveTexts } from './texts.ts';
 
 function PeopleCard({ detail: { order, customer, courier } }: { detail: OrderDetail }): ReactNode {
   const translate = useAdminTexts();
@@ -93,7 +93,7 @@ function TimelineCard({ detail: { order, timeline } }: { detail: OrderDetail }):
 function ContentsCard({ order }: { order: Order }): ReactNode {
   const translate = useAdminOrderTexts();
   return (
-    <TitledCard title={translate('contents')}>
+    <TitledCard title={translate('order')}>
       {order.description ? <Text>{order.description}</Text> : null}
       <OrderLines order={order} />
       {order.note ? <Text variant="caption">{translate('note', { note: order.note })}</Text> : null}
@@ -111,33 +111,44 @@ function ContentsCard({ order }: { order: Order }): ReactNode {
 }
 
 export function OrderScreen({ route: { params } }: ScreenProps<'AdminOrder'>): ReactNode {
-  const translate = useLiveTexts();
+  const translate = useAdminOrderTexts();
   const translateCommon = useCommonTexts();
   const query = useApiQuery('GET /admin/orders/{orderId}', { params }, { ...usePollingOptions(), staleTime: 0 });
   const order = query.data?.order;
   return (
     <Screen
-      title={order ? translate('orderTitle', { number: order.number }) : translate('orders')}
+      title={order ? `#${order.number}` : translate('order')}
       subtitle={
         order && joinDetails(translateCommon(`orderType.${order.type}`), translateCommon(`country.${order.country}`))
       }
       headerActions={order && <OrderStatusBadge order={order} />}
       width="wide"
     >
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={
+          <DashboardSkeleton
+            columns={[
+              [220, 220],
+              [110, 210, 240],
+            ]}
+            weights={[2, 3]}
+          />
+        }
+      >
         {(detail) => (
           <>
             <ErrorNotice error={query.error} />
             <OrderActions detail={detail} />
-            <Columns weights={[3, 2]}>
+            <Columns weights={[2, 3]}>
+              <>
+                <PeopleCard detail={detail} />
+                <TimelineCard detail={detail} />
+              </>
               <>
                 <OrderPayments detail={detail} />
                 <ContentsCard order={detail.order} />
                 <RouteCard order={detail.order} />
-              </>
-              <>
-                <PeopleCard detail={detail} />
-                <TimelineCard detail={detail} />
               </>
             </Columns>
           </>

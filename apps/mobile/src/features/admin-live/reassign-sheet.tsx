@@ -9,7 +9,7 @@ import { Stack } from '../../ui/layout.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
-import { QueryContent } from '../../ui/states.tsx';
+import { QueryContent, SkeletonRows } from '../../ui/states.tsx';
 import { useAdminAction, usePollingOptions } from '../admin/admin-queries.ts';
 import { useAdminOrderTexts } from './order-texts.ts';
 
@@ -45,7 +45,7 @@ export function ReassignSheet({ order, onClose }: { order: Order; onClose: () =>
         </>
       }
     >
-      <QueryContent query={couriers}>
+      <QueryContent query={couriers} skeleton={<SkeletonRows rowCount={2} />}>
         {({ items }) => (
           <>
             <Stack role="radiogroup" aria-label={title}>

@@ -13,6 +13,7 @@ import { EmptyState, QueryContent } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN } from '../../ui/theme.ts';
 import { useConsoleCountry } from '../admin/admin-queries.ts';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { FigureRow } from '../back-office/figure-row.tsx';
 import { formatCount } from '../back-office/format-numbers.ts';
 import { useMoneyTexts } from './texts.ts';
@@ -31,7 +32,7 @@ function ReportCharts({ report: { totals, days }, currency }: { report: Report; 
     days.map((day) => ({ label: formatDate(day.date), ...describeDay(day) }));
   const orderBars = listBars((day) => ({
     value: day.deliveredCount,
-    detail: translate('cancelledCount', { count: day.cancelledCount }),
+    detail: day.cancelledCount > 0 ? translate('cancelledCount', { count: day.cancelledCount }) : undefined,
   }));
   const timeBars = listBars(({ averageDeliveryMinutes: minutes }) =>
     minutes === null ? { value: 0, detail: translate('noDeliveries') } : { value: Math.round(minutes) },
@@ -69,7 +70,9 @@ export function DailyReport(): ReactNode {
       <Row>
         <DateRangePicker country={country} value={range} onChange={setRange} />
       </Row>
-      <QueryContent query={query}>{(report) => <ReportCharts report={report} currency={currency} />}</QueryContent>
+      <QueryContent query={query} skeleton={<DashboardSkeleton figureCount={4} columns={[[290]]} />}>
+        {(report) => <ReportCharts report={report} currency={currency} />}
+      </QueryContent>
     </ScrollView>
   );
 }

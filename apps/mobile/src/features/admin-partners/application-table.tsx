@@ -29,7 +29,9 @@ export function ApplicationTable(): ReactNode {
     {
       title: translate('applicant'),
       flex: 2,
-      renderCell: ({ applicant }) => <TitleCell title={applicant.name} detail={formatContactDetails(applicant)} />,
+      renderCell: ({ applicant }) => (
+        <TitleCell hasAvatar title={applicant.name} detail={formatContactDetails(applicant)} />
+      ),
     },
     { title: translate('businessOrVehicle'), flex: 2.5, renderCell: useSummarizeApplication() },
     { title: translateAdmin('date'), flex: 1.4, renderCell: ({ createdAt }) => formatDayAndTime(createdAt) },

@@ -6,7 +6,9 @@ import { joinDetails } from '../../i18n/formatters.ts';
 export function useFormatVehicle(): (vehicle: Vehicle | null) => string {
   const translate = useCommonTexts();
   return (vehicle) =>
-    vehicle ? joinDetails(translate(`vehicleClass.${vehicle.class}`), vehicle.model, vehicle.plate) : '';
+    vehicle
+      ? joinDetails(translate(`vehicleClass.${vehicle.class}`), vehicle.model, vehicle.plate.replaceAll(' ', '\u00a0'))
+      : '';
 }
 
 export function useSummarizeApplication(): (application: Application) => string {

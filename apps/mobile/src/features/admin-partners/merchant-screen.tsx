@@ -21,6 +21,7 @@ import { useAdminAction } from '../admin/admin-queries.ts';
 import { useFieldTexts } from '../admin/field-texts.ts';
 import { useAdminTexts } from '../admin/texts.ts';
 import { TitledCard } from '../admin/titled-card.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { FigureRow } from '../back-office/figure-row.tsx';
 import { formatCount } from '../back-office/format-numbers.ts';
 import { ReasonSheet } from '../back-office/reason-sheet.tsx';
@@ -120,7 +121,10 @@ export function MerchantScreen({ route: { params } }: ScreenProps<'AdminMerchant
       headerActions={query.data && <PartnerStatusBadge partner={query.data} />}
       width="wide"
     >
-      <QueryContent query={query}>
+      <QueryContent
+        query={query}
+        skeleton={<DashboardSkeleton figureCount={3} columns={[[450], [290, 144]]} weights={[3, 2]} />}
+      >
         {(merchant) => (
           <>
             {(!merchant.hasHours || merchant.itemCount === 0) && (

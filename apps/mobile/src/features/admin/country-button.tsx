@@ -1,4 +1,4 @@
-import { COUNTRY_CODES } from '@superapp/domain/countries.ts';
+import { COUNTRY_CODES, getCountry } from '@superapp/domain/countries.ts';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
@@ -7,6 +7,7 @@ import { Button } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { Flag } from '../sign-in/flag.tsx';
 import { useConsoleCountry, useWorkloads } from './admin-queries.ts';
 import { useAdminTexts } from './texts.ts';
 
@@ -32,6 +33,7 @@ export function CountryButton(): ReactNode {
               <ChoiceRow
                 key={code}
                 role="radio"
+                leading={<Flag flag={getCountry(code).flag} />}
                 title={translateCommon(`country.${code}`)}
                 subtitle={joinDetails(
                   flaggedOrderCount > 0 && translate('flaggedOrders', { count: flaggedOrderCount }),

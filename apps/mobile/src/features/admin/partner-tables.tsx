@@ -32,7 +32,7 @@ export function MerchantSearchTable({
   const translateCommon = useCommonTexts();
   const search = useListSearch(translate('searchMerchants'));
   const renderCell = ({ name, category, addressText }: AdminMerchant): ReactNode => (
-    <TitleCell title={name} detail={joinDetails(translateCommon(`category.${category}`), addressText)} />
+    <TitleCell hasAvatar title={name} detail={joinDetails(translateCommon(`category.${category}`), addressText)} />
   );
   return (
     <SearchTable
@@ -61,7 +61,7 @@ export function CourierSearchTable({
   const formatContactName = useFormatContactName();
   const search = useListSearch(translate('searchCouriers'));
   const renderCell = (courier: AdminCourier): ReactNode => (
-    <TitleCell title={formatContactName(courier)} detail={formatContactDetails(courier)} />
+    <TitleCell hasAvatar title={formatContactName(courier)} detail={formatContactDetails(courier)} />
   );
   return (
     <SearchTable

@@ -50,6 +50,8 @@ export function OnlineSwitch({
   return (
     <Touchable
       {...MAP_PILL_LAYOUT}
+      background={isOnline ? 'primaryTint' : 'raised'}
+      border={isOnline ? 'primary' : 'raised'}
       role="switch"
       aria-label={translate('online')}
       aria-checked={isOnline}

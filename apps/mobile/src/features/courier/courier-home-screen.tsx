@@ -1,3 +1,4 @@
+import type { Earnings } from '@superapp/domain/contract/couriers.ts';
 import { getLocalDate } from '@superapp/domain/local-time.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
@@ -12,22 +13,21 @@ import { Row, Stack, Touchable } from '../../ui/layout.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { QueryPlaceholder, SkeletonRows } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { NotificationNotice } from '../notifications/notification-notice.tsx';
 import { OnlineSwitch, useAvailabilityControl } from './availability.tsx';
 import { CourierMap } from './courier-map.tsx';
 import { useActiveJob, useEarnings, useOffers, useOpenJobId } from './courier-queries.ts';
-import { getRemainingStops } from './job-steps.ts';
 import { LocationNotice } from './location-notice.tsx';
 import { MAP_PILL_LAYOUT } from './map-pill-layout.ts';
 import { OfferActions, OfferPanel } from './offer-panel.tsx';
 import { useCourierTexts } from './texts.ts';
+import { WeekSummary } from './week-summary.tsx';
 
-function TodayEarningsPill(): ReactNode {
+function TodayEarningsPill({ earnings }: { earnings: Earnings }): ReactNode {
   const translate = useCourierTexts();
   const navigation = useAppNavigation();
   const today = getLocalDate(useServerTimeMs(MINUTE_MS), useCountry().code);
-  const earnings = useEarnings().data;
-  if (!earnings) return null;
   const total = earnings.days.find(({ date }) => date === today)?.total ?? 0;
   return (
     <Touchable {...MAP_PILL_LAYOUT} onPress={() => showTab(navigation, 'Earnings')}>
@@ -60,6 +60,8 @@ export function CourierHomeScreen(): ReactNode {
   const navigation = useAppNavigation();
   const stateQuery = useOwnCourierState();
   const availability = useAvailabilityControl();
+  const isWideLayout = useIsWideLayout();
+  const earnings = useEarnings().data;
   const offers = useOffers();
   const activeJob = useActiveJob();
   const [openJobId] = useOpenJobId();
@@ -100,15 +102,14 @@ export function CourierHomeScreen(): ReactNode {
     );
   }
 
-  const displayedJob = activeJob ?? offer;
   return (
     <MapScreen
       title={translate('home')}
-      map={<CourierMap {...(displayedJob && getRemainingStops(displayedJob))} />}
+      map={<CourierMap job={activeJob ?? offer} />}
       mapControls={
         <>
           {state && <OnlineSwitch isOnline={state.online} {...availability} />}
-          <TodayEarningsPill />
+          {earnings && <TodayEarningsPill earnings={earnings} />}
         </>
       }
       footer={renderFooter()}
@@ -116,6 +117,7 @@ export function CourierHomeScreen(): ReactNode {
       {renderContent()}
       <LocationNotice />
       {!offer && <NotificationNotice />}
+      {!offer && isWideLayout && earnings && <WeekSummary earnings={earnings} />}
     </MapScreen>
   );
 }

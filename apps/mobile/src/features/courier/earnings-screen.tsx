@@ -1,77 +1,21 @@
 import type { Earnings } from '@superapp/domain/contract/couriers.ts';
-import { convertWallClockToDate, getWallClock } from '@superapp/domain/local-time.ts';
-import { formatMoney, sumAmounts } from '@superapp/domain/money.ts';
-import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
+import { convertWallClockToDate } from '@superapp/domain/local-time.ts';
+import { formatMoney } from '@superapp/domain/money.ts';
 import type { ReactNode } from 'react';
-import { useServerTimeMs } from '../../api/connection.ts';
-import { formatRating, joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
-import { useLanguage } from '../../i18n/i18n.ts';
+import { formatRating, useTimeFormatters } from '../../i18n/formatters.ts';
 import { showTab, useAppNavigation } from '../../navigation/routes.ts';
 import { useCountry } from '../../state/session.ts';
 import { Badge } from '../../ui/badge.tsx';
-import { Card, Divider, Row, Stack } from '../../ui/layout.tsx';
+import { Columns } from '../../ui/columns.tsx';
+import { Card, Divider, Stack } from '../../ui/layout.tsx';
 import { ListRow, ValueRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState, QueryContent } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { useEarnings } from './courier-queries.ts';
 import { useCourierTexts } from './texts.ts';
-
-const CHART_DAY_COUNT = 7;
-const CHART_HEIGHT = 72;
-const MIN_BAR_HEIGHT = 4;
-
-function useFormatJobSummary({ currency }: Earnings): (jobCount: number, tips: number) => string {
-  const translate = useCourierTexts();
-  return (count, tips) =>
-    joinDetails(
-      translate('jobCount', { count }),
-      tips > 0 && translate('tips', { amount: formatMoney(tips, currency) }),
-    );
-}
-
-function WeekSummary({ earnings }: { earnings: Earnings }): ReactNode {
-  const translate = useCourierTexts();
-  const formatJobSummary = useFormatJobSummary(earnings);
-  const today = getWallClock(useServerTimeMs(MINUTE_MS), useCountry().code).locale(useLanguage());
-  const days = Array.from({ length: CHART_DAY_COUNT }, (_, index) => {
-    const day = today.subtract(CHART_DAY_COUNT - 1 - index, 'day');
-    const totals = earnings.days.find(({ date }) => date === day.format('YYYY-MM-DD'));
-    return { weekday: day.format('ddd'), total: 0, jobCount: 0, tips: 0, ...totals };
-  });
-  const sumField = (field: 'total' | 'jobCount' | 'tips'): number => sumAmounts(days.map((day) => day[field]));
-  const maxTotal = Math.max(1, ...days.map(({ total }) => total));
-  return (
-    <Stack background="primary" radius="sheet" padding={20} gap={16}>
-      <Stack>
-        <Text color="onPrimary">{translate('lastSevenDays')}</Text>
-        <Text variant="display" color="onPrimary" isNumeric>
-          {formatMoney(sumField('total'), earnings.currency)}
-        </Text>
-        <Text variant="caption" color="onPrimary">
-          {formatJobSummary(sumField('jobCount'), sumField('tips'))}
-        </Text>
-      </Stack>
-      <Row aria-hidden gap={8} align="flex-end">
-        {days.map(({ weekday, total }, index) => (
-          <Stack key={weekday} flex={1} gap={6}>
-            <Stack
-              background="onPrimary"
-              radius="badge"
-              style={{
-                height: Math.max(MIN_BAR_HEIGHT, (total / maxTotal) * CHART_HEIGHT),
-                opacity: index === CHART_DAY_COUNT - 1 ? 1 : 0.45,
-              }}
-            />
-            <Text variant="caption" color="onPrimary" align="center" allowFontScaling={false} style={{ fontSize: 12 }}>
-              {weekday}
-            </Text>
-          </Stack>
-        ))}
-      </Row>
-    </Stack>
-  );
-}
+import { useFormatJobSummary, WeekSummary } from './week-summary.tsx';
 
 function DailyEarnings({ earnings }: { earnings: Earnings }): ReactNode {
   const translate = useCourierTexts();
@@ -89,7 +33,7 @@ function DailyEarnings({ earnings }: { earnings: Earnings }): ReactNode {
       />
     );
   return (
-    <Stack>
+    <Card gap={0} style={{ flexGrow: 1 }}>
       <Heading>{translate('byDay')}</Heading>
       {earnings.days.map(({ date, jobCount, tips, total }) => (
         <ListRow
@@ -103,7 +47,7 @@ function DailyEarnings({ earnings }: { earnings: Earnings }): ReactNode {
           }
         />
       ))}
-    </Stack>
+    </Card>
   );
 }
 
@@ -115,29 +59,41 @@ export function EarningsScreen(): ReactNode {
     <Badge tone="highlight" label={`${formatRating(rating)} (${rating.count})`} />
   ) : null;
   return (
-    <Screen title={translate('earnings')} headerActions={ratingBadge}>
-      <QueryContent query={query}>
+    <Screen width="wide" title={translate('earnings')} headerActions={ratingBadge}>
+      <QueryContent
+        query={query}
+        skeleton={
+          <DashboardSkeleton
+            columns={[
+              [230, 140],
+              [56, 56, 56],
+            ]}
+          />
+        }
+      >
         {(earnings) => (
-          <>
-            <WeekSummary earnings={earnings} />
-            <Card>
-              <ValueRow
-                label={translate(earnings.unpaidBalance < 0 ? 'debt' : 'unpaidBalance')}
-                value={formatMoney(Math.abs(earnings.unpaidBalance), earnings.currency)}
-                color="text"
-              />
-              <Divider />
-              <Stack gap={4}>
+          <Columns>
+            <>
+              <WeekSummary earnings={earnings} />
+              <Card>
                 <ValueRow
-                  label={translate('cashBalance')}
-                  value={formatMoney(earnings.cashBalance, earnings.currency)}
+                  label={translate(earnings.unpaidBalance < 0 ? 'debt' : 'unpaidBalance')}
+                  value={formatMoney(Math.abs(earnings.unpaidBalance), earnings.currency)}
                   color="text"
                 />
-                <Text variant="caption">{translate('cashBalanceHint')}</Text>
-              </Stack>
-            </Card>
+                <Divider />
+                <Stack gap={4}>
+                  <ValueRow
+                    label={translate('cashBalance')}
+                    value={formatMoney(earnings.cashBalance, earnings.currency)}
+                    color="text"
+                  />
+                  <Text variant="caption">{translate('cashBalanceHint')}</Text>
+                </Stack>
+              </Card>
+            </>
             <DailyEarnings earnings={earnings} />
-          </>
+          </Columns>
         )}
       </QueryContent>
     </Screen>

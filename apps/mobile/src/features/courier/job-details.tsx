@@ -27,6 +27,19 @@ function ReadinessBadge({ order }: { order: Order }): ReactNode {
   return <Badge tone="highlight" label={translate('readyAt', { time: formatTime(order.estimatedReadyAt) })} />;
 }
 
+function JobContents({ order }: { order: Order }): ReactNode {
+  const translate = useJobTexts();
+  return (
+    <>
+      {order.description ? <Text variant="label">{order.description}</Text> : null}
+      {order.photoUrl ? <OrderPhoto photoUrl={order.photoUrl} label={translate('errandPhoto')} /> : null}
+      <OrderLines order={order} hasPrices={false} />
+      {order.note ? <Text color="mutedText">{translate('customerNote', { note: order.note })}</Text> : null}
+    </>
+  );
+}
+
+/** The contents come first until pickup, and the money after it. */
 export function JobDetails({ order }: { order: Order }): ReactNode {
   const translate = useJobTexts();
   const { maxPurchase, receiptAmount, dropoff, currency } = order;
@@ -47,7 +60,7 @@ export function JobDetails({ order }: { order: Order }): ReactNode {
         </Row>
         {getNextJobStep(order) !== 'receipt' && <NextStop order={order} />}
       </Stack>
-      {order.description ? <Text variant="label">{order.description}</Text> : null}
+      {isBeforePickup(order) && <JobContents order={order} />}
       {maxPurchase !== null && receiptAmount === null ? (
         <Notice
           tone="highlight"
@@ -58,9 +71,7 @@ export function JobDetails({ order }: { order: Order }): ReactNode {
         <CashNotice order={order} />
       )}
       {order.requiresAgeCheck && <Notice tone="highlight" icon={IdCard} message={translate('ageCheckAhead')} />}
-      {order.photoUrl ? <OrderPhoto photoUrl={order.photoUrl} label={translate('errandPhoto')} /> : null}
-      <OrderLines order={order} hasPrices={false} />
-      {order.note ? <Text color="mutedText">{translate('customerNote', { note: order.note })}</Text> : null}
+      {!isBeforePickup(order) && <JobContents order={order} />}
       {getRemainingStops(order).pickup && dropoff && (
         <ListRow icon={Flag} title={dropoff.text} subtitle={translate('dropoff')} />
       )}

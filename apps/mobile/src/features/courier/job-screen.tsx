@@ -13,7 +13,7 @@ import { Stack } from '../../ui/layout.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { BackButton, Screen } from '../../ui/screen.tsx';
-import { QueryPlaceholder } from '../../ui/states.tsx';
+import { QueryPlaceholder, SkeletonRows } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ChatButton } from '../chat/chat-button.tsx';
 import { CourierMap } from './courier-map.tsx';
@@ -21,7 +21,6 @@ import { useActiveJob, useOpenJobId } from './courier-queries.ts';
 import { PrimaryJobAction, SecondaryJobActions } from './job-actions.tsx';
 import { JobDetails } from './job-details.tsx';
 import { findJobOutcome, JobOutcomeView } from './job-outcome.tsx';
-import { getRemainingStops } from './job-steps.ts';
 import { useJobTexts } from './job-texts.ts';
 import { LocationNotice } from './location-notice.tsx';
 import { MAP_PILL_LAYOUT } from './map-pill-layout.ts';
@@ -55,15 +54,15 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode 
     showTab(navigation, 'CourierHome');
   }
 
-  if (outcome || !order) {
-    const hasEnded = outcome !== undefined && outcome !== 'wait' && outcome !== 'unconfirmed';
+  if (outcome) {
+    const hasEnded = outcome !== 'wait' && outcome !== 'unconfirmed';
     return (
       <Screen
         title={order ? `#${order.number}` : translate('job')}
         onBack={hasEnded ? closeJob : undefined}
         footer={hasEnded && <IrreversibleButton label={translateCommon('done')} onPress={closeJob} />}
       >
-        {outcome ? <JobOutcomeView outcome={outcome} order={order} /> : <QueryPlaceholder query={query} />}
+        <JobOutcomeView outcome={outcome} order={order} />
         {hasEnded && hasRefusedSteps && <Notice tone="danger" message={translate('stepsNotRecorded')} />}
       </Screen>
     );
@@ -72,23 +71,33 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactNode 
   return (
     <MapScreen
       title={translate('job')}
-      map={<CourierMap {...getRemainingStops(order)} />}
+      map={<CourierMap job={order} />}
       mapControls={
         <>
           <BackButton variant="floating" />
-          <Stack {...MAP_PILL_LAYOUT}>
-            <Text variant="label" isNumeric>
-              {translate('expectedEarnings', { amount: formatMoney(order.courierEarnings ?? 0, order.currency) })}
-            </Text>
-          </Stack>
-          <ChatButton order={order} variant="floating" />
+          {order && (
+            <>
+              <Stack {...MAP_PILL_LAYOUT}>
+                <Text variant="label" isNumeric>
+                  {translate('expectedEarnings', { amount: formatMoney(order.courierEarnings ?? 0, order.currency) })}
+                </Text>
+              </Stack>
+              <ChatButton order={order} variant="floating" />
+            </>
+          )}
         </>
       }
-      footer={<PrimaryJobAction order={order} />}
+      footer={order && <PrimaryJobAction order={order} />}
     >
       <LocationNotice />
-      <JobDetails order={order} />
-      <SecondaryJobActions order={order} />
+      {order ? (
+        <>
+          <JobDetails order={order} />
+          <SecondaryJobActions order={order} />
+        </>
+      ) : (
+        <QueryPlaceholder query={query} skeleton={<SkeletonRows rowCount={3} />} />
+      )}
     </MapScreen>
   );
 }

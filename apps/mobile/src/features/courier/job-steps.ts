@@ -7,7 +7,7 @@ import { isPurchaseErrand, ORDER_TYPE_TRAITS } from '@superapp/domain/order-type
 /** Selects a job's wording. */
 type JobKind = OrderType | 'purchase';
 type JobStep = 'arrive' | 'pickup' | 'receipt' | 'deliver';
-export type JobStops = Partial<Record<'pickup' | 'dropoff', Place | null>>;
+type JobStops = Partial<Record<'pickup' | 'dropoff', Place | null>>;
 
 export function getJobKind(order: Order): JobKind {
   return isPurchaseErrand(order.errandKind) ? 'purchase' : order.type;

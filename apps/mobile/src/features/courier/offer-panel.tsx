@@ -1,7 +1,7 @@
 import type { Offer } from '@superapp/domain/contract/couriers.ts';
 import { countMinutesUntil } from '@superapp/domain/eta.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
+import { isPurchaseErrand, ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import { useQueryClient } from '@tanstack/react-query';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
@@ -42,7 +42,9 @@ function OfferStops({ offer }: { offer: Offer }): ReactNode {
   const pickupDistance = translate('distanceAway', { distance: formatDistance(offer.pickupDistanceKm) });
   const readiness =
     hasMerchantStep && readyAtMs > nowMs && translate('readyIn', { minutes: countMinutesUntil(readyAtMs, nowMs) });
-  const cashLabel = translate('collectCash', { amount: formatMoney(offer.cashToCollect, offer.currency) });
+  const cashLabel = translate(isPurchaseErrand(offer.errandKind) ? 'collectCashLimit' : 'collectCash', {
+    amount: formatMoney(offer.cashToCollect, offer.currency),
+  });
   return (
     <Stack>
       {hasPickupLeg && (

@@ -11,7 +11,7 @@ import { ChipList } from '../../ui/chip-list.tsx';
 import { FilterBar } from '../../ui/data-table.tsx';
 import { Row, Stack, Touchable } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { QueryContent } from '../../ui/states.tsx';
+import { QueryContent, SkeletonRows } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
@@ -125,7 +125,14 @@ export function CatalogueScreen(): ReactNode {
               onChange={setRequestedSectionId}
             />
           )}
-          <QueryContent query={merchantQuery}>
+          <QueryContent
+            query={merchantQuery}
+            skeleton={
+              <Stack paddingX={SCREEN_MARGIN}>
+                <SkeletonRows />
+              </Stack>
+            }
+          >
             {({ currency }) => (
               <ItemTable sections={sections} currency={currency} sectionId={sectionId} search={search} />
             )}

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder, type QueryState } from '../../ui/states.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useShowErrorToast, useShowToast } from '../../ui/toast.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { FormSwitchField } from '../back-office/setting-fields.tsx';
 import { applyChanges } from '../own-merchant/apply-changes.ts';
 import { ImageField } from '../own-merchant/image-field.tsx';
@@ -121,7 +122,17 @@ function ItemLoader({
     return <ItemEditor title={title} item={item} currency={merchantQuery.data.currency} />;
   return (
     <Screen width="medium" title={title}>
-      <QueryPlaceholder<unknown> query={item || !itemQuery ? merchantQuery : itemQuery} />
+      <QueryPlaceholder<unknown>
+        query={item || !itemQuery ? merchantQuery : itemQuery}
+        skeleton={
+          <DashboardSkeleton
+            columns={[
+              [72, 72, 104],
+              [72, 128],
+            ]}
+          />
+        }
+      />
     </Screen>
   );
 }

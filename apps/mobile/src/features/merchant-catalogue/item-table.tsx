@@ -6,6 +6,7 @@ import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { Button } from '../../ui/button.tsx';
 import { DataTable, type TableColumn } from '../../ui/data-table.tsx';
 import { CatalogueImage } from '../../ui/images.tsx';
 import { Row, Stack, Touchable } from '../../ui/layout.tsx';
@@ -80,12 +81,23 @@ function NoItems({ sectionId, search }: ItemFilter): ReactNode {
   const navigation = useAppNavigation();
   if (search) return <EmptyState illustration="search" title={translate('noMatches', { search })} />;
   return (
-    <EmptyState
-      illustration="package"
-      title={translate(sectionId ? 'emptySection' : 'emptyTitle')}
-      message={translate('emptyMessage')}
-      action={{ label: translate('newItem'), onPress: () => navigation.navigate('NewItem', { sectionId }) }}
-    />
+    <Stack align="center">
+      {' '}
+      <EmptyState
+        illustration="package"
+        title={translate(sectionId ? 'emptySection' : 'emptyTitle')}
+        message={translate('emptyMessage')}
+        action={{ label: translate('newItem'), onPress: () => navigation.navigate('NewItem', { sectionId }) }}
+      />
+      <Stack style={{ marginTop: -24 }}>
+        <Button
+          variant="link"
+          size="small"
+          label={translate('importFile')}
+          onPress={() => navigation.navigate('CatalogueImport')}
+        />
+      </Stack>
+    </Stack>
   );
 }
 

@@ -12,8 +12,9 @@ import { Screen } from '../../ui/screen.tsx';
 import { SplitView } from '../../ui/split-view.tsx';
 import { EmptyState, QueryContent, Skeleton } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
-import { useIsWideLayout } from '../../ui/theme.ts';
+import { SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme.ts';
 import { useShowToast } from '../../ui/toast.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { RefundSheet } from '../back-office/refund-sheet.tsx';
 import { useBackOfficeTexts } from '../back-office/texts.ts';
 import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
@@ -109,7 +110,21 @@ export function CounterScreen(): ReactNode {
   const translate = useCounterTexts();
   return (
     <Screen title={translate('title')} width="wide" isScrollable={false}>
-      <QueryContent query={useOwnMerchant()}>{(merchant) => <Counter merchant={merchant} />}</QueryContent>
+      <QueryContent
+        query={useOwnMerchant()}
+        skeleton={
+          <DashboardSkeleton
+            columns={[
+              [40, 500],
+              [56, 56, 56],
+            ]}
+            weights={[2, 3]}
+            paddingX={SCREEN_MARGIN}
+          />
+        }
+      >
+        {(merchant) => <Counter merchant={merchant} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryContent } from '../../ui/states.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { NotificationNotice } from '../notifications/notification-notice.tsx';
 import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
 import { AvailabilityControls, AvailabilityNotice } from './availability.tsx';
@@ -56,7 +57,7 @@ export function IncomingOrdersScreen(): ReactNode {
       {merchant && <SetupChecklist merchant={merchant} />}
       {merchant && <AvailabilityNotice merchant={merchant} />}
       <NotificationNotice />
-      <QueryContent query={ordersQuery}>
+      <QueryContent query={ordersQuery} skeleton={<DashboardSkeleton columns={[[360], [360], [360]]} />}>
         {({ items }) => (
           <>
             <CancellationNotices orders={items} />

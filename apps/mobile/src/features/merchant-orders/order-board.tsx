@@ -61,16 +61,6 @@ function useHasCardMoved(orders: readonly Order[]): boolean {
   return previousCardKeys.split(',').some((cardKey) => !cardKeys.includes(cardKey));
 }
 
-/** Side by side, each column scrolls by itself, so that a long one does not take the others out of view. */
-function ColumnContent({ children }: { children: ReactNode }): ReactNode {
-  if (!useIsWideLayout()) return children;
-  return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={{ height: MIN_COLUMN_HEIGHT }}>
-      {children}
-    </ScrollView>
-  );
-}
-
 /** `orders` is newest first. Each column shows its oldest order first, so that a new order moves no card. */
 export function OrderBoard({ orders }: { orders: readonly Order[] }): ReactNode {
   const translate = useMerchantOrderTexts();
@@ -100,7 +90,13 @@ export function OrderBoard({ orders }: { orders: readonly Order[] }): ReactNode 
                 </Text>
               </Stack>
             </Row>
-            <ColumnContent>
+            {/* It scrolls only in the wide layout, but is always mounted, so that rotating a tablet keeps the cards' state. */}
+            <ScrollView
+              tabIndex={isWideLayout ? 0 : undefined}
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              style={isWideLayout && { height: MIN_COLUMN_HEIGHT }}
+            >
               <Stack gap={12} style={hasCardMoved && { pointerEvents: 'none' }}>
                 {columnOrders.length === 0 && <EmptyColumn column={column} />}
                 {columnOrders.map((order) => (
@@ -108,7 +104,7 @@ export function OrderBoard({ orders }: { orders: readonly Order[] }): ReactNode 
                 ))}
                 {column === 'ready' && <CollectedOrders orders={orders} />}
               </Stack>
-            </ColumnContent>
+            </ScrollView>
           </Stack>
         );
       })}

@@ -15,12 +15,14 @@ import { ValueRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState, QueryContent } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { FigureRow } from '../back-office/figure-row.tsx';
 import { formatCount } from '../back-office/format-numbers.ts';
 import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
 import { useSalesTexts } from './texts.ts';
 
 const TOTAL_NAMES = ['openingBalance', 'sales', 'commission', 'cashback', 'refunds', 'payouts'] as const;
+const REPORT_SKELETON = <DashboardSkeleton figureCount={4} columns={[[380], [380]]} weights={[3, 2]} />;
 
 function SalesFigures({ report: { days, totals, balance, currency } }: { report: SalesReport }): ReactNode {
   const translate = useSalesTexts();
@@ -81,7 +83,7 @@ function SalesOverview({
   return (
     <>
       <DateRangePicker country={country} value={range} onChange={setRange} />
-      <QueryContent query={reportQuery}>
+      <QueryContent query={reportQuery} skeleton={REPORT_SKELETON}>
         {(report) => (
           <>
             <SalesFigures report={report} />
@@ -123,7 +125,9 @@ export function SalesScreen(): ReactNode {
   const translate = useSalesTexts();
   return (
     <Screen width="wide" title={translate('sales')} subtitle={translate('subtitle')}>
-      <QueryContent query={useOwnMerchant()}>{(merchant) => <SalesOverview merchant={merchant} />}</QueryContent>
+      <QueryContent query={useOwnMerchant()} skeleton={REPORT_SKELETON}>
+        {(merchant) => <SalesOverview merchant={merchant} />}
+      </QueryContent>
     </Screen>
   );
 }

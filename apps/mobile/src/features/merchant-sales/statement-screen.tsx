@@ -13,6 +13,8 @@ import { DateRangePicker } from '../../ui/date-range-picker.tsx';
 import { DownloadButton } from '../../ui/file-transfer.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { EmptyState, QueryContent } from '../../ui/states.tsx';
+import { SCREEN_MARGIN } from '../../ui/theme.ts';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { useOwnMerchant } from '../own-merchant/own-merchant.ts';
 import { useSalesTexts } from './texts.ts';
 
@@ -69,7 +71,10 @@ export function StatementScreen({ route: { params: range }, navigation }: Screen
         />
       }
     >
-      <QueryContent query={useOwnMerchant()}>
+      <QueryContent
+        query={useOwnMerchant()}
+        skeleton={<DashboardSkeleton columns={[[44, 44, 44, 44, 44]]} paddingX={SCREEN_MARGIN} />}
+      >
         {(merchant) => (
           <>
             <FilterBar>

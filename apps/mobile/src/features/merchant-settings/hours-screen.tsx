@@ -9,6 +9,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { useHoursTexts } from '../opening-hours/texts.ts';
 import { useOwnMerchant, useUpdateMerchant } from '../own-merchant/own-merchant.ts';
 import { DayHours } from './day-hours.tsx';
@@ -72,7 +73,7 @@ export function HoursScreen(): ReactNode {
           ))}
         </Stack>
       ) : (
-        <QueryPlaceholder query={merchantQuery} />
+        <QueryPlaceholder query={merchantQuery} skeleton={<DashboardSkeleton columns={[[160, 160, 160]]} />} />
       )}
     </Screen>
   );

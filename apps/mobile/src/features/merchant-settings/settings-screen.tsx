@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryContent } from '../../ui/states.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
+import { DashboardSkeleton } from '../back-office/dashboard-skeleton.tsx';
 import { WeeklyHours } from '../opening-hours/weekly-hours.tsx';
 import { ImageField } from '../own-merchant/image-field.tsx';
 import { useOwnMerchant, useUpdateMerchant } from '../own-merchant/own-merchant.ts';
@@ -86,7 +87,7 @@ export function SettingsScreen(): ReactNode {
       title={translate('settings')}
       subtitle={joinDetails(merchantQuery.data?.name, merchantQuery.data?.addressText)}
     >
-      <QueryContent query={merchantQuery}>
+      <QueryContent query={merchantQuery} skeleton={<DashboardSkeleton columns={[[130, 300], [340]]} />}>
         {(merchant) => (
           <Columns>
             <>
