@@ -12,8 +12,8 @@ import { useConsoleCountry } from '../admin/admin-queries.ts';
 import { useFieldTexts } from '../admin/field-texts.ts';
 import { SearchTable } from '../admin/search-table.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
-import { TitleCell } from '../admin/title-cell.tsx';
 import { useListSearch } from '../admin/use-list-search.ts';
+import { TitleCell } from '../back-office/title-cell.tsx';
 import { PromotionSheet } from './promotion-sheet.tsx';
 import { usePromotionTexts } from './promotion-texts.ts';
 

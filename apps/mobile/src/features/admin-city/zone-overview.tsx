@@ -4,7 +4,6 @@ import { formatMoney, formatRate } from '@superapp/domain/money.ts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useApiQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
@@ -13,6 +12,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Row, Stack, Touchable } from '../../ui/layout.tsx';
+import { ScrollArea } from '../../ui/scroll-area.tsx';
 import { SplitView } from '../../ui/split-view.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -88,7 +88,7 @@ export function ZoneOverview(): ReactNode {
     </Stack>
   );
   if (!isWideLayout)
-    return <ScrollView contentContainerStyle={{ padding: SCREEN_MARGIN, paddingTop: 0 }}>{zoneList}</ScrollView>;
+    return <ScrollArea contentContainerStyle={{ padding: SCREEN_MARGIN, paddingTop: 0 }}>{zoneList}</ScrollArea>;
   return (
     <SplitView panel={zoneList}>
       <Stack

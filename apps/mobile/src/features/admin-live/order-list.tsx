@@ -15,6 +15,7 @@ import { LiveMapPanel } from './live-map-panel.tsx';
 import { OrderSummaryCard } from './order-summary-card.tsx';
 import { useLiveTexts } from './texts.ts';
 
+const MIN_LIST_WIDTH = 350;
 const ILLUSTRATIONS_BY_STATE = { flagged: 'success', active: 'scooter', past: 'receipt' } as const;
 type OrderState = keyof typeof ILLUSTRATIONS_BY_STATE;
 
@@ -41,7 +42,7 @@ export function OrderList(): ReactNode {
   const hasFailed = !orders.data && (orders.isPaused || orders.errorUpdateCount > 0);
   return (
     <Row flex={1} align="stretch">
-      <Stack flex={2}>
+      <Stack flex={2} style={isWideLayout && { minWidth: MIN_LIST_WIDTH }}>
         <FilterBar search={searchField}>
           {!query.search && (
             <ChipGroup label={translate('orders')} choices={choices} value={state} onChange={setSelectedState} />
@@ -53,6 +54,7 @@ export function OrderList(): ReactNode {
           </Stack>
         ) : null}
         <PagedList
+          key={query.search ?? state}
           query={orders}
           data={orders.data}
           keyExtractor={({ id }) => id}

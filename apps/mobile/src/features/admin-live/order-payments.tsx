@@ -11,10 +11,10 @@ import { Row } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAdminAction } from '../admin/admin-queries.ts';
-import { TitleCell } from '../admin/title-cell.tsx';
 import { TitledCard } from '../admin/titled-card.tsx';
 import { RefundSheet } from '../back-office/refund-sheet.tsx';
 import { useBackOfficeTexts } from '../back-office/texts.ts';
+import { TitleCell } from '../back-office/title-cell.tsx';
 import { useAdminOrderTexts } from './order-texts.ts';
 
 function AmountRow({ title, detail, amount }: { title: string; detail: string; amount: string }): ReactNode {

@@ -9,11 +9,11 @@ import type { TableColumn } from '../../ui/data-table.tsx';
 import { useAdminAction } from '../admin/admin-queries.ts';
 import { SearchTable } from '../admin/search-table.tsx';
 import { useAdminTexts } from '../admin/texts.ts';
-import { TitleCell } from '../admin/title-cell.tsx';
 import { useListSearch } from '../admin/use-list-search.ts';
 import { RefundButton } from '../back-office/refund-button.tsx';
 import { RefundSheet } from '../back-office/refund-sheet.tsx';
 import { useBackOfficeTexts } from '../back-office/texts.ts';
+import { TitleCell } from '../back-office/title-cell.tsx';
 import { useMoneyTexts } from './texts.ts';
 
 export function CounterPaymentTable(): ReactNode {

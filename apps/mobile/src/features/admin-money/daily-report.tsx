@@ -2,13 +2,13 @@ import type { DailyReport as Report, ReportTotals } from '@superapp/domain/contr
 import type { Currency } from '@superapp/domain/countries.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useApiQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { BarChart, type Bar } from '../../ui/bar-chart.tsx';
 import { Columns } from '../../ui/columns.tsx';
 import { DateRangePicker, useDateRange, useFormatDate } from '../../ui/date-range-picker.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { ScrollArea } from '../../ui/scroll-area.tsx';
 import { EmptyState, QueryContent } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN } from '../../ui/theme.ts';
@@ -66,13 +66,13 @@ export function DailyReport(): ReactNode {
   const [range, setRange] = useDateRange(country);
   const query = useApiQuery('GET /admin/daily-report', { query: { country, ...range } }, { staleTime: 0 });
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 16, padding: SCREEN_MARGIN, paddingTop: 0 }}>
+    <ScrollArea contentContainerStyle={{ flexGrow: 1, gap: 16, padding: SCREEN_MARGIN, paddingTop: 0 }}>
       <Row>
         <DateRangePicker country={country} value={range} onChange={setRange} />
       </Row>
       <QueryContent query={query} skeleton={<DashboardSkeleton figureCount={4} columns={[[290]]} />}>
         {(report) => <ReportCharts report={report} currency={currency} />}
       </QueryContent>
-    </ScrollView>
+    </ScrollArea>
   );
 }

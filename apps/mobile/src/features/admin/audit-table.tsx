@@ -8,12 +8,12 @@ import { Button } from '../../ui/button.tsx';
 import type { TableColumn } from '../../ui/data-table.tsx';
 import { Text } from '../../ui/text.tsx';
 import { formatCount } from '../back-office/format-numbers.ts';
+import { TitleCell } from '../back-office/title-cell.tsx';
 import { useConsoleCountry } from './admin-queries.ts';
 import { useAuditTexts } from './audit-texts.ts';
 import { useFieldTexts } from './field-texts.ts';
 import { SearchTable } from './search-table.tsx';
 import { useAdminTexts } from './texts.ts';
-import { TitleCell } from './title-cell.tsx';
 import { useListSearch } from './use-list-search.ts';
 
 interface AuditTableProps {

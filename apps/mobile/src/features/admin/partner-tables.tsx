@@ -4,10 +4,10 @@ import { usePagedQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails } from '../../i18n/formatters.ts';
 import type { TableColumn } from '../../ui/data-table.tsx';
+import { TitleCell } from '../back-office/title-cell.tsx';
 import { formatContactDetails, useFormatContactName } from './format-contact.ts';
 import { SearchTable } from './search-table.tsx';
 import { useAdminTexts } from './texts.ts';
-import { TitleCell } from './title-cell.tsx';
 import { useListSearch } from './use-list-search.ts';
 
 const QUERY_OPTIONS = { keepsPreviousData: true, staleTime: 0 };

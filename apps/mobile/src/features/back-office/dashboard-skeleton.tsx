@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { Columns } from '../../ui/columns.tsx';
 import { Row, Stack, type BoxProps } from '../../ui/layout.tsx';
-import { Skeleton } from '../../ui/states.tsx';
+import { Skeleton, SkeletonGroup } from '../../ui/states.tsx';
 
 interface DashboardSkeletonProps extends Pick<BoxProps, 'paddingX'> {
   /** The number of cards in the `FigureRow` above the columns. */
@@ -14,15 +13,8 @@ interface DashboardSkeletonProps extends Pick<BoxProps, 'paddingX'> {
 
 /** The placeholder of figures and `Columns` of cards. */
 export function DashboardSkeleton({ figureCount = 0, columns, weights, paddingX }: DashboardSkeletonProps): ReactNode {
-  const translate = useCommonTexts();
   return (
-    <Stack
-      role="progressbar"
-      aria-label={translate('loading')}
-      gap={16}
-      paddingX={paddingX}
-      style={{ flexShrink: 1, overflow: 'hidden' }}
-    >
+    <SkeletonGroup gap={16} paddingX={paddingX} style={{ flexShrink: 1, overflow: 'hidden' }}>
       {figureCount > 0 && (
         <Row wrap gap={12}>
           {Array.from({ length: figureCount }, (_, index) => (
@@ -35,6 +27,6 @@ export function DashboardSkeleton({ figureCount = 0, columns, weights, paddingX 
       <Columns weights={weights}>
         {columns.map((heights) => heights.map((height, index) => <Skeleton key={index} height={height} />))}
       </Columns>
-    </Stack>
+    </SkeletonGroup>
   );
 }

@@ -66,7 +66,7 @@ export const useImportTexts = defineTexts('catalogueImport', {
     matchingHint: 'Una fila actualiza el producto con la misma sección y nombre. Las demás agregan productos.',
     created: 'Nuevos',
     newItem: 'Nuevo',
-    updated: 'Con cambios',
+    updated: 'Cambiados',
     unchanged: 'Sin cambios',
     ignoredColumns: 'No usaremos estas columnas: {{columns}}.',
     upToDate: 'Tu catálogo ya coincide con este archivo.',

@@ -52,6 +52,7 @@ export function OnlineSwitch({
       {...MAP_PILL_LAYOUT}
       background={isOnline ? 'primaryTint' : 'raised'}
       border={isOnline ? 'primary' : 'raised'}
+      style={[MAP_PILL_LAYOUT.style, { flexShrink: 0, maxWidth: '64%' }]}
       role="switch"
       aria-label={translate('online')}
       aria-checked={isOnline}

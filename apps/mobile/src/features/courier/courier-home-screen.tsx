@@ -31,7 +31,7 @@ function TodayEarningsPill({ earnings }: { earnings: Earnings }): ReactNode {
   const total = earnings.days.find(({ date }) => date === today)?.total ?? 0;
   return (
     <Touchable {...MAP_PILL_LAYOUT} onPress={() => showTab(navigation, 'Earnings')}>
-      <Text variant="label" isNumeric style={{ flexShrink: 1 }}>
+      <Text variant="label" align="center" isNumeric style={{ flexShrink: 1 }}>
         {translate('todayEarnings', { amount: formatMoney(total, earnings.currency) })}
       </Text>
     </Touchable>

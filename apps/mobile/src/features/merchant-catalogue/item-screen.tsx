@@ -94,9 +94,9 @@ function ItemEditor({ title, item, currency }: { title: string; item: OwnItem; c
               hint={translate('ageRestrictedHint')}
             />
           </Card>
+          <OptionGroupsField control={control} currency={currency} />
         </>
       </Columns>
-      <OptionGroupsField control={control} currency={currency} />
       {item.id ? (
         <Button
           variant="dangerLink"

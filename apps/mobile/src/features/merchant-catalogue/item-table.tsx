@@ -120,7 +120,7 @@ export const ItemTable = memo(function ItemTable({ sections, currency, ...filter
       },
       {
         title: translate('price'),
-        flex: 1.3,
+        flex: 1.5,
         isNumeric: true,
         compactPosition: 'hidden',
         renderCell: (item) => formatMoney(item.price, currency),

@@ -1,9 +1,9 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { Illustration, type IllustrationName } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
+import { ScrollArea } from '../../ui/scroll-area.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
@@ -91,12 +91,7 @@ export function OrderBoard({ orders }: { orders: readonly Order[] }): ReactNode 
               </Stack>
             </Row>
             {/* It scrolls only in the wide layout, but is always mounted, so that rotating a tablet keeps the cards' state. */}
-            <ScrollView
-              tabIndex={isWideLayout ? 0 : undefined}
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              style={isWideLayout && { height: MIN_COLUMN_HEIGHT }}
-            >
+            <ScrollArea alwaysBounceVertical={false} style={isWideLayout && { height: MIN_COLUMN_HEIGHT }}>
               <Stack gap={12} style={hasCardMoved && { pointerEvents: 'none' }}>
                 {columnOrders.length === 0 && <EmptyColumn column={column} />}
                 {columnOrders.map((order) => (
@@ -104,7 +99,7 @@ export function OrderBoard({ orders }: { orders: readonly Order[] }): ReactNode 
                 ))}
                 {column === 'ready' && <CollectedOrders orders={orders} />}
               </Stack>
-            </ScrollView>
+            </ScrollArea>
           </Stack>
         );
       })}

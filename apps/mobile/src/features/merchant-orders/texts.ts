@@ -3,6 +3,8 @@ import { defineTexts } from '../../i18n/i18n.ts';
 export const useMerchantOrderTexts = defineTexts('merchantOrders', {
   en: {
     orders: 'Orders',
+    order: 'Order',
+    items: 'Items',
     todayTotals_one: 'Today: {{count}} order · {{sales}}',
     todayTotals_other: 'Today: {{count}} orders · {{sales}}',
     open: 'Open',
@@ -68,6 +70,8 @@ export const useMerchantOrderTexts = defineTexts('merchantOrders', {
   },
   es: {
     orders: 'Pedidos',
+    order: 'Pedido',
+    items: 'Productos',
     todayTotals_one: 'Hoy: {{count}} pedido · {{sales}}',
     todayTotals_other: 'Hoy: {{count}} pedidos · {{sales}}',
     open: 'Abierto',

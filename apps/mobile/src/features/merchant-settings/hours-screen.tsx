@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { showTab, useAppNavigation } from '../../navigation/routes.ts';
 import { useDraft } from '../../state/drafts.ts';
 import { Button } from '../../ui/button.tsx';
+import { Columns } from '../../ui/columns.tsx';
 import { DraftNotice } from '../../ui/draft-notice.tsx';
-import { Stack } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
@@ -16,6 +16,7 @@ import { DayHours } from './day-hours.tsx';
 import { useSettingsTexts } from './texts.ts';
 
 const DRAFT_KEY = 'openingHours';
+const DAY_COLUMNS = [DAYS_FROM_MONDAY.slice(0, 4), DAYS_FROM_MONDAY.slice(4)];
 
 export function HoursScreen(): ReactNode {
   const translate = useSettingsTexts();
@@ -32,6 +33,7 @@ export function HoursScreen(): ReactNode {
 
   return (
     <Screen
+      width="medium"
       title={translateHours('hours')}
       headerActions={
         hours && (
@@ -57,23 +59,37 @@ export function HoursScreen(): ReactNode {
       }
     >
       {hours ? (
-        <Stack gap={8}>
+        <>
           {hours.length === 0 ? (
             <Notice tone="highlight" message={translate('noHours')} />
           ) : (
             <Notice message={translate('hoursHint')} />
           )}
-          {DAYS_FROM_MONDAY.map((day) => (
-            <DayHours
-              key={day}
-              day={day}
-              intervals={hours.filter((interval) => interval.day === day)}
-              onChange={(days, intervals) => setHours(replaceIntervals(hours, days, intervals))}
-            />
-          ))}
-        </Stack>
+          <Columns>
+            {DAY_COLUMNS.map((columnDays) =>
+              columnDays.map((day) => (
+                <DayHours
+                  key={day}
+                  day={day}
+                  intervals={hours.filter((interval) => interval.day === day)}
+                  onChange={(days, intervals) => setHours(replaceIntervals(hours, days, intervals))}
+                />
+              )),
+            )}
+          </Columns>
+        </>
       ) : (
-        <QueryPlaceholder query={merchantQuery} skeleton={<DashboardSkeleton columns={[[160, 160, 160]]} />} />
+        <QueryPlaceholder
+          query={merchantQuery}
+          skeleton={
+            <DashboardSkeleton
+              columns={[
+                [160, 160],
+                [160, 160],
+              ]}
+            />
+          }
+        />
       )}
     </Screen>
   );
