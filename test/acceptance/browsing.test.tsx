@@ -109,6 +109,16 @@ test('with location denied, saves an unnamed point with directions, then renames
   expect(await listAddresses()).toEqual([]);
 });
 
+test("keeps an address's directions while the pin is adjusted, and clears them at another place", async () => {
+  await renderApp({ user: await server.createCustomer(), address: createPlace(2, { note: 'Portón verde' }) });
+  await pressControl('Deliver to');
+
+  fireEvent(await screen.findByTestId('map'), 'centerChange', createPlace(2.1));
+  expect(screen.getByLabelText('Directions')).toHaveDisplayValue('Portón verde');
+  fireEvent(screen.getByTestId('map'), 'centerChange', createPlace(3));
+  expect(screen.getByLabelText('Directions')).toHaveDisplayValue('');
+});
+
 test('clears the cart and the address when the country changes', async () => {
   const { customer } = await openCheckout();
   await screen.findByLabelText('Total: L 120.00');

@@ -24,7 +24,7 @@ test('check 7: a cash request offers neither cash nor the wallet', async () => {
 test("keeps the cash amount between the zone's minimum and the remaining daily allowance", async () => {
   const { customer } = await server.createOrder({ type: 'cash', cashAmount: 200_000 });
   await server.createOrder({ type: 'cash', cashAmount: 70_000, customer });
-  await openService('Cash', { customer });
+  await openService(/^Cash$/, { customer });
 
   await screen.findByLabelText('Cash amount: L 200.00');
   expect(screen.getByRole('button', { name: 'Less: Amount' })).toBeDisabled();
@@ -34,6 +34,10 @@ test("keeps the cash amount between the zone's minimum and the remaining daily a
 
   await screen.findByRole('heading', { name: 'Finding a courier' });
   expect((await listOrders(customer))[0]).toMatchObject({ cashAmount: 30_000, serviceFee: 1500 });
+  expect(screen.getByText('Cash · L 300.00')).toBeOnTheScreen();
+  await pressControl('Close');
+  await pressControl(/^Cash$/);
+  await screen.findByText(/^You've reached today's limit/);
 });
 
 test('shows both ride fares with the nearest car of each class, and books the chosen one', async () => {
@@ -50,6 +54,21 @@ test('shows both ride fares with the nearest car of each class, and books the ch
   const [order] = await listOrders(customer);
   expect(order.vehicleClass).toBe('luxury');
   expect(screen.getByLabelText(`Trip code: ${order.deliveryCode}`)).toBeOnTheScreen();
+});
+
+test('books a ride to a saved address with the directions of both stops', async () => {
+  const customer = await server.createCustomer();
+  await server.call(customer, 'POST /addresses', { body: createPlace(4, { label: 'Trabajo', note: 'Torre 2' }) });
+  await openService('Rides', { customer, address: createPlace(2, { note: 'Portón verde' }) });
+
+  await pressControl('Trabajo');
+  await pressControl('Request ride, L 70.00');
+
+  await screen.findByRole('heading', { name: 'Finding your driver' });
+  expect(screen.getByText('Pickup · Portón verde')).toBeOnTheScreen();
+  expect(await listOrders(customer)).toMatchObject([
+    { pickup: { note: 'Portón verde' }, dropoff: { note: 'Torre 2' } },
+  ]);
 });
 
 test('distinguishes ride stops of the same name, and names a tapped stop after an imported place', async () => {

@@ -33,6 +33,8 @@ test('check 5: a rejected order shows its status and reason, and the card hold i
   expect(screen.getByText('“Sin tortillas”')).toBeOnTheScreen();
   await screen.findByText('The L 120.00 hold on your card was released.');
   expect(await server.gateway.listCalls(order.paymentId)).toEqual(['authorise 12000', 'voidAuthorisation']);
+  await pressControl(/^1 item/);
+  await screen.findByLabelText('Charged: L 0.00');
 });
 
 test("check 6: the map moves within 10 s of the courier's position, and the estimate follows", async () => {
@@ -115,6 +117,8 @@ test('asks again, with the fee, if a courier accepts while a free cancellation i
   await pressControl('Cancel and pay L 20.00');
   await screen.findByText('You paid only the L 20.00 cancellation fee.');
   await waitFor(async () => expect(await server.gateway.listCalls(order.paymentId)).toContain('capture 2000'));
+  await pressControl('Reorder');
+  await screen.findByRole('button', { name: 'Place order, L 120.00' });
 });
 
 test('shows a pending payment until the bank calls back', async () => {

@@ -35,11 +35,11 @@ test('discovery and order form screens are accessible', async ({ openPage, serve
   await openPath(page, '/ride');
   await pressButton(page, /^Drop-off/);
   await checkScreen(page, 'addresses/place-picker-sheet', 'Confirm location');
-  await pressButton(page, /^Trabajo/);
+  await pressButton(page.getByRole('dialog'), 'Trabajo');
   await checkScreen(page, 'rides/ride-screen', 'The fare is fixed');
   await openPath(page, '/errand');
   await pressButton(page, /^Drop-off/);
-  await pressButton(page, /^Trabajo/);
+  await pressButton(page.getByRole('dialog'), 'Trabajo');
   await fillField(page, 'What do you need?', 'Un sobre con documentos');
   await checkScreen(page, 'errands/errand-screen', 'Estimated fee');
   await pressButton(page, 'Continue');

@@ -37,9 +37,9 @@ test('tracking and order history screens are accessible', async ({ openPage, ser
 
 test('Tracking in each phase and for each order type @gallery', async ({ openPage, server }) => {
   test.skip(!GALLERY_DIRECTORY);
-  const customer = await server.createCustomer();
-  const page = await openPage(customer);
-  await page.getByRole('tab', { name: 'Home' }).waitFor();
+  const { customer, order } = await server.createOrder({ status: 'delivered' });
+  const page = await openPage(customer, { path: `/orders/${order.id}` });
+  await checkScreen(page, 'tracking/tracking-screen:delivered', 'Order delivered');
 
   async function checkOrder(fields, expectedText) {
     const fixture = await server.createOrder({ customer, ...fields });
@@ -55,8 +55,8 @@ test('Tracking in each phase and for each order type @gallery', async ({ openPag
   await checkScreen(page, 'order-history/order-receipt-screen:rejected', 'Payment method');
   await checkOrder({ type: 'shop', status: 'accepted' }, 'being prepared');
   await checkOrder({ status: 'picked_up' }, 'Your order is on its way');
-  await checkOrder({ status: 'delivered' }, 'Order delivered');
-  await checkOrder({ type: 'ride', status: 'placed' }, 'Finding your driver');
+  await checkOrder({ type: 'ride', status: 'picked_up' }, 'Your trip has started');
+  await checkOrder({ type: 'errand', status: 'placed' }, 'Finding a courier');
   await checkOrder({ type: 'cash', status: 'picked_up' }, 'Your cash is on its way');
   await checkOrder(
     { type: 'errand', errandKind: 'buy', maxPurchase: 30_000, status: 'courier_assigned' },
@@ -69,5 +69,5 @@ test('Tracking in each phase and for each order type @gallery', async ({ openPag
   await openPath(page, '/orders');
   await checkScreen(page, 'order-history/orders-screen:many', 'Past orders');
   await openPath(page, '/');
-  await checkScreen(page, 'home/home-screen:active-orders', 'Finding your driver');
+  await checkScreen(page, 'home/home-screen:active-orders', 'Finding a courier');
 });

@@ -24,10 +24,12 @@ test('wallet, payment and profile screens are accessible', async ({ openPage, se
 
   await checkScreen(page, 'wallet/wallet-screen', 'Top-up');
   await pressButton(page, 'Pay now');
-  await checkScreen(page, 'payments/payment-sheet', 'It comes from');
+  await checkScreen(page, 'payments/outstanding-balance-sheet', 'It comes from');
   await closeSheet();
   await pressButton(page, 'Top up');
   await checkScreen(page, 'payments/top-up-sheet', 'Visa 4242');
+  await pressButton(page.getByRole('dialog'), 'Top up');
+  await checkScreen(page, 'payments/payment-sheet:invalid', 'This is required.');
   await pressButton(page, /^Visa 4242/);
   await checkScreen(page, 'payments/payment-method-picker', 'Visa 0002');
   await pressButton(page, 'Add card');

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useQueuedWrites } from '../../api/queued-mutations.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { sessionAtom, useUser } from '../../state/session.ts';
+import { Columns } from '../../ui/columns.tsx';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
 import { Avatar, Illustration } from '../../ui/images.tsx';
 import { Card, Row, Stack } from '../../ui/layout.tsx';
@@ -56,7 +57,7 @@ export function ProfileScreen(): ReactNode {
   }
 
   return (
-    <Screen title={translateSummary('profile')}>
+    <Screen title={translateSummary('profile')} width="wide">
       <Row gap={16}>
         <Avatar name={name} size={64} />
         <Stack flex={1}>
@@ -67,39 +68,43 @@ export function ProfileScreen(): ReactNode {
       <NotificationNotice />
       <RoleRequestNotice showsRejection />
       {(role === 'courier' || role === 'merchant_staff') && <ModeSwitchButton role={role} />}
-      <Section title={translate('accountSection')}>
-        <AccountDetails />
-        {hasCustomerScreens && (
-          <ListRow
-            icon={CreditCard}
-            title={translate('paymentMethods')}
-            onPress={() => navigation.navigate('PaymentMethods')}
-          />
-        )}
-      </Section>
-      {role === 'customer' && roleRequest?.status !== 'pending' && (
-        <Section title={translate('workSection')}>
-          {REQUESTABLE_ROLES.map((requestedRole) => (
+      <Columns>
+        <Section title={translate('accountSection')}>
+          <AccountDetails />
+          {hasCustomerScreens && (
             <ListRow
-              key={requestedRole}
-              leading={<Illustration name={ROLE_ILLUSTRATIONS[requestedRole]} size={32} />}
-              title={translate(`role.${requestedRole}`)}
-              subtitle={translate(`roleHint.${requestedRole}`)}
-              onPress={() => navigation.navigate('RoleRequest', { role: requestedRole })}
+              icon={CreditCard}
+              title={translate('paymentMethods')}
+              onPress={() => navigation.navigate('PaymentMethods')}
             />
-          ))}
+          )}
         </Section>
-      )}
-      <Section title={translate('moreSection')}>
-        <ListRow icon={Info} title={translate('credits')} onPress={() => navigation.navigate('Credits')} />
-        <ListRow icon={LogOut} title={translate('signOut')} onPress={() => void confirmSignOut()} />
-        <ListRow
-          icon={Trash}
-          color="danger"
-          title={translate('deleteAccount')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </Section>
+        <>
+          {role === 'customer' && roleRequest?.status !== 'pending' && (
+            <Section title={translate('workSection')}>
+              {REQUESTABLE_ROLES.map((requestedRole) => (
+                <ListRow
+                  key={requestedRole}
+                  leading={<Illustration name={ROLE_ILLUSTRATIONS[requestedRole]} size={32} />}
+                  title={translate(`role.${requestedRole}`)}
+                  subtitle={translate(`roleHint.${requestedRole}`)}
+                  onPress={() => navigation.navigate('RoleRequest', { role: requestedRole })}
+                />
+              ))}
+            </Section>
+          )}
+          <Section title={translate('moreSection')}>
+            <ListRow icon={Info} title={translate('credits')} onPress={() => navigation.navigate('Credits')} />
+            <ListRow icon={LogOut} title={translate('signOut')} onPress={() => void confirmSignOut()} />
+            <ListRow
+              icon={Trash}
+              color="danger"
+              title={translate('deleteAccount')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </Section>
+        </>
+      </Columns>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import Joi from 'joi';
 import { useAtom, useSetAtom } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { formatCoordinates } from '../../i18n/formatters.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { addRecentAddressAtom, selectedAddressAtom, type SelectedAddress } from '../../state/selected-address.ts';
 import { useCountry } from '../../state/session.ts';
@@ -14,9 +15,11 @@ import { FormTextField } from '../../ui/form-fields.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { BackButton } from '../../ui/screen.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
+import { Heading } from '../../ui/text.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useAppForm, type AppForm } from '../../ui/use-app-form.ts';
-import { KnownAddresses } from './known-addresses.tsx';
+import { RecentAddresses, SavedAddresses } from './known-addresses.tsx';
 import { PinDetails } from './pin-details.tsx';
 import { LocateButton, PinMap } from './pin-map.tsx';
 import { PlaceSearch } from './place-search.tsx';
@@ -35,6 +38,7 @@ interface AddressLayoutProps<Output> {
 
 function AddressLayout<Output>({ mode, pin, form, shortcuts, children }: AddressLayoutProps<Output>): ReactNode {
   const translate = useAddressTexts();
+  const isWideLayout = useIsWideLayout();
   return (
     <MapScreen
       title={translate(`${mode}.title`)}
@@ -47,6 +51,7 @@ function AddressLayout<Output>({ mode, pin, form, shortcuts, children }: Address
       }
       footer={<SubmitButton form={form} label={translate(`${mode}.submit`)} />}
     >
+      {isWideLayout && <Heading variant="title">{translate(`${mode}.title`)}</Heading>}
       <PlaceSearch pin={pin}>
         {!pin.hasMoved && shortcuts}
         <PinDetails pin={pin} control={form.control} />
@@ -87,17 +92,22 @@ function AddressSelection(): ReactNode {
       label: createOptionalTextRule(LIMITS.labelLength),
       note: pin.noteRule,
     }),
-    defaultValues: { label: '', note: '' },
-    draftKey: 'address.form',
+    defaultValues: { label: '', note: selectedAddress?.note ?? '' },
+    // The draft includes the selected address's note, which must not appear under another address.
+    draftKey: selectedAddress ? `address.form.${formatCoordinates(selectedAddress)}` : 'address.form',
     onSubmit: async ({ label, note }) => {
       const place = { ...pin.place, note };
       if (label) return selectAddress(await createAddress({ ...place, label }));
-      selectAddress(selectedAddress && !note && !pin.hasMoved ? selectedAddress : place);
+      const isUnchanged = selectedAddress && !pin.hasMoved && (!note || note === selectedAddress.note);
+      selectAddress(isUnchanged ? selectedAddress : place);
     },
   });
 
   const shortcuts = (
-    <KnownAddresses onSelect={selectAddress} onEdit={({ id }) => navigation.push('Address', { addressId: id })} />
+    <>
+      <SavedAddresses onSelect={selectAddress} onEdit={({ id }) => navigation.push('Address', { addressId: id })} />
+      <RecentAddresses onSelect={selectAddress} />
+    </>
   );
   return <AddressLayout mode="select" pin={pin} form={form} shortcuts={shortcuts} />;
 }
@@ -117,8 +127,8 @@ function AddressEditor({ address }: { address: Address }): ReactNode {
     }),
     defaultValues: { label: address.label, note: address.note ?? '' },
     draftKey: `address.${address.id}`,
-    onSubmit: async (values) => {
-      await updateAddress(address.id, { ...pin.place, ...values });
+    onSubmit: async ({ label, note }) => {
+      await updateAddress(address.id, { ...pin.place, label, note });
       navigation.goBack();
     },
   });

@@ -11,6 +11,7 @@ import { Row, Stack, Touchable } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
+import { getPlaceName } from './place-name.ts';
 import { useAddressTexts } from './texts.ts';
 
 /** The selected address as a screen header. */
@@ -23,7 +24,7 @@ export function AddressSelector(): ReactNode {
       <Text variant="caption">{translate('deliverTo')}</Text>
       <Row gap={4}>
         <Text variant="heading" numberOfLines={1} style={{ flexShrink: 1 }}>
-          {address ? joinDetails(address.label, address.text.split(/, (?=\D{2})/)[0]) : translate('chooseAddress')}
+          {address ? joinDetails(address.label, getPlaceName(address)) : translate('chooseAddress')}
         </Text>
         <Icon icon={ChevronDown} />
       </Row>
@@ -57,8 +58,8 @@ export function DeliveryAddressRow(): ReactNode {
     <Stack background="surface" radius="control" paddingX={14}>
       <ListRow
         icon={MapPin}
-        title={joinDetails(address.label, address.text)}
-        subtitle={address.note}
+        title={address.label ?? address.text}
+        subtitle={joinDetails(address.label && address.text, address.note)}
         onPress={() => navigation.navigate('Address')}
       />
     </Stack>

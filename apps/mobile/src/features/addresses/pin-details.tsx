@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { Control, Path } from 'react-hook-form';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useController, type Control, type Path } from 'react-hook-form';
 import { FormTextField } from '../../ui/form-fields.tsx';
 import { Illustration } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
@@ -12,12 +12,18 @@ interface PinDetailsProps<Input extends { note: string }, Output> {
   control: Control<Input, unknown, Output>;
 }
 
-/** The pin's reverse-geocoded name and the form's `note` field. */
+/** The pin's reverse-geocoded name and the form's `note` field, which is cleared if it describes a previous place. */
 export function PinDetails<Input extends { note: string }, Output>({
   pin,
   control,
 }: PinDetailsProps<Input, Output>): ReactNode {
   const translate = useAddressTexts();
+  const name = 'note' as Path<Input>;
+  const { field } = useController({ control, name });
+  const clearStaleNote = useEffectEvent(() => {
+    if (field.value === pin.staleNote) field.onChange('');
+  });
+  useEffect(() => clearStaleNote(), [pin.staleNote]);
   return (
     <>
       <Row gap={12}>
@@ -31,7 +37,7 @@ export function PinDetails<Input extends { note: string }, Output>({
       </Row>
       <FormTextField
         control={control}
-        name={'note' as Path<Input>}
+        name={name}
         label={translate('note')}
         placeholder={translate('notePlaceholder')}
       />

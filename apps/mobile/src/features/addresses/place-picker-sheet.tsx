@@ -8,7 +8,7 @@ import { Button } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
-import { KnownAddresses } from './known-addresses.tsx';
+import { RecentAddresses, SavedAddressShortcuts } from './known-addresses.tsx';
 import { PinDetails } from './pin-details.tsx';
 import { LocateButton, PinMap } from './pin-map.tsx';
 import { PlaceSearch } from './place-search.tsx';
@@ -49,6 +49,7 @@ export function PlacePickerSheet({
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label={translate('confirmPlace')} onPress={form.submit} />}>
       <PlaceSearch pin={pin}>
+        <SavedAddressShortcuts onSelect={onSelect} />
         <Stack radius="card" background="mapLand" style={{ height: 240, overflow: 'hidden' }}>
           <PinMap pin={pin} />
           <Stack style={{ position: 'absolute', top: 8, left: 8 }}>
@@ -56,7 +57,7 @@ export function PlacePickerSheet({
           </Stack>
         </Stack>
         <PinDetails pin={pin} control={form.control} />
-        <KnownAddresses onSelect={selectPlace} />
+        <RecentAddresses onSelect={selectPlace} />
       </PlaceSearch>
     </Sheet>
   );

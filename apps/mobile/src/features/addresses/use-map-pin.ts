@@ -1,13 +1,16 @@
 import type { Place } from '@superapp/domain/contract/primitives.ts';
 import type { CountryCode } from '@superapp/domain/countries.ts';
 import { createOptionalTextRule, createTextRule } from '@superapp/domain/field-rules.ts';
-import type { Point } from '@superapp/domain/geo.ts';
+import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import type { StringSchema } from 'joi';
 import { useRef, useState } from 'react';
 import { formatCoordinates } from '../../i18n/formatters.ts';
 import { useServices } from '../../platform/services.ts';
 import { useResolvedPlace } from './use-resolved-place.ts';
+
+/** A place's note remains valid while the pin is within this distance of it. */
+const NOTE_RADIUS_KM = 0.2;
 
 type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
 
@@ -19,6 +22,8 @@ export interface MapPin {
   isUnnamed: boolean;
   /** Requires a note if `isUnnamed`. */
   noteRule: StringSchema;
+  /** The note of the initial place, once the pin is beyond `NOTE_RADIUS_KM`. */
+  staleNote: string | null | undefined;
   /** `resetCount` increases when the camera must return to an unchanged `point`. */
   camera: { point: Point; resetCount: number };
   locationStatus: LocationStatus;
@@ -31,6 +36,7 @@ export interface MapPin {
 
 export function useMapPin(initialTarget: Point | Place, country: CountryCode): MapPin {
   const { location } = useServices();
+  const [origin] = useState<Point & Partial<Place>>(initialTarget);
   const [pin, setPin] = useState({ target: initialTarget, hasMoved: false });
   const place = useResolvedPlace(pin.target, country);
   const [camera, setCamera] = useState<MapPin['camera']>({ point: place, resetCount: 0 });
@@ -72,6 +78,7 @@ export function useMapPin(initialTarget: Point | Place, country: CountryCode): M
     hasMoved: pin.hasMoved,
     isUnnamed,
     noteRule,
+    staleNote: calculateDistanceKm(origin, place) > NOTE_RADIUS_KM ? origin.note : undefined,
     camera,
     locationStatus,
     followCenter,

@@ -4,6 +4,7 @@ import { normalizeText } from '@superapp/domain/text.ts';
 import { useApiQuery } from '../../api/queries.ts';
 import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
+import { getPlaceName } from './place-name.ts';
 import type { MapPin } from './use-map-pin.ts';
 
 const MAX_BUNDLED_RESULTS = 6;
@@ -12,8 +13,10 @@ const MAX_RESULTS = 10;
 const DUPLICATE_RADIUS_KM = 2;
 
 function isSamePlace(first: Place, second: Place): boolean {
-  const getName = ({ text }: Place): string => normalizeText(text.replace(/,.*/, ''));
-  return getName(first) === getName(second) && calculateDistanceKm(first, second) < DUPLICATE_RADIUS_KM;
+  return (
+    normalizeText(getPlaceName(first)) === normalizeText(getPlaceName(second)) &&
+    calculateDistanceKm(first, second) < DUPLICATE_RADIUS_KM
+  );
 }
 
 /** Bundled places appear at once. Imported ones are appended when the server answers, so no row moves under a finger. */

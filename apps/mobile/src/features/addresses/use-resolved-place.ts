@@ -5,10 +5,12 @@ import { useMemo } from 'react';
 import { useApiQuery } from '../../api/queries.ts';
 import { formatCoordinates } from '../../i18n/formatters.ts';
 import { getGazetteer } from '../../platform/lazy-gazetteer.ts';
+import { convertToPlace } from '../../state/selected-address.ts';
 
 /** Names a point that has no `text` after the nearest gazetteer entry, or else by its coordinates. */
 function resolvePlace(target: Point | Place, country: CountryCode): Place {
-  const text = 'text' in target ? target.text : getGazetteer().findNearestPlace(target, country)?.text;
+  if ('text' in target) return convertToPlace(target);
+  const text = getGazetteer().findNearestPlace(target, country)?.text;
   return { lat: target.lat, lng: target.lng, text: text ?? formatCoordinates(target) };
 }
 

@@ -8,15 +8,13 @@ import { useCountry } from '../../state/session.ts';
 import { ChipGroup } from '../../ui/chips.tsx';
 import { Illustration } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
-import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder, Skeleton } from '../../ui/states.tsx';
 import { Stepper } from '../../ui/stepper.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { DeliveryAddressRow } from '../addresses/address-selector.tsx';
 import { ServiceAreaNotice } from '../addresses/service-area-notice.tsx';
 import { useServiceArea, useServiceProblem } from '../addresses/use-service-area.ts';
-import { PaymentFields } from '../checkout/payment-fields.tsx';
-import { PlaceOrderButton } from '../checkout/place-order-button.tsx';
+import { CheckoutLayout } from '../checkout/checkout-layout.tsx';
 import { useCheckoutTexts } from '../checkout/texts.ts';
 import { useOrderPlacement } from '../checkout/use-order-placement.ts';
 import { useCashTexts } from './texts.ts';
@@ -81,17 +79,19 @@ export function CashScreen(): ReactNode {
   const limits = serviceProblem ? null : area.data?.cashLimits;
   const request = dropoff && limits ? { dropoff, cashAmount: clampAmount(chosenAmount, limits) } : null;
   const placement = useOrderPlacement({ type: 'cash', request, onPlaced: () => setChosenAmount(undefined) });
-  const incompleteReason = dropoff
-    ? serviceProblem && translate('otherAddressRequired')
-    : translateCheckout('addressRequired');
+
+  function findIncompleteReason(): string | undefined {
+    if (!dropoff) return translateCheckout('addressRequired');
+    if (serviceProblem) return translate('otherAddressRequired');
+    return limits && limits.remainingToday < limits.minimum ? translate('dailyLimitReached') : undefined;
+  }
 
   return (
-    <Screen
+    <CheckoutLayout
       title={translate('title')}
-      subtitle={placement.quote && translateCheckout('eta', { minutes: placement.quote.etaMinutes })}
-      footer={
-        <PlaceOrderButton placement={placement} label={translate('request')} incompleteReason={incompleteReason} />
-      }
+      buttonLabel={translate('request')}
+      placement={placement}
+      incompleteReason={findIncompleteReason()}
     >
       <DeliveryAddressRow />
       <ServiceAreaNotice orderType="cash" />
@@ -103,12 +103,7 @@ export function CashScreen(): ReactNode {
         </Stack>
       </Row>
       {dropoff && !area.data && <QueryPlaceholder query={area} skeleton={<Skeleton height={80} />} />}
-      {request && limits && (
-        <>
-          <AmountPicker value={request.cashAmount} limits={limits} onChange={setChosenAmount} />
-          <PaymentFields placement={placement} />
-        </>
-      )}
-    </Screen>
+      {request && limits && <AmountPicker value={request.cashAmount} limits={limits} onChange={setChosenAmount} />}
+    </CheckoutLayout>
   );
 }

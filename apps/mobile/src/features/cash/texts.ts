@@ -8,6 +8,7 @@ export const useCashTexts = defineTexts('cash', {
     amount: 'Amount',
     limits: '{{minimum}} to {{maximum}} per request. {{remaining}} left today.',
     request: 'Request cash',
+    dailyLimitReached: "You've reached today's limit. You can request more tomorrow.",
     otherAddressRequired: 'Choose another address to continue.',
   },
   es: {
@@ -17,6 +18,7 @@ export const useCashTexts = defineTexts('cash', {
     amount: 'Monto',
     limits: 'De {{minimum}} a {{maximum}} por solicitud. Hoy te quedan {{remaining}}.',
     request: 'Pedir efectivo',
+    dailyLimitReached: 'Llegaste al límite de hoy. Mañana podrás pedir más.',
     otherAddressRequired: 'Elige otra dirección para continuar.',
   },
 });

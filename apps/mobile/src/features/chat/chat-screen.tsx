@@ -6,12 +6,13 @@ import { hasErrorCode } from '../../api/api-error.ts';
 import { useIsInForeground, useIsOnline } from '../../api/connection.ts';
 import { useApiMutation } from '../../api/mutations.ts';
 import { useLiveOrder } from '../../api/orders.ts';
+import { joinDetails } from '../../i18n/formatters.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryPlaceholder } from '../../ui/states.tsx';
 import { MessageComposer } from './message-composer.tsx';
-import { MessageList } from './message-list.tsx';
+import { MessageList, MessageSkeletons } from './message-list.tsx';
 import { useChatTexts } from './texts.ts';
 import { useUnreadMessages } from './use-messages.ts';
 
@@ -30,11 +31,12 @@ function OrderChat({ order }: { order: Order }): ReactNode {
   const translate = useChatTexts();
   const relation = order.relations.includes('courier') ? 'courier' : 'customer';
   const otherPartyName = (relation === 'courier' ? order.customerName : order.courier?.name) || translate('title');
+  const vehicle = relation === 'customer' ? order.courier?.vehicle : undefined;
   useMarkMessagesRead(order);
   return (
     <Screen
       title={otherPartyName}
-      subtitle={`#${order.number}`}
+      subtitle={joinDetails(`#${order.number}`, vehicle?.model, vehicle?.plate)}
       isScrollable={false}
       footer={
         order.courierId && hasActiveCourier(order) ? (
@@ -56,7 +58,11 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
   if (query.data && !isInaccessible) return <OrderChat order={query.data} />;
   return (
     <Screen title={translate('title')}>
-      {isInaccessible ? <Notice message={translate('closed')} /> : <QueryPlaceholder query={query} />}
+      {isInaccessible ? (
+        <Notice message={translate('closed')} />
+      ) : (
+        <QueryPlaceholder query={query} skeleton={<MessageSkeletons />} />
+      )}
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useQueuedMutation } from '../../api/queued-mutations.ts';
 import { useDraft } from '../../state/drafts.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { ScrollRow } from '../../ui/scroll-area.tsx';
+import { Carousel } from '../../ui/card-layout.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { InputBox } from '../../ui/text-field.tsx';
-import { SCREEN_MARGIN } from '../../ui/theme.ts';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { useChatTexts } from './texts.ts';
 
 const QUICK_REPLY_INDEXES = [0, 1, 2, 3] as const;
@@ -22,6 +22,7 @@ interface MessageComposerProps {
 
 export function MessageComposer({ order, courierId, relation }: MessageComposerProps): ReactNode {
   const translate = useChatTexts();
+  const isWideLayout = useIsWideLayout();
   const [draft, setDraft] = useDraft(`message.${order.id}`, '');
   const messageCommand = useQueuedMutation('POST /orders/{orderId}/messages', {
     describe: ({ body: { text } }) => ({ label: translate('queuedMessage', { text }) }),
@@ -38,20 +39,23 @@ export function MessageComposer({ order, courierId, relation }: MessageComposerP
     sendMessage(typedText, () => setDraft(typedText));
   }
 
+  const quickReplies = QUICK_REPLY_INDEXES.map((index) => {
+    const text = translate(`${relation}.${index}`);
+    return <Button key={index} variant="tinted" size="small" label={text} onPress={() => sendMessage(text)} />;
+  });
   return (
     <>
       <ErrorNotice error={messageCommand.error} />
       {order.deliveryCode && draft.includes(order.deliveryCode) ? (
         <Notice tone="highlight" message={translate('codeWarning')} />
       ) : null}
-      <Stack style={{ marginHorizontal: -SCREEN_MARGIN }}>
-        <ScrollRow>
-          {QUICK_REPLY_INDEXES.map((index) => {
-            const text = translate(`${relation}.${index}`);
-            return <Button key={index} variant="tinted" size="small" label={text} onPress={() => sendMessage(text)} />;
-          })}
-        </ScrollRow>
-      </Stack>
+      {isWideLayout ? (
+        <Row gap={8} wrap>
+          {quickReplies}
+        </Row>
+      ) : (
+        <Carousel gap={8}>{quickReplies}</Carousel>
+      )}
       <Row gap={8}>
         <Stack flex={1}>
           <InputBox

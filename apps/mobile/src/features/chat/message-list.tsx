@@ -6,7 +6,7 @@ import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { useUser } from '../../state/session.ts';
 import { Stack } from '../../ui/layout.tsx';
-import { EmptyState, QueryPlaceholder } from '../../ui/states.tsx';
+import { EmptyState, QueryPlaceholder, Skeleton, SkeletonGroup } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN } from '../../ui/theme.ts';
 import { useChatTexts } from './texts.ts';
@@ -85,6 +85,18 @@ function MessageBubble({
   );
 }
 
+export function MessageSkeletons(): ReactNode {
+  return (
+    <SkeletonGroup flex={1} justify="flex-end" gap={24}>
+      {[180, 130, 220].map((width, index) => (
+        <Stack key={width} align={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
+          <Skeleton width={width} height={42} />
+        </Stack>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 export function MessageList(props: MessageListProps): ReactNode {
   const translate = useChatTexts();
   const query = useMessages(props.order);
@@ -95,7 +107,7 @@ export function MessageList(props: MessageListProps): ReactNode {
     query.data || !props.order.courierId ? (
       <EmptyState illustration="chat" title={translate('emptyTitle')} message={translate('emptyMessage')} />
     ) : (
-      <QueryPlaceholder query={query} />
+      <QueryPlaceholder query={query} skeleton={<MessageSkeletons />} />
     );
   return (
     <ScrollView

@@ -12,23 +12,36 @@ import type { OrderPlacement } from './use-order-placement.ts';
 const PAYMENT_PANEL_WIDTH = 350;
 
 interface CheckoutLayoutProps {
-  subtitle: string;
+  title?: string;
+  subtitle?: string;
+  buttonLabel?: string;
   placement: OrderPlacement;
   incompleteReason?: string;
   /** What is being ordered, and where it goes. */
   children: ReactNode;
 }
 
-export function CheckoutLayout({ subtitle, placement, incompleteReason, children }: CheckoutLayoutProps): ReactNode {
+export function CheckoutLayout({
+  title,
+  subtitle,
+  buttonLabel,
+  placement,
+  incompleteReason,
+  children,
+}: CheckoutLayoutProps): ReactNode {
   const translate = useCheckoutTexts();
   const isWideLayout = useIsWideLayout();
   const { quote } = placement;
   const button = (
-    <PlaceOrderButton placement={placement} label={translate('placeOrder')} incompleteReason={incompleteReason} />
+    <PlaceOrderButton
+      placement={placement}
+      label={buttonLabel ?? translate('placeOrder')}
+      incompleteReason={incompleteReason}
+    />
   );
   return (
     <Screen
-      title={translate('title')}
+      title={title ?? translate('title')}
       subtitle={joinDetails(subtitle, quote && translate('eta', { minutes: quote.etaMinutes }))}
       width={isWideLayout ? 'medium' : 'narrow'}
       footer={!isWideLayout && button}

@@ -15,6 +15,7 @@ import { DeliveryAddressRow } from '../addresses/address-selector.tsx';
 import { CartLines } from '../cart/cart-lines.tsx';
 import { useCartTexts } from '../cart/texts.ts';
 import { useCheckedLines } from '../cart/use-checked-lines.ts';
+import { useOrderTexts } from '../orders/texts.ts';
 import { CheckoutLayout } from './checkout-layout.tsx';
 import { useCheckoutTexts } from './texts.ts';
 import { useOrderPlacement } from './use-order-placement.ts';
@@ -67,6 +68,7 @@ function CartCheckout({ cart }: { cart: Cart }): ReactNode {
 export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactNode {
   const translate = useCheckoutTexts();
   const translateCart = useCartTexts();
+  const translateOrder = useOrderTexts();
   const cart = useAtomValue(cartAtom);
   if (cart) return <CartCheckout cart={cart} />;
   return (
@@ -75,7 +77,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactNo
         illustration="supermarket"
         title={translateCart('emptyTitle')}
         message={translate('emptyMessage')}
-        action={{ label: translate('browse'), onPress: () => navigation.popTo('Merchants') }}
+        action={{ label: translateOrder('browse'), onPress: () => navigation.popTo('Merchants') }}
       />
     </Screen>
   );

@@ -1,15 +1,14 @@
 import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout.tsx';
-import { Skeleton } from '../../ui/states.tsx';
-import { OrderAmounts } from '../orders/order-amounts.tsx';
+import { OrderAmounts, OrderAmountsSkeleton } from '../orders/order-amounts.tsx';
 import { CashbackNotice } from '../payments/cashback-notice.tsx';
 import { PaymentMethodField } from '../payments/payment-method-field.tsx';
 import { PromoCodeField } from './promo-code-field.tsx';
 import type { OrderPlacement } from './use-order-placement.ts';
 
 function QuoteAmounts({ placement: { type, quote, isUpdating, selection } }: { placement: OrderPlacement }): ReactNode {
-  if (!quote) return isUpdating && <Skeleton height={96} />;
+  if (!quote) return isUpdating && <OrderAmountsSkeleton />;
   const cashbackStatus = selection.payment.paymentMethod === 'cash' ? 'ineligible' : 'expected';
   return (
     <Stack aria-busy={isUpdating} gap={12} style={{ paddingTop: 4 }}>

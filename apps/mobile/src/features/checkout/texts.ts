@@ -21,7 +21,6 @@ export const useCheckoutTexts = defineTexts('checkout', {
     opensAt: 'This merchant is closed until {{time}}',
     unconfirmed: "We couldn't confirm that your request went through. Send it again: you won't be charged twice.",
     emptyMessage: 'Find something you like near you.',
-    browse: 'Browse merchants',
   },
   es: {
     title: 'Confirma tu pedido',
@@ -43,6 +42,5 @@ export const useCheckoutTexts = defineTexts('checkout', {
     opensAt: 'Este comercio está cerrado hasta {{time}}',
     unconfirmed: 'No pudimos confirmar que tu solicitud llegó. Envíala de nuevo: no te cobraremos dos veces.',
     emptyMessage: 'Encuentra algo que te guste cerca de ti.',
-    browse: 'Ver comercios',
   },
 });

@@ -15,12 +15,15 @@ import { FormMoneyField, FormTextField } from '../../ui/form-fields.tsx';
 import { Illustration, type IllustrationName } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { ValueRow } from '../../ui/list-row.tsx';
+import { MapScreen } from '../../ui/map-screen.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { PhotoField } from '../../ui/photo-field.tsx';
 import { RadioCard } from '../../ui/radio-card.tsx';
-import { Screen } from '../../ui/screen.tsx';
-import { Text } from '../../ui/text.tsx';
+import { BackButton, Screen } from '../../ui/screen.tsx';
+import { Heading, Text } from '../../ui/text.tsx';
+import { useIsWideLayout } from '../../ui/theme.ts';
 import { PlaceField } from '../addresses/place-field.tsx';
+import { StopsMap, type StopName } from '../addresses/stops-map.tsx';
 import { useServiceProblem } from '../addresses/use-service-area.ts';
 import { useQuote } from '../checkout/use-quote.ts';
 import { useErrandTexts } from './texts.ts';
@@ -68,6 +71,7 @@ export function ErrandScreen(): ReactNode {
   const translateCommon = useCommonTexts();
   const { currency } = useCountry();
   const selectedPlace = useAtomValue(selectedPlaceAtom);
+  const isWideLayout = useIsWideLayout();
   const isUploading = useIsMutating() > 0;
   const { control, setValue, submit, formState } = useErrandForm();
   const [errandKind, pickup, dropoff, photoId] = useWatch({
@@ -75,7 +79,7 @@ export function ErrandScreen(): ReactNode {
     name: ['errandKind', 'pickup', 'dropoff', 'photoId'],
   });
   const serviceProblem = useServiceProblem(pickup ?? dropoff, 'errand');
-  const setStop = (name: 'pickup' | 'dropoff', place: Place | null): void =>
+  const setStop = (name: StopName, place: Place | null): void =>
     setValue(name, place, { shouldValidate: formState.isSubmitted });
 
   /** While the user's own address is the only stop, it is the pickup of a `send` and the drop-off of other kinds. */
@@ -103,8 +107,8 @@ export function ErrandScreen(): ReactNode {
     </>
   );
 
-  return (
-    <Screen title={translate('title')} footer={footer}>
+  const fields = (
+    <>
       <KindPicker value={errandKind} onChange={selectKind} />
       <PlaceField
         label={translate('pickup', { context: errandKind })}
@@ -141,6 +145,19 @@ export function ErrandScreen(): ReactNode {
         value={photoId}
         onChange={(id) => setValue('photoId', id)}
       />
-    </Screen>
+    </>
+  );
+
+  const screenProps = { title: translate('title'), footer };
+  if (!isWideLayout) return <Screen {...screenProps}>{fields}</Screen>;
+  return (
+    <MapScreen
+      {...screenProps}
+      map={<StopsMap stops={{ pickup, dropoff }} />}
+      mapControls={<BackButton variant="floating" />}
+    >
+      <Heading variant="title">{translate('title')}</Heading>
+      {fields}
+    </MapScreen>
   );
 }

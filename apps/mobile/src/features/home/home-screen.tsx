@@ -21,7 +21,7 @@ import { useMerchantTexts } from '../merchants/texts.ts';
 import { useOrderHistoryTexts } from '../order-history/texts.ts';
 import { usePastOrders } from '../orders/use-past-orders.ts';
 import { useWallet } from '../payments/payment-queries.ts';
-import { ActiveOrderCard } from '../tracking/active-order-card.tsx';
+import { ActiveOrderCards } from '../tracking/active-order-cards.tsx';
 import { WALLET_TAB } from '../wallet/routes.ts';
 import { NearbyMerchants } from './nearby-merchants.tsx';
 import { PromotionCarousel } from './promotion-carousel.tsx';
@@ -76,9 +76,7 @@ function OrderStrip(): ReactNode {
   const translateOrders = useOrderHistoryTexts();
   const activeOrders = useActiveOrders('customer').data?.items;
   const pastOrders = usePastOrders().data;
-  if (activeOrders?.length !== 0 || pastOrders?.length !== 0) {
-    return activeOrders?.map((order) => <ActiveOrderCard key={order.id} order={order} />);
-  }
+  if (activeOrders?.length !== 0 || pastOrders?.length !== 0) return <ActiveOrderCards orders={activeOrders ?? []} />;
   return (
     <Stack border="border" radius="card" paddingX={14}>
       <ListRow

@@ -8,6 +8,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { CardCollection, useColumnCount } from '../../ui/card-layout.tsx';
 import { Illustration } from '../../ui/images.tsx';
 import { Row, Stack, Touchable } from '../../ui/layout.tsx';
+import { Skeleton } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { usePromoCode } from '../checkout/use-promo-code.ts';
@@ -67,7 +68,9 @@ function PromotionCard({ promotion }: { promotion: Promotion }): ReactNode {
 
 export function PromotionCarousel(): ReactNode {
   const columnCount = useColumnCount(MIN_COLUMN_WIDTH);
-  const promotions = useApiQuery('GET /promotions', {}, { isPersisted: true }).data?.items ?? [];
+  const { data, isLoading } = useApiQuery('GET /promotions', {}, { isPersisted: true });
+  const promotions = data?.items ?? [];
+  if (isLoading) return <Skeleton height={106} />;
   if (promotions.length === 0) return null;
   return (
     <CardCollection cardWidth={CARD_WIDTH} columnCount={columnCount}>

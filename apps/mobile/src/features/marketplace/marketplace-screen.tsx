@@ -5,7 +5,7 @@ import { useApiQuery, usePagedQuery } from '../../api/queries.ts';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { selectedPointAtom } from '../../state/selected-address.ts';
-import { CardSkeletons, Carousel, GridRow, splitIntoRows, useColumnCount } from '../../ui/card-layout.tsx';
+import { Carousel, GridRow, splitIntoRows, useColumnCount } from '../../ui/card-layout.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { EmptyState } from '../../ui/states.tsx';
@@ -14,7 +14,7 @@ import { AddressPrompt } from '../addresses/address-selector.tsx';
 import { ServiceAreaNotice } from '../addresses/service-area-notice.tsx';
 import { CategoryPicker } from '../merchants/category-picker.tsx';
 import { DiscoveryLayout } from '../merchants/discovery-layout.tsx';
-import { PRODUCT_TILE_WIDTH, ProductTile } from '../merchants/item-cards.tsx';
+import { ItemSkeletons, PRODUCT_TILE_WIDTH, ProductTile } from '../merchants/item-cards.tsx';
 import { MERCHANT_CARD_WIDTH, MerchantCard } from '../merchants/merchant-card.tsx';
 import { NoMerchants } from '../merchants/no-merchants.tsx';
 import { useDiscoveryFilters } from '../merchants/use-discovery-filters.ts';
@@ -74,7 +74,7 @@ export function MarketplaceScreen({ route }: ScreenProps<'Marketplace'>): ReactN
         query={products}
         data={products.data && splitIntoRows(products.data, columnCount)}
         ListHeaderComponent={header}
-        skeleton={<CardSkeletons columnCount={columnCount} />}
+        skeleton={<ItemSkeletons layout="tile" columnCount={columnCount} />}
         emptyState={shopCategory || search ? noProducts : <NoMerchants />}
         renderItem={({ item: row }) => (
           <GridRow columnCount={columnCount}>

@@ -9,7 +9,7 @@ import { Divider, Stack, Touchable } from '../../ui/layout.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { countUnits } from '../cart/cart-line.ts';
-import { ItemCard } from './item-cards.tsx';
+import { ItemCard, type ItemLayout } from './item-cards.tsx';
 import { useMerchantTexts } from './texts.ts';
 
 const ADD_BUTTON_SIZE = 34;
@@ -36,14 +36,14 @@ export function buildMenuRows(items: readonly Item[], columnCount: number): Menu
 
 interface MenuRowViewProps {
   row: MenuRow;
-  layout: 'row' | 'tile';
+  layout: ItemLayout;
   columnCount: number;
   onOpen: (item: Item) => void;
   /** Omitted while the merchant takes no orders. */
   onAdd?: (item: Item) => void;
 }
 
-function AddButton({ item, layout, onPress }: { item: Item; layout: 'row' | 'tile'; onPress: () => void }): ReactNode {
+function AddButton({ item, layout, onPress }: { item: Item; layout: ItemLayout; onPress: () => void }): ReactNode {
   const translate = useMerchantTexts();
   const countAtom = useMemo(
     () => atom((get) => countUnits(get(cartAtom)?.lines.filter(({ itemId }) => itemId === item.id) ?? [])),

@@ -15,7 +15,7 @@ import { SearchField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SCREEN_MARGIN, SIDE_PANEL_WIDTH, useIsWideLayout } from '../../ui/theme.ts';
 import { useDebouncedValue } from '../../ui/use-debounced-value.ts';
-import { PRODUCT_TILE_WIDTH } from './item-cards.tsx';
+import { ItemSkeletons, PRODUCT_TILE_WIDTH } from './item-cards.tsx';
 import { buildMenuRows, MenuRowView, type MenuRow } from './menu-rows.tsx';
 import { MerchantHeader } from './merchant-header.tsx';
 import { useMerchantTexts } from './texts.ts';
@@ -120,6 +120,7 @@ export const MerchantMenu = memo(function MerchantMenu({
         getItemType={(row) => typeof row}
         ListHeaderComponent={isSearching ? null : header}
         onScroll={({ nativeEvent }) => setIsBarPinned(pinOffset > 0 && nativeEvent.contentOffset.y >= pinOffset)}
+        skeleton={<ItemSkeletons layout={layout} columnCount={columnCount} />}
         emptyState={
           <EmptyState illustration="search" title={translate('noItemsTitle')} message={translate('noItemsMessage')} />
         }

@@ -11,13 +11,15 @@ import { cartAtom, type CartLine } from '../../state/cart.ts';
 import { selectedPointAtom } from '../../state/selected-address.ts';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { QueryPlaceholder, Skeleton, SkeletonRows } from '../../ui/states.tsx';
+import { LoadingState, QueryPlaceholder } from '../../ui/states.tsx';
 import { SCREEN_MARGIN, useIsWideLayout } from '../../ui/theme.ts';
 import { CartButton } from '../cart/cart-button.tsx';
 import { createCartLine } from '../cart/cart-line.ts';
 import { CartPanel } from '../cart/cart-panel.tsx';
 import { ItemSheet } from '../cart/item-sheet.tsx';
 import { useFillCart } from '../cart/use-fill-cart.ts';
+import { ItemSkeletons } from './item-cards.tsx';
+import { MerchantHeaderSkeleton } from './merchant-header.tsx';
 import { MerchantMenu } from './merchant-menu.tsx';
 import { useMerchantTexts } from './texts.ts';
 import { useMenuItems } from './use-menu-items.ts';
@@ -71,10 +73,11 @@ function MerchantContent({ merchant, linkedItemId }: { merchant: MerchantDetail;
 /** Requests the first page of items in parallel with the merchant. */
 function MerchantSkeleton({ merchantId }: { merchantId: string }): ReactNode {
   useMenuItems(merchantId);
+  const columnCount = useIsWideLayout() ? 2 : 1;
   return (
-    <Stack gap={16} paddingX={SCREEN_MARGIN}>
-      <Skeleton height={150} />
-      <SkeletonRows />
+    <Stack flex={1} gap={16} paddingX={SCREEN_MARGIN} style={{ overflow: 'hidden' }}>
+      <MerchantHeaderSkeleton />
+      <ItemSkeletons layout="row" columnCount={columnCount} />
     </Stack>
   );
 }
@@ -90,22 +93,27 @@ export function MerchantScreen({ route }: ScreenProps<'Merchant'>): ReactNode {
     { keepsPreviousData: true, refetchInterval: MINUTE_MS },
   );
   const merchant = query.data?.id === merchantId ? query.data : undefined;
+  const hasFailed = !merchant && (query.errorUpdateCount > 0 || query.isPaused);
 
   return (
     <Screen
-      title={merchant?.name ?? translate('listTitle')}
-      header={merchant && null}
+      title={merchant?.name ?? translate('merchant')}
+      header={hasFailed ? undefined : null}
       width="wide"
       isScrollable={false}
       footer={cart?.merchantId === merchantId && !isWideLayout && <CartButton cart={cart} />}
     >
-      {merchant ? (
+      {hasFailed ? (
+        <QueryPlaceholder query={query} skeleton={<LoadingState />} />
+      ) : (
         <Row flex={1} align="stretch">
-          <MerchantContent merchant={merchant} linkedItemId={itemId} />
+          {merchant ? (
+            <MerchantContent merchant={merchant} linkedItemId={itemId} />
+          ) : (
+            <MerchantSkeleton merchantId={merchantId} />
+          )}
           {isWideLayout && <CartPanel />}
         </Row>
-      ) : (
-        <QueryPlaceholder query={query} skeleton={<MerchantSkeleton merchantId={merchantId} />} />
       )}
     </Screen>
   );

@@ -1,85 +1,108 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import { isOrderActive } from '@superapp/domain/order-transitions.ts';
-import { ORDER_TYPE_TRAITS } from '@superapp/domain/order-types.ts';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { Columns } from '../../ui/columns.tsx';
 import { OrderPhoto } from '../../ui/images.tsx';
-import { Card, Divider, Stack } from '../../ui/layout.tsx';
-import { ListRow, ValueRow } from '../../ui/list-row.tsx';
+import { Card, Divider } from '../../ui/layout.tsx';
+import { ValueRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { QueryPlaceholder, SkeletonRows } from '../../ui/states.tsx';
 import { Field } from '../../ui/text-field.tsx';
-import { OrderAmounts } from '../orders/order-amounts.tsx';
+import { OrderAmounts, OrderAmountsSkeleton } from '../orders/order-amounts.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
 import { RemovedLines } from '../orders/removed-lines.tsx';
+import { useCustomerOrder } from '../orders/use-customer-order.ts';
 import { usePaymentLabel } from '../payments/use-payment-label.ts';
 import { CancellationSummary } from '../tracking/cancellation-summary.tsx';
 import { CourierRow } from '../tracking/courier-row.tsx';
-import { OrderLoader } from '../tracking/order-loader.tsx';
+import { OrderStops } from '../tracking/order-stops.tsx';
 import { OrderTimeline } from '../tracking/order-timeline.tsx';
 import { OrderOverview } from './order-overview.tsx';
 import { PastOrderActions } from './past-order-actions.tsx';
 import { useOrderHistoryTexts } from './texts.ts';
 
-const EXTRA_AMOUNT_FIELDS = ['cancellationFee', 'tip', 'refundedAmount', 'cashback'] as const;
-const TEXT_FIELDS = ['description', 'note'] as const;
+const EXTRA_AMOUNT_FIELDS = ['tip', 'refundedAmount', 'cashback'] as const;
 const PHOTO_FIELDS = ['photoUrl', 'receiptPhotoUrl', 'proofPhotoUrl'] as const;
 
 function OrderReceipt({ order }: { order: Order }): ReactNode {
   const translate = useOrderHistoryTexts();
   const paymentLabel = usePaymentLabel(order);
-  const { pickup, dropoff, rating } = order;
+  const { rating, currency } = order;
+  const isCancelled = order.cancelReason !== null;
   return (
     <Screen
       title={translate('receipt')}
       subtitle={`#${order.number}`}
+      width="medium"
       footer={!isOrderActive(order) && <PastOrderActions order={order} isPrimary />}
     >
-      <OrderOverview order={order} />
-      <CancellationSummary order={order} />
-      {/* The content has no control, so this focus stop lets a keyboard scroll it. */}
-      <Card role="group" aria-label={translate('receipt')} tabIndex={0}>
-        <OrderLines order={order} />
-        <RemovedLines order={order} />
-        {order.items.length > 0 && <Divider />}
-        <OrderAmounts order={order} />
-        <Divider />
-        <ValueRow label={translate('paymentMethod')} value={paymentLabel} />
-        {EXTRA_AMOUNT_FIELDS.map((field) =>
-          order[field] ? (
-            <ValueRow key={field} label={translate(field)} value={formatMoney(order[field], order.currency)} />
-          ) : null,
-        )}
-        {rating && <ValueRow label={translate('rating')} value={`★ ${rating.stars}`} />}
-      </Card>
-      <Stack>
-        <CourierRow courier={order.courier} />
-        {pickup && ORDER_TYPE_TRAITS[order.type].hasPickupLeg && (
-          <ListRow icon={CircleDot} title={pickup.text} subtitle={pickup.note} />
-        )}
-        {dropoff && <ListRow icon={MapPin} title={dropoff.text} subtitle={dropoff.note} />}
-        {TEXT_FIELDS.map((field) =>
-          order[field] ? (
-            <ListRow key={field} icon={ClipboardList} title={translate(field)} subtitle={order[field]} />
-          ) : null,
-        )}
-      </Stack>
-      {PHOTO_FIELDS.map((field) =>
-        order[field] ? (
-          <Field key={field} label={translate(field)}>
-            <OrderPhoto photoUrl={order[field]} label={translate(field)} />
-          </Field>
-        ) : null,
-      )}
-      <OrderTimeline order={order} />
+      <Columns>
+        <>
+          <OrderOverview order={order} />
+          <CancellationSummary order={order} />
+          {/* The content has no control, so this focus stop lets a keyboard scroll it. */}
+          <Card role="group" aria-label={translate('receipt')} tabIndex={0}>
+            <OrderLines order={order} />
+            <RemovedLines order={order} />
+            {order.items.length > 0 && <Divider />}
+            <OrderAmounts order={order} isCancelled={isCancelled} />
+            {isCancelled && (
+              <ValueRow
+                label={translate(order.cancellationFee > 0 ? 'cancellationFee' : 'charged')}
+                value={formatMoney(order.cancellationFee, currency)}
+                isEmphasized
+              />
+            )}
+            <Divider />
+            <ValueRow label={translate('paymentMethod')} value={paymentLabel} />
+            {EXTRA_AMOUNT_FIELDS.map((field) =>
+              order[field] ? (
+                <ValueRow key={field} label={translate(field)} value={formatMoney(order[field], currency)} />
+              ) : null,
+            )}
+            {rating && <ValueRow label={translate('rating')} value={`★ ${rating.stars}`} />}
+          </Card>
+        </>
+        <Card>
+          <CourierRow courier={order.courier} />
+          <OrderStops order={order} />
+          {PHOTO_FIELDS.map((field) =>
+            order[field] ? (
+              <Field key={field} label={translate(field)}>
+                <OrderPhoto photoUrl={order[field]} label={translate(field)} />
+              </Field>
+            ) : null,
+          )}
+          <Divider />
+          <OrderTimeline order={order} />
+        </Card>
+      </Columns>
     </Screen>
   );
 }
 
 export function OrderReceiptScreen({ route }: ScreenProps<'OrderReceipt'>): ReactNode {
   const translate = useOrderHistoryTexts();
-  return <OrderLoader orderId={route.params.orderId} title={translate('receipt')} component={OrderReceipt} />;
+  const { order, query } = useCustomerOrder(route.params.orderId);
+  if (order) return <OrderReceipt order={order} />;
+  const skeleton = (
+    <Columns>
+      <>
+        <SkeletonRows rowCount={1} />
+        <Card>
+          <OrderAmountsSkeleton />
+        </Card>
+      </>
+      <Card>
+        <SkeletonRows rowCount={3} />
+      </Card>
+    </Columns>
+  );
+  return (
+    <Screen title={translate('receipt')} width="medium">
+      <QueryPlaceholder query={query} skeleton={skeleton} />
+    </Screen>
+  );
 }

@@ -6,12 +6,13 @@ import { GridRow, splitIntoRows } from '../../ui/card-layout.tsx';
 import { Card, Stack, Touchable } from '../../ui/layout.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { EmptyState } from '../../ui/states.tsx';
+import { EmptyState, Skeleton, SkeletonRows } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { formatLines } from '../orders/format-lines.ts';
+import { useOrderTexts } from '../orders/texts.ts';
 import { usePastOrders } from '../orders/use-past-orders.ts';
-import { ActiveOrderCard } from '../tracking/active-order-card.tsx';
+import { ActiveOrderCards } from '../tracking/active-order-cards.tsx';
 import { OrderOverview } from './order-overview.tsx';
 import { PastOrderActions } from './past-order-actions.tsx';
 import { useOrderHistoryTexts } from './texts.ts';
@@ -34,8 +35,23 @@ function PastOrderCard({ order }: { order: Order }): ReactNode {
   );
 }
 
+function PastOrderSkeletons({ columnCount }: { columnCount: number }): ReactNode {
+  const cards = Array.from({ length: columnCount }, (_, columnIndex) => (
+    <Card key={columnIndex} padding={14}>
+      <SkeletonRows rowCount={1} />
+      <Skeleton height={44} />
+    </Card>
+  ));
+  return [0, 1, 2].map((rowIndex) => (
+    <GridRow key={rowIndex} columnCount={columnCount} gap={12}>
+      {cards}
+    </GridRow>
+  ));
+}
+
 export function OrdersScreen(): ReactNode {
   const translate = useOrderHistoryTexts();
+  const translateOrder = useOrderTexts();
   const navigation = useAppNavigation();
   const columnCount = useIsWideLayout() ? 2 : 1;
   const activeOrders = useActiveOrders('customer').data?.items ?? [];
@@ -44,13 +60,11 @@ export function OrdersScreen(): ReactNode {
   const header = (
     <Stack gap={12} style={{ paddingBottom: 12 }}>
       {activeOrders.length > 0 && <Heading>{translate('active')}</Heading>}
-      {activeOrders.map((order) => (
-        <ActiveOrderCard key={order.id} order={order} />
-      ))}
+      <ActiveOrderCards orders={activeOrders} />
       {pastOrders.data?.length ? <Heading style={{ paddingTop: 4 }}>{translate('past')}</Heading> : null}
     </Stack>
   );
-  const browseAction = { label: translate('browse'), onPress: () => navigation.navigate('Merchants') };
+  const browseAction = { label: translateOrder('browse'), onPress: () => navigation.navigate('Merchants') };
 
   return (
     <Screen title={translate('title')} width="wide" isScrollable={false}>
@@ -58,6 +72,7 @@ export function OrdersScreen(): ReactNode {
         query={pastOrders}
         data={pastOrders.data && splitIntoRows(pastOrders.data, columnCount)}
         ListHeaderComponent={header}
+        skeleton={<PastOrderSkeletons columnCount={columnCount} />}
         emptyState={
           activeOrders.length > 0 ? (
             <></>

@@ -7,7 +7,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState, type ReactNode } from 'react';
 import { getCourierPoint } from '../../api/courier-state.ts';
 import { useLiveCourierState } from '../../api/orders.ts';
-import { formatCoordinates, joinDetails } from '../../i18n/formatters.ts';
+import { formatCoordinates } from '../../i18n/formatters.ts';
 import { defineTexts } from '../../i18n/i18n.ts';
 import { useServices } from '../../platform/services.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
@@ -21,6 +21,7 @@ const useEmergencyTexts = defineTexts('emergency', {
   en: {
     title: 'Emergency',
     hint: "The call doesn't send your location. Give the operator these details.",
+    plate: 'Plate',
     vehicle: 'Vehicle',
     driver: 'Driver',
     passenger: 'Passenger',
@@ -32,6 +33,7 @@ const useEmergencyTexts = defineTexts('emergency', {
   es: {
     title: 'Emergencia',
     hint: 'La llamada no envía tu ubicación. Dale estos datos a quien te atienda.',
+    plate: 'Placa',
     vehicle: 'Vehículo',
     driver: 'Conductor',
     passenger: 'Pasajero',
@@ -66,9 +68,12 @@ function EmergencySheet({ order, onClose }: { order: Order; onClose: () => void 
       <Text color="mutedText">{translate('hint')}</Text>
       <Card>
         {courier && (
-          <ValueRow label={translate('vehicle')} value={joinDetails(courier.vehicle.model, courier.vehicle.plate)} />
+          <>
+            <ValueRow label={translate('plate')} value={courier.vehicle.plate} isEmphasized />
+            <ValueRow label={translate('vehicle')} value={courier.vehicle.model} />
+            <ValueRow label={translate('driver')} value={courier.name} />
+          </>
         )}
-        {courier && <ValueRow label={translate('driver')} value={courier.name} />}
         <ValueRow label={translate('passenger')} value={order.customerName} />
         {position && <ValueRow label={translate('position')} value={formatCoordinates(position)} />}
         {dropoff && <ValueRow label={translate('destination')} value={dropoff.text} />}

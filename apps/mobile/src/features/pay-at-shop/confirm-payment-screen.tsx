@@ -27,6 +27,7 @@ import { CashbackNotice } from '../payments/cashback-notice.tsx';
 import { PayButton } from '../payments/pay-button.tsx';
 import { PaymentMethodField } from '../payments/payment-method-field.tsx';
 import { ELECTRONIC_PAYMENT_METHODS, usePaymentSelection } from '../payments/use-payment-selection.ts';
+import { PaymentSkeleton } from './payment-skeleton.tsx';
 import { usePayAtShopTexts } from './texts.ts';
 
 function PaymentForm({ payCode, details }: { payCode: string; details: PayCodeDetails }): ReactNode {
@@ -104,7 +105,7 @@ export function ConfirmPaymentScreen({ route }: ScreenProps<'ConfirmPayment'>): 
   if (query.data) return <PaymentForm key={payCode} payCode={payCode} details={query.data} />;
   return (
     <Screen title={translate('confirmTitle')}>
-      <QueryPlaceholder query={query} />
+      <QueryPlaceholder query={query} skeleton={<PaymentSkeleton />} />
     </Screen>
   );
 }

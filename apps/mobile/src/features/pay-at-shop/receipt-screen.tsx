@@ -19,6 +19,7 @@ import { CashbackNotice } from '../payments/cashback-notice.tsx';
 import { PaymentPendingState } from '../payments/payment-pending-state.tsx';
 import { findPaymentError, isPaymentUnresolved, useLivePayment } from '../payments/use-live-payment.ts';
 import { usePaymentLabel } from '../payments/use-payment-label.ts';
+import { PaymentSkeleton } from './payment-skeleton.tsx';
 import { usePayAtShopTexts } from './texts.ts';
 
 function Receipt({ payment }: { payment: Payment }): ReactNode {
@@ -61,7 +62,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'PaymentReceipt
   const payment = useLivePayment(query.data);
 
   function renderContent(): ReactNode {
-    if (!payment) return <QueryPlaceholder query={query} />;
+    if (!payment) return <QueryPlaceholder query={query} skeleton={<PaymentSkeleton />} />;
     if (isPaymentUnresolved(payment)) return <PaymentPendingState />;
     const error = findPaymentError(payment);
     if (!error) return <Receipt payment={payment} />;

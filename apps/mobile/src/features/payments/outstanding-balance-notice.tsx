@@ -1,69 +1,31 @@
 import { formatMoney } from '@superapp/domain/money.ts';
-import { useState, type ReactNode } from 'react';
-import { useIdempotentMutation } from '../../api/mutations.ts';
-import { useDescribeError } from '../../i18n/describe-error.ts';
+import type { ReactNode } from 'react';
 import { useCountry } from '../../state/session.ts';
 import { Notice } from '../../ui/notice.tsx';
-import { Text } from '../../ui/text.tsx';
-import { useShowToast } from '../../ui/toast.tsx';
-import { PaymentSheet } from './payment-sheet.tsx';
 import { usePaymentTexts } from './texts.ts';
-import { useLivePayment } from './use-live-payment.ts';
-import { ELECTRONIC_PAYMENT_METHODS, usePaymentSelection } from './use-payment-selection.ts';
 
-function OutstandingBalanceSheet({ amount, onClose }: { amount: number; onClose: () => void }): ReactNode {
-  const translate = usePaymentTexts();
-  const describeError = useDescribeError();
-  const showToast = useShowToast();
-  const { currency } = useCountry();
-  const payBalance = useIdempotentMutation('POST /wallet/outstanding-payments');
-  const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, { amount, attemptError: payBalance.error });
-  const payment = useLivePayment(payBalance.data, () => {
-    showToast(translate('outstandingPaid'));
-    onClose();
-  });
-  return (
-    <PaymentSheet
-      title={translate('outstandingTitle')}
-      onClose={onClose}
-      selection={selection}
-      payment={payment}
-      submitError={payBalance.error ? describeError(payBalance.error) : undefined}
-      label={translate('pay')}
-      detail={formatMoney(amount, currency)}
-      isLoading={payBalance.isPending}
-      onPress={() => payBalance.mutate({ body: { amount, ...selection.payment } })}
-    >
-      <Text color="mutedText">{translate('outstandingMessage')}</Text>
-    </PaymentSheet>
-  );
+interface OutstandingBalanceNoticeProps {
+  amount: number;
+  isCollectedInCash?: boolean;
+  onPay: (amount: number) => void;
 }
 
-/** States the outstanding balance and lets the user pay it. Renders nothing if `amount` is 0. */
+/** Renders nothing if `amount` is 0. */
 export function OutstandingBalanceNotice({
   amount,
   isCollectedInCash,
-}: {
-  amount: number;
-  isCollectedInCash?: boolean;
-}): ReactNode {
+  onPay,
+}: OutstandingBalanceNoticeProps): ReactNode {
   const translate = usePaymentTexts();
   const { currency } = useCountry();
-  const [payableAmount, setPayableAmount] = useState<number>();
+  if (amount === 0) return null;
   return (
-    <>
-      {amount > 0 && (
-        <Notice
-          tone="highlight"
-          message={translate(isCollectedInCash ? 'outstandingCollected' : 'outstandingDue', {
-            amount: formatMoney(amount, currency),
-          })}
-          action={{ label: translate('payNow'), onPress: () => setPayableAmount(amount) }}
-        />
-      )}
-      {payableAmount !== undefined && (
-        <OutstandingBalanceSheet amount={payableAmount} onClose={() => setPayableAmount(undefined)} />
-      )}
-    </>
+    <Notice
+      tone="highlight"
+      message={translate(isCollectedInCash ? 'outstandingCollected' : 'outstandingDue', {
+        amount: formatMoney(amount, currency),
+      })}
+      action={{ label: translate('payNow'), onPress: () => onPay(amount) }}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { useCountry } from '../../state/session.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { OutstandingBalanceNotice } from './outstanding-balance-notice.tsx';
+import { OutstandingBalanceSheet } from './outstanding-balance-sheet.tsx';
 import { PaymentMethodPicker } from './payment-method-picker.tsx';
 import { useHasCardPayments } from './payment-queries.ts';
 import { usePaymentTexts } from './texts.ts';
@@ -16,6 +17,7 @@ export function PaymentMethodField({ selection }: { selection: PaymentSelection 
   const { currency } = useCountry();
   const hasCardPayments = useHasCardPayments();
   const [isToppingUp, setIsToppingUp] = useState(false);
+  const [payableAmount, setPayableAmount] = useState<number>();
   const { payment, walletShortfall, outstandingBalance } = selection;
 
   function startTopUp(): void {
@@ -34,7 +36,14 @@ export function PaymentMethodField({ selection }: { selection: PaymentSelection 
           action={hasCardPayments ? { label: translate('topUp'), onPress: startTopUp } : undefined}
         />
       )}
-      <OutstandingBalanceNotice amount={outstandingBalance} isCollectedInCash={payment.paymentMethod === 'cash'} />
+      <OutstandingBalanceNotice
+        amount={outstandingBalance}
+        isCollectedInCash={payment.paymentMethod === 'cash'}
+        onPay={setPayableAmount}
+      />
+      {payableAmount !== undefined && (
+        <OutstandingBalanceSheet amount={payableAmount} onClose={() => setPayableAmount(undefined)} />
+      )}
       {isToppingUp && <TopUpSheet shortfall={walletShortfall} onClose={() => setIsToppingUp(false)} />}
     </Stack>
   );

@@ -83,9 +83,12 @@ export function PaymentMethodPicker({ selection }: { selection: PaymentSelection
   const translate = usePaymentTexts();
   const translateCommon = useCommonTexts();
   const wallet = useWallet().data;
+  const { isLoading, isFetched } = useCards();
   const [isOpen, setIsOpen] = useState(false);
   const { card, payment, availableMethods } = selection;
   if (availableMethods.length === 0) return null;
+  // The preselected method depends on the cards.
+  if (isLoading && !isFetched) return <SkeletonRows rowCount={1} />;
 
   const titles: Record<PaymentMethod, string> = {
     card: card ? formatCard(card) : translate('chooseCard'),

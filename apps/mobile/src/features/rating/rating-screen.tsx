@@ -1,6 +1,6 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/button.tsx';
@@ -8,14 +8,15 @@ import { FormTextField } from '../../ui/form-fields.tsx';
 import { Illustration } from '../../ui/images.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { QueryPlaceholder, Skeleton, SkeletonGroup } from '../../ui/states.tsx';
 import { Heading } from '../../ui/text.tsx';
 import { isRatingAllowed, isTipAllowed } from '../orders/rating-rules.ts';
+import { useCustomerOrder } from '../orders/use-customer-order.ts';
 import { CashbackNotice } from '../payments/cashback-notice.tsx';
 import { PayButton } from '../payments/pay-button.tsx';
 import { PaymentPendingState } from '../payments/payment-pending-state.tsx';
 import { isPaymentUnresolved } from '../payments/use-live-payment.ts';
 import { useOrderTitle } from '../tracking/order-identity.ts';
-import { OrderLoader } from '../tracking/order-loader.tsx';
 import { useOrderProgress } from '../tracking/use-order-progress.ts';
 import { StarPicker } from './star-picker.tsx';
 import { useRatingTexts } from './texts.ts';
@@ -96,7 +97,28 @@ function OrderRating({ order }: { order: Order }): ReactNode {
   );
 }
 
-export function RatingScreen({ route }: ScreenProps<'Rating'>): ReactNode {
+export function RatingScreen({ route, navigation }: ScreenProps<'Rating'>): ReactNode {
   const translate = useRatingTexts();
-  return <OrderLoader orderId={route.params.orderId} title={translate('title')} component={OrderRating} />;
+  const { orderId } = route.params;
+  const { order, query } = useCustomerOrder(orderId);
+  const isUndelivered = order !== undefined && order.status !== 'delivered';
+  useEffect(() => {
+    if (isUndelivered) navigation.replace('Tracking', { orderId });
+  }, [isUndelivered, navigation, orderId]);
+
+  if (order && !isUndelivered) return <OrderRating key={orderId} order={order} />;
+  const skeleton = (
+    <SkeletonGroup align="center" gap={18}>
+      <Skeleton width={64} height={64} />
+      <Skeleton width={240} height={26} />
+      <Skeleton width={260} height={40} />
+      <Skeleton width="100%" height={96} />
+      <Skeleton width="100%" height={140} />
+    </SkeletonGroup>
+  );
+  return (
+    <Screen title={translate('title')}>
+      <QueryPlaceholder query={query} skeleton={skeleton} />
+    </Screen>
+  );
 }

@@ -3,7 +3,7 @@ import type { RideClass } from '@superapp/domain/enums.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import type { ReactNode } from 'react';
 import { Illustration, type IllustrationName } from '../../ui/images.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { Row, Stack } from '../../ui/layout.tsx';
 import { RadioCard } from '../../ui/radio-card.tsx';
 import { Skeleton } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -28,7 +28,12 @@ export function FareOption({ stops, vehicleClass, isSelected, onPress }: FareOpt
         <Illustration name={CLASS_ILLUSTRATIONS[vehicleClass]} size={32} />
         <Text variant="label">{translate(`class.${vehicleClass}`)}</Text>
       </Row>
-      {isUpdating && <Skeleton height={42} />}
+      {isUpdating && (
+        <Stack gap={8} paddingY={2}>
+          <Skeleton width="60%" height={18} />
+          <Skeleton width="80%" height={12} />
+        </Stack>
+      )}
       {quote && !isUpdating && (
         <>
           <Text variant="heading" isNumeric>

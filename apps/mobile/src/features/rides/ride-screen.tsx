@@ -13,14 +13,16 @@ import { Notice } from '../../ui/notice.tsx';
 import { BackButton } from '../../ui/screen.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
+import { SavedAddressShortcuts } from '../addresses/known-addresses.tsx';
 import { PlaceInput } from '../addresses/place-field.tsx';
+import { StopsMap, type StopName } from '../addresses/stops-map.tsx';
+import { useAddressTexts } from '../addresses/texts.ts';
 import { useResolvedPlace } from '../addresses/use-resolved-place.ts';
 import { useServiceProblem } from '../addresses/use-service-area.ts';
 import { PaymentFields } from '../checkout/payment-fields.tsx';
 import { PlaceOrderButton } from '../checkout/place-order-button.tsx';
 import { useOrderPlacement } from '../checkout/use-order-placement.ts';
 import { FareOption } from './fare-option.tsx';
-import { RideMap, type StopName } from './ride-map.tsx';
 import { useRideTexts } from './texts.ts';
 import { useRideDraft } from './use-ride-draft.ts';
 
@@ -37,6 +39,7 @@ function findDistinguishingDirection({
 
 export function RideScreen(): ReactNode {
   const translate = useRideTexts();
+  const translateAddress = useAddressTexts();
   const isWideLayout = useIsWideLayout();
   const [draft, setDraft] = useRideDraft();
   const selectedPlace = useAtomValue(selectedPlaceAtom);
@@ -60,7 +63,7 @@ export function RideScreen(): ReactNode {
   return (
     <MapScreen
       title={translate('title')}
-      map={<RideMap stops={{ pickup, dropoff }} onChange={setStop} />}
+      map={<StopsMap stops={{ pickup, dropoff }} onChange={setStop} />}
       mapControls={<BackButton variant="floating" />}
       footer={
         <PlaceOrderButton placement={placement} label={translate('request')} incompleteReason={incompleteReason} />
@@ -69,19 +72,20 @@ export function RideScreen(): ReactNode {
       {(isWideLayout || !stops) && <Heading variant="title">{translate('title')}</Heading>}
       <Stack gap={6}>
         <PlaceInput
-          label={translate('pickup')}
-          placeholder={translate('pickup')}
+          label={translateAddress('pickup')}
+          placeholder={translateAddress('pickup')}
           icon={CircleDot}
           value={pickup}
           onChange={(place) => setStop('pickup', place)}
         />
         <PlaceInput
-          label={translate('dropoff')}
-          placeholder={joinDetails(translate('dropoff'), direction && translate(`direction.${direction}`))}
+          label={translateAddress('dropoff')}
+          placeholder={joinDetails(translateAddress('dropoff'), direction && translate(`direction.${direction}`))}
           value={dropoff}
           onChange={(place) => setStop('dropoff', place)}
         />
       </Stack>
+      {!dropoff && <SavedAddressShortcuts excludedPoint={pickup} onSelect={(place) => setStop('dropoff', place)} />}
       {serviceProblem ? <Notice tone="highlight" message={serviceProblem} /> : null}
       {stops && (
         <Stack gap={6}>

@@ -3,9 +3,6 @@ import { defineTexts } from '../../i18n/i18n.ts';
 export const useRideTexts = defineTexts('rides', {
   en: {
     title: 'Where to?',
-    map: 'Trip map. Tap it to set a stop.',
-    pickup: 'Pickup',
-    dropoff: 'Drop-off',
     'direction.n': 'North of the pickup',
     'direction.ne': 'Northeast of the pickup',
     'direction.e': 'East of the pickup',
@@ -26,9 +23,6 @@ export const useRideTexts = defineTexts('rides', {
   },
   es: {
     title: '¿A dónde vas?',
-    map: 'Mapa del viaje. Tócalo para marcar una parada.',
-    pickup: 'Origen',
-    dropoff: 'Destino',
     'direction.n': 'Al norte del origen',
     'direction.ne': 'Al noreste del origen',
     'direction.e': 'Al este del origen',

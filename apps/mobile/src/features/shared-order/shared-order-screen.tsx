@@ -12,11 +12,12 @@ import { useSessionToken } from '../../state/session.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
 import { BackButton, Screen } from '../../ui/screen.tsx';
-import { EmptyState, QueryPlaceholder } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { CourierRow } from '../tracking/courier-row.tsx';
 import { estimateArrivalMs, getOrderPhase } from '../tracking/order-phase.ts';
 import { OrderMap } from '../tracking/tracking-map.tsx';
+import { TrackingPlaceholder } from '../tracking/tracking-placeholder.tsx';
 import { PositionDelayWarning, ProgressSteps } from '../tracking/tracking-status.tsx';
 import { useSharedOrderTexts } from './texts.ts';
 
@@ -31,9 +32,13 @@ const TEXT_KEY_BY_STATUS = {
   rejected: 'cancelled',
 } as const;
 
+/** A visitor without a session has no screen to return to. */
+function SessionBackButton(): ReactNode {
+  return useSessionToken() !== undefined && <BackButton variant="floating" />;
+}
+
 function SharedOrderView({ order }: { order: SharedOrder }): ReactNode {
   const translate = useSharedOrderTexts();
-  const isSignedIn = useSessionToken() !== undefined;
   const nowMs = useServerTimeMs(ACTIVE_POSITION_INTERVAL_MS);
   const { customerName: name, merchantName, status } = order;
   const position = order.position ?? undefined;
@@ -56,7 +61,7 @@ function SharedOrderView({ order }: { order: SharedOrder }): ReactNode {
     <MapScreen
       title={translate('title')}
       map={<OrderMap order={order} merchantName={merchantName} position={position} />}
-      mapControls={isSignedIn && <BackButton variant="floating" />}
+      mapControls={<SessionBackButton />}
     >
       <Stack aria-live="polite" gap={2}>
         <Text variant="captionStrong" color="primary">
@@ -90,14 +95,13 @@ export function SharedOrderScreen({ route }: ScreenProps<'SharedOrder'>): ReactN
   const isFinal = isExpired || (query.data !== undefined && !isOrderActive(query.data));
   if (isFinal !== hasEnded) setHasEnded(isFinal);
 
-  if (query.data && !isExpired) return <SharedOrderView order={query.data} />;
-  return (
-    <Screen title={translate('title')}>
-      {isExpired ? (
+  if (isExpired) {
+    return (
+      <Screen title={translate('title')}>
         <EmptyState illustration="hourglass" title={translate('expiredTitle')} message={translate('expiredMessage')} />
-      ) : (
-        <QueryPlaceholder query={query} />
-      )}
-    </Screen>
-  );
+      </Screen>
+    );
+  }
+  if (query.data) return <SharedOrderView order={query.data} />;
+  return <TrackingPlaceholder title={translate('title')} query={query} mapControls={<SessionBackButton />} />;
 }

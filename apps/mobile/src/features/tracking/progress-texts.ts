@@ -38,7 +38,7 @@ export const useProgressTexts = defineTexts('progress', {
     paymentPending: 'Pago pendiente',
     awaitingMerchant: 'Esperando al comercio',
     findingCourier: 'Buscando repartidor',
-    findingCourier_ride: 'Buscando a tu conductor',
+    findingCourier_ride: 'Buscando conductor',
     preparing: 'Están preparando tu pedido',
     ready: 'Tu pedido está listo para salir',
     approaching: 'Tu repartidor va al comercio',

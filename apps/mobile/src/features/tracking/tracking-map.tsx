@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { getCourierPoint } from '../../api/courier-state.ts';
 import { getVehicleMarkerKind, type MapMarker } from '../../platform/map.ts';
 import { useServices } from '../../platform/services.ts';
+import { useAddressTexts } from '../addresses/texts.ts';
 import type { TrackedOrder } from './order-phase.ts';
 import { useTrackingTexts } from './texts.ts';
 import { useOrderCourierState } from './use-order-progress.ts';
@@ -20,13 +21,15 @@ interface OrderMapProps {
 /** Frames the courier and the rest of the route. */
 export function OrderMap({ order, merchantName, position }: OrderMapProps): ReactNode {
   const translate = useTrackingTexts();
+  const translateAddress = useAddressTexts();
   const { MapView } = useServices();
   const { dropoff, courier } = order;
   const pickup = ORDER_TYPE_TRAITS[order.type].hasPickupLeg ? order.pickup : null;
 
   const markers: MapMarker[] = [];
-  if (pickup) markers.push({ id: 'pickup', kind: 'pickup', point: pickup, label: merchantName ?? translate('pickup') });
-  if (dropoff) markers.push({ id: 'dropoff', kind: 'dropoff', point: dropoff, label: translate('dropoff') });
+  if (pickup)
+    markers.push({ id: 'pickup', kind: 'pickup', point: pickup, label: merchantName ?? translateAddress('pickup') });
+  if (dropoff) markers.push({ id: 'dropoff', kind: 'dropoff', point: dropoff, label: translateAddress('dropoff') });
   if (position && courier) {
     const kind = getVehicleMarkerKind(courier.vehicle.class);
     markers.push({ id: 'courier', kind, point: position, label: translate('courierMarker', { name: courier.name }) });

@@ -21,17 +21,21 @@ import { EmergencyButton } from '../orders/emergency-button.tsx';
 import { OrderLines } from '../orders/order-lines.tsx';
 import { isRatingAllowed } from '../orders/rating-rules.ts';
 import { RemovedLines } from '../orders/removed-lines.tsx';
+import { useOrderTexts } from '../orders/texts.ts';
+import { useCustomerOrder } from '../orders/use-customer-order.ts';
 import { usePaymentLabel } from '../payments/use-payment-label.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { CancellationSummary } from './cancellation-summary.tsx';
 import { CourierRow } from './courier-row.tsx';
 import { DeliveryCode } from './delivery-code.tsx';
 import { useOrderTitle } from './order-identity.ts';
-import { OrderLoader } from './order-loader.tsx';
+import { OrderStops } from './order-stops.tsx';
 import { OrderTimeline } from './order-timeline.tsx';
+import { ReorderButton } from './reorder-button.tsx';
 import { ShareButton } from './share-button.tsx';
 import { useTrackingTexts } from './texts.ts';
 import { TrackingMap } from './tracking-map.tsx';
+import { TrackingPlaceholder } from './tracking-placeholder.tsx';
 import { LocationDelayWarning, ProgressSteps, TrackingHeadline } from './tracking-status.tsx';
 
 /** Replaces Tracking with Rating if the order is delivered while it is being tracked. */
@@ -64,11 +68,26 @@ function OrderSummaryRow({ order }: { order: Order }): ReactNode {
   );
 }
 
+function CloseButton(): ReactNode {
+  const translate = useCommonTexts();
+  const navigation = useAppNavigation();
+  return <IconButton icon={X} variant="floating" label={translate('close')} onPress={() => navigation.goBack()} />;
+}
+
+/** The primary action of an order that has ended. */
+function NextActionButton({ order }: { order: Order }): ReactNode {
+  const translate = useOrderTexts();
+  const navigation = useAppNavigation();
+  if (isRatingAllowed(order))
+    return <Button label={translate('rate')} onPress={() => navigation.replace('Rating', { orderId: order.id })} />;
+  if (order.status === 'rejected')
+    return <Button label={translate('browse')} onPress={() => navigation.replace('Merchants')} />;
+  return <ReorderButton order={order} />;
+}
+
 /** Only the map, the headline and the delay warning subscribe to the courier's position. */
 function OrderTracking({ order }: { order: Order }): ReactNode {
   const translate = useTrackingTexts();
-  const translateCommon = useCommonTexts();
-  const navigation = useAppNavigation();
   const cashDue = isOrderActive(order) ? (order.cashToCollect ?? 0) : 0;
   useRatingRedirect(order);
   return (
@@ -77,20 +96,11 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
       map={<TrackingMap order={order} />}
       mapControls={
         <>
-          <IconButton
-            icon={X}
-            variant="floating"
-            label={translateCommon('close')}
-            onPress={() => navigation.goBack()}
-          />
+          <CloseButton />
           {isOrderActionAllowed(order, 'cancel', 'customer') && <CancelButton order={order} />}
         </>
       }
-      footer={
-        isRatingAllowed(order) && (
-          <Button label={translate('rate')} onPress={() => navigation.replace('Rating', { orderId: order.id })} />
-        )
-      }
+      footer={!isOrderActive(order) && <NextActionButton order={order} />}
     >
       <Row gap={8}>
         <TrackingHeadline order={order} />
@@ -102,7 +112,7 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
       <CancellationSummary order={order} />
       <RemovedLines order={order} />
       <ProgressSteps order={order} />
-      <CourierRow courier={order.courier}>
+      <CourierRow courier={order.cancelReason ? null : order.courier}>
         {hasActiveCourier(order) && <ChatButton order={order} />}
         <ShareButton order={order} />
       </CourierRow>
@@ -118,6 +128,8 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
       <OrderSummaryRow order={order} />
       <OrderLines order={order} />
       <Divider />
+      <OrderStops order={order} />
+      <Divider />
       <OrderTimeline order={order} />
     </MapScreen>
   );
@@ -125,5 +137,7 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
 
 export function TrackingScreen({ route }: ScreenProps<'Tracking'>): ReactNode {
   const translate = useTrackingTexts();
-  return <OrderLoader orderId={route.params.orderId} title={translate('title')} component={OrderTracking} />;
+  const { order, query } = useCustomerOrder(route.params.orderId);
+  if (order) return <OrderTracking key={order.id} order={order} />;
+  return <TrackingPlaceholder title={translate('title')} query={query} mapControls={<CloseButton />} />;
 }

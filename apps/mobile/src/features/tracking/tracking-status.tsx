@@ -20,12 +20,14 @@ const STEP_INDEX_BY_STATUS: Partial<Record<OrderStatus, (typeof STEP_INDEXES)[nu
 };
 
 export function TrackingHeadline({ order }: { order: Order }): ReactNode {
+  const translate = useTrackingTexts();
   const { formatTime } = useTimeFormatters(order.country);
   const { phaseText, eta } = useOrderProgress(order);
   return (
     <Stack aria-live="polite" flex={1}>
       <Heading variant="title">{eta?.text ?? phaseText}</Heading>
       {eta && <Text variant="caption">{joinDetails(phaseText, formatTime(eta.arrivalMs))}</Text>}
+      {order.status === 'placed' && <Text variant="caption">{translate('waitingHint')}</Text>}
     </Stack>
   );
 }

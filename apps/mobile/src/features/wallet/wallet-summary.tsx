@@ -7,11 +7,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { GridRow } from '../../ui/card-layout.tsx';
 import { Icon, type IconComponent } from '../../ui/icon.tsx';
 import { Illustration } from '../../ui/images.tsx';
 import { Row, Stack, Touchable } from '../../ui/layout.tsx';
 import { ListRow, ValueRow } from '../../ui/list-row.tsx';
 import type { Action } from '../../ui/notice.tsx';
+import { Skeleton, SkeletonGroup } from '../../ui/states.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OutstandingBalanceNotice } from '../payments/outstanding-balance-notice.tsx';
 import { useHasCardPayments } from '../payments/payment-queries.ts';
@@ -68,14 +70,34 @@ function BalanceCard({ wallet }: { wallet: Wallet }): ReactNode {
   );
 }
 
-export function WalletSummary({ wallet, onTopUp }: { wallet: Wallet; onTopUp: () => void }): ReactNode {
+export function WalletSummarySkeleton(): ReactNode {
+  return (
+    <SkeletonGroup gap={12}>
+      <Skeleton height={154} />
+      <GridRow columnCount={3} gap={8}>
+        {[0, 1, 2].map((index) => (
+          <Skeleton key={index} height={74} />
+        ))}
+      </GridRow>
+      <Skeleton height={48} />
+    </SkeletonGroup>
+  );
+}
+
+interface WalletSummaryProps {
+  wallet: Wallet;
+  onTopUp: () => void;
+  onPayOutstanding: (amount: number) => void;
+}
+
+export function WalletSummary({ wallet, onTopUp, onPayOutstanding }: WalletSummaryProps): ReactNode {
   const translate = useWalletTexts();
   const navigation = useAppNavigation();
   const hasCardPayments = useHasCardPayments();
   return (
     <Stack gap={12}>
       <BalanceCard wallet={wallet} />
-      <OutstandingBalanceNotice amount={wallet.outstandingBalance} />
+      <OutstandingBalanceNotice amount={wallet.outstandingBalance} onPay={onPayOutstanding} />
       <Row gap={8} align="stretch">
         {hasCardPayments && <ActionTile icon={Plus} label={translate('topUp')} onPress={onTopUp} />}
         <ActionTile icon={ScanLine} label={translate('payAtShop')} onPress={() => navigation.navigate('PayAtShop')} />

@@ -1,1 +1,0 @@
-export { ShopReceiptsScreen } from './shop-receipts-screen.tsx';
