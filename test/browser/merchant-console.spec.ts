@@ -54,7 +54,7 @@ test('a merchant imports, edits and exports its catalogue on a desktop', async (
   await expectText(page, 'Your catalogue already matches this file.');
 });
 
-test('a merchant answers orders and exports its sales on a phone', async ({ openPage, server }) => {
+test('a merchant answers orders and exports its sales on a small tablet', async ({ openPage, server }) => {
   const merchant = await server.createMerchant();
   const customer = await server.createCustomer();
   const { number } = await server.call(customer, 'POST /merchant-payments', {
@@ -76,6 +76,8 @@ test('a merchant answers orders and exports its sales on a phone', async ({ open
   await expect.poll(() => page.evaluate(() => window.pointerEventsAfterMove)).toBe('none');
   await pressButton(page, 'Reject');
   await fillField(page, 'Reason', 'No power');
+  // The sheet stays open when a rotation switches the board to the wide layout.
+  await page.setViewportSize({ width: 960, height: 600 });
   await pressButton(page, 'Reject order');
   await pressButton(page, 'Past orders');
   await expectText(page, `#${secondOrder.number} ·`);
