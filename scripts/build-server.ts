@@ -8,8 +8,11 @@ const BUNDLED_WORKSPACES = ['apps/server', 'packages/domain'];
 /** Each consists of hundreds of modules, whose separate loading costs start-up time and memory. */
 const BUNDLED_LIBRARIES = ['typebox', 'kysely', 'libphonenumber-js'];
 
-/** By default, V8 lets the heap grow to four times its live size before a full collection. */
-export const SERVER_NODE_FLAGS = ['--heap-growing-percent=25'];
+/**
+ * By default, V8 lets the heap grow to four times its live size before a full collection. At 25%, short-lived
+ * response buffers alone trigger full collections, which doubles the CPU time of a catalogue page.
+ */
+export const SERVER_NODE_FLAGS = ['--heap-growing-percent=50'];
 
 interface Lockfile {
   packages: Record<string, { dependencies?: Record<string, string>; engines?: object; link?: boolean }>;
