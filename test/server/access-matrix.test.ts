@@ -35,8 +35,8 @@ const ALLOWED_CALLERS = [
   [/^\w+ \/admin\//, ['admin']],
 ];
 
-/** Calling these as an allowed user ends a session, or deletes or releases a record. */
-const DESTRUCTIVE_ROUTE_PATTERN = /^DELETE |\/(sign-out|cancel|release)$|^(?!GET).*\/admin\/.*\{/;
+/** Calling these as an allowed user ends a session, or changes a record that later routes need. */
+const DESTRUCTIVE_ROUTE_PATTERN = /^DELETE |\/(sign-out|cancel|release|suspend|reassign|staff|terms|\{zoneId\})$/;
 
 function isAccessDenied(routeKey, { statusCode, code }) {
   // Another user's record is reported as missing, so that its existence is not revealed.

@@ -8,7 +8,7 @@ const server = await setUpServer();
 let records = await createOwnedRecords(server);
 
 const REQUESTS_PER_ROUTE = Number(process.env.MALFORMED_REQUEST_COUNT ?? 40);
-const DESTRUCTIVE_ROUTE_PATTERN = /^(?!GET).*(\/admin\/.*\{|\/cancel$)/;
+const DESTRUCTIVE_ROUTE_PATTERN = /\/(suspend|reassign|cancel|staff|terms|\{zoneId\})$/;
 const UNUSUAL_VALUES = [
   undefined,
   null,

@@ -7,7 +7,6 @@ import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { countCodes, runConcurrently, setUpServer } from '../support/set-up-server.ts';
-import { createTestServer } from '../support/test-server.ts';
 import { openSocket } from '../support/test-socket.ts';
 
 const server = await setUpServer({
@@ -162,25 +161,18 @@ test('deletes expired rows and keeps current ones', async () => {
 });
 
 test('offers neither cards, cash requests nor SMS without their providers', async () => {
-  const minimalServer = await createTestServer({ adapters: { paymentGateway: null, smsSender: null } });
-  onTestFinished(() => minimalServer.close());
-  const customer = await minimalServer.createUser();
-  const body = minimalServer.buildQuoteRequest({ type: 'ride' });
-  expect(await minimalServer.call(null, 'GET /capabilities')).toMatchObject({
+  for (const name of ['paymentGateway', 'smsSender']) vi.spyOn(server.context, name, 'get').mockReturnValue(null);
+  onTestFinished(() => vi.restoreAllMocks());
+  const customer = await server.createUser();
+  const body = server.buildQuoteRequest({ type: 'ride' });
+  expect(await call(null, 'GET /capabilities')).toMatchObject({
     hasCardPayments: false,
     hasSmsSignIn: false,
   });
-  expect((await minimalServer.call(customer, 'POST /orders/quote', { body })).paymentMethods).toEqual([
-    'cash',
-    'wallet',
-  ]);
-  expect((await minimalServer.call(customer, 'GET /service-area', { query: body.dropoff })).services).not.toContain(
-    'cash',
-  );
-  expect((await minimalServer.send(null, 'POST /auth/code', { body: { phone: '+50499990000' } })).code).toBe(
-    'feature_unavailable',
-  );
-  expect((await minimalServer.createOrder({ status: 'delivered', paymentMethod: 'cash', customer })).order.status).toBe(
+  expect((await call(customer, 'POST /orders/quote', { body })).paymentMethods).toEqual(['cash', 'wallet']);
+  expect((await call(customer, 'GET /service-area', { query: body.dropoff })).services).not.toContain('cash');
+  expect((await send(null, 'POST /auth/code', { body: { phone: '+50499990000' } })).code).toBe('feature_unavailable');
+  expect((await server.createOrder({ status: 'delivered', paymentMethod: 'cash', customer })).order.status).toBe(
     'delivered',
   );
 });
