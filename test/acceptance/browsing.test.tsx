@@ -82,6 +82,7 @@ test('with location denied, saves an unnamed point with directions, then renames
   await pressControl('Set your address');
   await screen.findByText(/^Location is off for this app/);
   await typeText('Search a neighbourhood or town', 'xyz');
+  expect(screen.queryByRole('button', { name: 'Confirm address' })).toBeNull();
   await pressControl('Choose on the map');
   await screen.findByLabelText('Directions');
   await typeText('Search a neighbourhood or town', 'sanpedro sula');

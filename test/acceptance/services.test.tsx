@@ -43,6 +43,8 @@ test("keeps the cash amount between the zone's minimum and the remaining daily a
 test('shows both ride fares with the nearest car of each class, and books the chosen one', async () => {
   await server.createCourier({ vehicleClass: 'luxury' });
   const { customer } = await openService('Rides');
+  fireEvent(await screen.findByLabelText(/^Trip map/), 'press', offsetPoint(CITY_CENTER, 0, 70));
+  await screen.findByText('The drop-off is outside our service area.');
 
   fireEvent(await screen.findByLabelText(/^Trip map/), 'press', offsetPoint(CITY_CENTER, 0, 4));
 

@@ -134,11 +134,20 @@ test('shows a pending payment until the bank calls back', async () => {
 });
 
 test('leads from delivery to Rating, and keeps the rating when the first attempt to tip is refused', async () => {
-  const { customer, courier, order, params } = await openTracking({ status: 'picked_up' });
+  const customer = await server.createCustomer();
+  const card = await server.call(customer, 'POST /cards', {
+    body: { number: '5555555555554444', expiry: '12/39', cvc: '123' },
+  });
+  const { courier, order, params } = await openTracking({
+    status: 'picked_up',
+    customer: { ...customer, cardId: card.id },
+  });
   await server.call(courier, 'POST /orders/{orderId}/deliver', { params, body: { deliveryCode: order.deliveryCode } });
   await pressControl('4 stars', 'radio');
   await typeText('Comment (optional)', 'Llegó caliente');
   await pressControl('L 25.00', 'radio');
+  // The order's card is not the default one.
+  await screen.findByText('Mastercard 4444');
   await server.gateway.scriptOutcomes('authorise', 'decline');
 
   await pressControl('Send rating and tip, L 25.00');

@@ -105,7 +105,7 @@ test('an operator launches a city from an empty database and settles its first o
     await completeProfile(customer, 'Ana López');
     await pressButton(customer, /Set your address/);
     await customer.getByRole('searchbox').fill('anil');
-    await pressButton(customer, 'Residencial Añil, Tegucigalpa');
+    await pressButton(customer, /^Residencial Añil, Tegucigalpa/);
     await pressButton(customer, 'Confirm address');
     await pressButton(customer, /Comedor Rosa/);
     await pressButton(customer, 'Add Plato típico');

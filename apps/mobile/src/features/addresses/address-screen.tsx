@@ -49,7 +49,7 @@ function AddressLayout<Output>({ mode, pin, form, shortcuts, children }: Address
           <LocateButton pin={pin} />
         </>
       }
-      footer={<SubmitButton form={form} label={translate(`${mode}.submit`)} />}
+      footer={!pin.isSearching && <SubmitButton form={form} label={translate(`${mode}.submit`)} />}
     >
       {isWideLayout && <Heading variant="title">{translate(`${mode}.title`)}</Heading>}
       <PlaceSearch pin={pin}>

@@ -47,7 +47,11 @@ export function PlacePickerSheet({
   });
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={translate('confirmPlace')} onPress={form.submit} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={!pin.isSearching && <Button label={translate('confirmPlace')} onPress={form.submit} />}
+    >
       <PlaceSearch pin={pin}>
         <SavedAddressShortcuts onSelect={onSelect} />
         <Stack radius="card" background="mapLand" style={{ height: 240, overflow: 'hidden' }}>

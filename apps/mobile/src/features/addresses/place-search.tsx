@@ -1,6 +1,8 @@
+import { calculateDistanceKm } from '@superapp/domain/geo.ts';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { formatDistance } from '../../i18n/formatters.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
@@ -21,7 +23,7 @@ function LocationNotice({ status }: { status: MapPin['locationStatus'] }): React
 /** A gazetteer search whose results replace `children` while there is search text. */
 export function PlaceSearch({ pin, children }: { pin: MapPin; children: ReactNode }): ReactNode {
   const translate = useAddressTexts();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText } = pin;
   const { results, isLoading } = usePlaceResults(pin, searchText.trim());
 
   function closeSearch(): void {
@@ -32,7 +34,7 @@ export function PlaceSearch({ pin, children }: { pin: MapPin; children: ReactNod
   return (
     <>
       <SearchField label={translate('search')} value={searchText} onChangeText={setSearchText} />
-      {searchText.trim() ? (
+      {pin.isSearching ? (
         <Stack style={{ minHeight: 220 }}>
           {results.length === 0 &&
             (isLoading ? (
@@ -48,6 +50,7 @@ export function PlaceSearch({ pin, children }: { pin: MapPin; children: ReactNod
               key={`${result.text}:${result.lat}:${result.lng}`}
               icon={MapPinIcon}
               title={result.text}
+              subtitle={formatDistance(calculateDistanceKm(pin.place, result))}
               onPress={() => {
                 closeSearch();
                 pin.moveTo(result);

@@ -27,6 +27,10 @@ export interface MapPin {
   /** `resetCount` increases when the camera must return to an unchanged `point`. */
   camera: { point: Point; resetCount: number };
   locationStatus: LocationStatus;
+  searchText: string;
+  setSearchText: (text: string) => void;
+  /** True while search results replace the form, which must then not be submitted. */
+  isSearching: boolean;
   /** Follows the map's centre without moving the camera. */
   followCenter: (point: Point) => void;
   /** Moves the pin and the camera. A point without `text` is reverse-geocoded. */
@@ -41,6 +45,7 @@ export function useMapPin(initialTarget: Point | Place, country: CountryCode): M
   const place = useResolvedPlace(pin.target, country);
   const [camera, setCamera] = useState<MapPin['camera']>({ point: place, resetCount: 0 });
   const [locationStatus, setLocationStatus] = useState<LocationStatus>('idle');
+  const [searchText, setSearchText] = useState('');
   const moveCountRef = useRef(0);
 
   function followCenter(target: Point | Place): void {
@@ -81,6 +86,9 @@ export function useMapPin(initialTarget: Point | Place, country: CountryCode): M
     staleNote: calculateDistanceKm(origin, place) > NOTE_RADIUS_KM ? origin.note : undefined,
     camera,
     locationStatus,
+    searchText,
+    setSearchText,
+    isSearching: searchText.trim() !== '',
     followCenter,
     moveTo,
     moveToDevicePosition,

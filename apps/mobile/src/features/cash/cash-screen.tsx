@@ -17,6 +17,7 @@ import { useServiceArea, useServiceProblem } from '../addresses/use-service-area
 import { CheckoutLayout } from '../checkout/checkout-layout.tsx';
 import { useCheckoutTexts } from '../checkout/texts.ts';
 import { useOrderPlacement } from '../checkout/use-order-placement.ts';
+import { createAmountChoices } from '../payments/suggested-amounts.ts';
 import { useCashTexts } from './texts.ts';
 import { useCashAmount } from './use-cash-amount.ts';
 
@@ -38,9 +39,10 @@ function AmountPicker({
   const { step, minimum, remainingToday } = limits;
   const maximum = Math.min(limits.maximum, remainingToday);
   const formatAmount = (amount: number): string => formatMoney(amount, currency);
-  const choices = SUGGESTED_STEP_COUNTS.map((stepCount) => stepCount * step)
-    .filter((amount) => amount >= minimum && amount <= maximum)
-    .map((amount) => ({ value: amount, label: formatAmount(amount) }));
+  const suggestedAmounts = SUGGESTED_STEP_COUNTS.map((stepCount) => stepCount * step).filter(
+    (amount) => amount >= minimum && amount <= maximum,
+  );
+  const choices = createAmountChoices(suggestedAmounts, currency);
   return (
     <Stack gap={8}>
       <Stepper

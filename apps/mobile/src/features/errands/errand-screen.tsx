@@ -24,7 +24,7 @@ import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { PlaceField } from '../addresses/place-field.tsx';
 import { StopsMap, type StopName } from '../addresses/stops-map.tsx';
-import { useServiceProblem } from '../addresses/use-service-area.ts';
+import { useTripProblem } from '../addresses/use-trip-problem.ts';
 import { useQuote } from '../checkout/use-quote.ts';
 import { useErrandTexts } from './texts.ts';
 import { useErrandForm } from './use-errand-form.ts';
@@ -78,7 +78,7 @@ export function ErrandScreen(): ReactNode {
     control,
     name: ['errandKind', 'pickup', 'dropoff', 'photoId'],
   });
-  const serviceProblem = useServiceProblem(pickup ?? dropoff, 'errand');
+  const tripProblem = useTripProblem({ pickup, dropoff }, 'errand');
   const setStop = (name: StopName, place: Place | null): void =>
     setValue(name, place, { shouldValidate: formState.isSubmitted });
 
@@ -93,14 +93,14 @@ export function ErrandScreen(): ReactNode {
 
   const footer = (
     <>
-      {serviceProblem ? (
-        <Notice tone="highlight" message={serviceProblem} />
+      {tripProblem ? (
+        <Notice tone="highlight" message={tripProblem.message} />
       ) : (
         pickup && dropoff && <FeeEstimate pickup={pickup} dropoff={dropoff} />
       )}
       <Button
         label={translateCommon('continue')}
-        isDisabled={serviceProblem !== undefined}
+        isDisabled={tripProblem !== undefined}
         isLoading={isUploading}
         onPress={submit}
       />

@@ -1,7 +1,7 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import type { ReactNode } from 'react';
-import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
+import { useTimeFormatters } from '../../i18n/formatters.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { CatalogueImage } from '../../ui/images.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
@@ -19,21 +19,21 @@ export function OrderOverview({ order }: { order: Order }): ReactNode {
       <CatalogueImage
         imageUrl={order.merchant?.imageUrl ?? null}
         fallback={ORDER_TYPE_ILLUSTRATIONS[order.type]}
-        style={{ width: 56, height: 56 }}
+        style={{ width: 64, height: 64 }}
       />
       <Stack flex={1} gap={2}>
-        <Row gap={8} align="flex-start">
-          <Text variant="label" numberOfLines={2} flex={1}>
-            {useOrderTitle(order)}
-          </Text>
-          <Badge tone={order.cancelReason ? 'danger' : 'primary'} label={getStatusLabel(order)} />
-        </Row>
-        <Text variant="caption">
-          {joinDetails(
-            formatDayAndTime(order.createdAt),
-            chargedAmount > 0 && formatMoney(chargedAmount, order.currency),
-          )}
+        <Text variant="label" numberOfLines={2}>
+          {useOrderTitle(order)}
         </Text>
+        <Text variant="caption">{formatDayAndTime(order.createdAt)}</Text>
+        <Row gap={8} justify="space-between" wrap>
+          <Badge tone={order.cancelReason ? 'danger' : 'primary'} label={getStatusLabel(order)} />
+          {chargedAmount > 0 && (
+            <Text variant="label" isNumeric>
+              {formatMoney(chargedAmount, order.currency)}
+            </Text>
+          )}
+        </Row>
       </Stack>
     </Row>
   );

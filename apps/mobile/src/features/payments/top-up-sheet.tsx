@@ -12,6 +12,7 @@ import { FormMoneyField } from '../../ui/form-fields.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { PaymentSheet } from './payment-sheet.tsx';
+import { createAmountChoices } from './suggested-amounts.ts';
 import { usePaymentTexts } from './texts.ts';
 import { useLivePayment } from './use-live-payment.ts';
 import { usePaymentSelection } from './use-payment-selection.ts';
@@ -57,10 +58,10 @@ export function TopUpSheet({ shortfall, onClose }: TopUpSheetProps): ReactNode {
       <FormMoneyField control={form.control} name="amount" currency={currency} label={translate('amount')} />
       <ChipGroup
         label={translate('suggestedAmounts')}
-        choices={SUGGESTED_MULTIPLES.map((multiple) => multiple * REFERENCE_AMOUNTS[currency]).map((value) => ({
-          value,
-          label: formatMoney(value, currency).replace(/\.00$/, ''),
-        }))}
+        choices={createAmountChoices(
+          SUGGESTED_MULTIPLES.map((multiple) => multiple * REFERENCE_AMOUNTS[currency]),
+          currency,
+        )}
         value={amount}
         onChange={(value) => form.setValue('amount', formatDecimalAmount(value), { shouldValidate: true })}
       />

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { hasErrorCode } from '../../api/api-error.ts';
 import { useDescribeError } from '../../i18n/describe-error.ts';
 import { useDraft } from '../../state/drafts.ts';
+import { formatCard } from './card-format.ts';
 import { useCards, useHasCardPayments, useWallet } from './payment-queries.ts';
 import { usePaymentTexts } from './texts.ts';
 
@@ -17,6 +18,8 @@ interface PaymentSelectionOptions {
   outstandingBalance?: number;
   /** The last attempt's error. After a lost response the wallet may have paid, so its balance must not block a retry. */
   attemptError?: Error | null;
+  /** Preselected instead of the default card, if it is still saved. */
+  preferredCard?: Pick<Card, 'brand' | 'last4'> | null;
 }
 
 export interface PaymentSelection<Method extends PaymentMethod = PaymentMethod> {
@@ -35,7 +38,7 @@ export interface PaymentSelection<Method extends PaymentMethod = PaymentMethod> 
 /** Preselects the method that the user chose last, and the default card. */
 export function usePaymentSelection<Method extends PaymentMethod>(
   allowedMethods: readonly Method[],
-  { amount = 0, outstandingBalance = 0, attemptError }: PaymentSelectionOptions = {},
+  { amount = 0, outstandingBalance = 0, attemptError, preferredCard }: PaymentSelectionOptions = {},
 ): PaymentSelection<Method | 'card'> {
   const translate = usePaymentTexts();
   const describeError = useDescribeError();
@@ -51,7 +54,9 @@ export function usePaymentSelection<Method extends PaymentMethod>(
     [choice.method, cards.length > 0 && 'card', 'cash', 'wallet']
       .map((preferredMethod) => availableMethods.find((method) => method === preferredMethod))
       .find(Boolean) ?? 'card';
-  const card = paymentMethod === 'card' ? (cards.find(({ id }) => id === choice.cardId) ?? cards[0]) : undefined;
+  const preselectedCard =
+    cards.find((savedCard) => preferredCard && formatCard(savedCard) === formatCard(preferredCard)) ?? cards[0];
+  const card = paymentMethod === 'card' ? (cards.find(({ id }) => id === choice.cardId) ?? preselectedCard) : undefined;
   const checksBalance = paymentMethod === 'wallet' && !hasErrorCode(attemptError, 'network_error');
   const walletShortfall = checksBalance && walletQuery.data ? Math.max(0, amount - walletQuery.data.balance) : 0;
 

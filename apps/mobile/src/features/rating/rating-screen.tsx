@@ -83,6 +83,7 @@ function OrderRating({ order }: { order: Order }): ReactNode {
         <StarPicker value={starCount} isDisabled={!isUnrated} onChange={(count) => form.setValue('stars', count)} />
       </Stack>
       <CashbackNotice status="earned" amount={cashback} currency={currency} />
+      {courier && isTipAllowed(order) && <TipFields {...ratingForm} courierName={courier.name} currency={currency} />}
       {isUnrated && (
         <FormTextField
           control={form.control}
@@ -92,7 +93,6 @@ function OrderRating({ order }: { order: Order }): ReactNode {
           multiline
         />
       )}
-      {courier && isTipAllowed(order) && <TipFields {...ratingForm} courierName={courier.name} currency={currency} />}
     </Screen>
   );
 }

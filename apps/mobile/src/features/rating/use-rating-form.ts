@@ -65,6 +65,7 @@ export function useRatingForm(order: Order): RatingForm {
   const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, {
     amount: tipAmount,
     attemptError: tipCommand.error,
+    preferredCard: order.card,
   });
 
   function closeWithMessage(message: string): void {

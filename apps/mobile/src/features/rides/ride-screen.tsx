@@ -18,7 +18,7 @@ import { PlaceInput } from '../addresses/place-field.tsx';
 import { StopsMap, type StopName } from '../addresses/stops-map.tsx';
 import { useAddressTexts } from '../addresses/texts.ts';
 import { useResolvedPlace } from '../addresses/use-resolved-place.ts';
-import { useServiceProblem } from '../addresses/use-service-area.ts';
+import { useTripProblem } from '../addresses/use-trip-problem.ts';
 import { PaymentFields } from '../checkout/payment-fields.tsx';
 import { PlaceOrderButton } from '../checkout/place-order-button.tsx';
 import { useOrderPlacement } from '../checkout/use-order-placement.ts';
@@ -47,8 +47,8 @@ export function RideScreen(): ReactNode {
   const { vehicleClass } = draft;
   const pickup = useResolvedPlace(draft.pickup ?? selectedPlace, country.code);
   const dropoff = useResolvedPlace(draft.dropoff, country.code);
-  const serviceProblem = useServiceProblem(pickup, 'ride');
-  const stops = pickup && dropoff && !serviceProblem ? { pickup, dropoff } : null;
+  const tripProblem = useTripProblem({ pickup, dropoff }, 'ride');
+  const stops = pickup && dropoff && !tripProblem ? { pickup, dropoff } : null;
   const placement = useOrderPlacement({
     type: 'ride',
     request: stops && { ...stops, vehicleClass },
@@ -56,9 +56,8 @@ export function RideScreen(): ReactNode {
   });
   const setStop = (stopName: StopName, stop: Point | Place): void => setDraft({ ...draft, [stopName]: stop });
   const direction = stops ? findDistinguishingDirection(stops) : undefined;
-  const incompleteReason = stops
-    ? undefined
-    : translate(pickup && !serviceProblem ? 'dropoffRequired' : 'pickupRequired');
+  const requiredStopName = tripProblem?.stopName ?? (pickup ? 'dropoff' : 'pickup');
+  const incompleteReason = stops ? undefined : translate(`${requiredStopName}Required`);
 
   return (
     <MapScreen
@@ -86,7 +85,7 @@ export function RideScreen(): ReactNode {
         />
       </Stack>
       {!dropoff && <SavedAddressShortcuts excludedPoint={pickup} onSelect={(place) => setStop('dropoff', place)} />}
-      {serviceProblem ? <Notice tone="highlight" message={serviceProblem} /> : null}
+      {tripProblem ? <Notice tone="highlight" message={tripProblem.message} /> : null}
       {stops && (
         <Stack gap={6}>
           <Row role="radiogroup" aria-label={translate('carClass')} gap={10} align="stretch">
