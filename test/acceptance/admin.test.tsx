@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSquareArea } from '../support/fixture-values.ts';
 import { pressControl, pressSheetButton, restartApp, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
@@ -104,7 +104,8 @@ test('explains a promotion limit below its uses, and ends the promotion', async 
   await typeText('Total uses', '1');
   await pressControl('Save promotion');
   await screen.findByText("The limit can't be below the uses so far: 2.");
-  await pressControl('End promotion');
+  fireEvent.press(screen.getByRole('button', { name: 'End promotion' }));
+  expect(screen.getByRole('button', { name: 'End now' })).toBeDisabled();
   await pressControl('End now');
   await screen.findByText('Ended');
 });
