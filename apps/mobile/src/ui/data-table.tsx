@@ -4,7 +4,6 @@ import type { PagedQueryResult } from '../api/queries.ts';
 import { Divider, Row, Stack, Touchable } from './layout.tsx';
 import { PagedList } from './paged-list.tsx';
 import { Skeleton, SkeletonGroup } from './states.tsx';
-import { SearchField } from './text-field.tsx';
 import { Text } from './text.tsx';
 import { SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
 
@@ -192,25 +191,5 @@ export function DataTable<Item>({
         emptyState={emptyState}
       />
     </Stack>
-  );
-}
-
-interface FilterBarProps {
-  /** Debounce `value` with `useDebouncedValue` before it enters a query. */
-  search?: { label: string; value: string; onChangeText: (text: string) => void };
-  /** Chips and buttons. They wrap below the search field on a phone. */
-  children?: ReactNode;
-}
-
-export function FilterBar({ search, children }: FilterBarProps): ReactNode {
-  return (
-    <Row wrap gap={8} paddingX={SCREEN_MARGIN} style={{ paddingBottom: 12 }}>
-      {search && (
-        <Stack style={{ flexGrow: 1, flexBasis: 260 }}>
-          <SearchField {...search} />
-        </Stack>
-      )}
-      {children}
-    </Row>
   );
 }

@@ -7,7 +7,7 @@ import { useLanguage } from '../../i18n/i18n.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
 import type { TableColumn } from '../../ui/data-table.tsx';
-import { useFormatRange } from '../../ui/date-range-picker.tsx';
+import { useFormatRange } from '../../i18n/date-formatters.ts';
 import { useConsoleCountry } from '../admin/admin-queries.ts';
 import { useFieldTexts } from '../admin/field-texts.ts';
 import { SearchTable } from '../admin/search-table.tsx';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { usePagedQuery } from '../../api/queries.ts';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { ChipGroup } from '../../ui/chips.tsx';
-import { FilterBar } from '../../ui/data-table.tsx';
+import { FilterBar } from '../../ui/filter-bar.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';

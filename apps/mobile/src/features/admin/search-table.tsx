@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { DataTable, FilterBar } from '../../ui/data-table.tsx';
+import { DataTable } from '../../ui/data-table.tsx';
+import { FilterBar } from '../../ui/filter-bar.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { ListEmptyState } from './list-empty-state.tsx';
 import type { ListSearch } from './use-list-search.ts';

@@ -8,7 +8,7 @@ import { useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { ChipList } from '../../ui/chip-list.tsx';
-import { FilterBar } from '../../ui/data-table.tsx';
+import { FilterBar } from '../../ui/filter-bar.tsx';
 import { Row, Stack } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { QueryContent, SkeletonRows } from '../../ui/states.tsx';
