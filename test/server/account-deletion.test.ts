@@ -125,6 +125,20 @@ test('is refused while a courier is on an order, holds cash, or a top-up is unre
   ]);
 });
 
+test("completes a delivered order's capture first, so that its cashback cannot reach a closed wallet", async () => {
+  const merchant = await server.createMerchant({ cashbackBps: 500 });
+  const { customer } = await server.createOrder({ status: 'delivered', merchant });
+  gateway.scriptOutcomes('capture', 'lose_response');
+  expect((await send(customer, 'DELETE /me')).code).toBe('payment_in_progress');
+
+  await call(customer, 'DELETE /me');
+  await server.runPendingJobs();
+
+  expect(await server.db.selectFrom('wallets').selectAll().where('userId', '=', customer.id).execute()).toMatchObject([
+    { balance: 0, cashbackEarned: 500 },
+  ]);
+});
+
 test('ends the session, blocks the number for 30 days, then registers it as a new user', async () => {
   const phone = '+50496660000';
   const customer = await server.createCustomer({ phone });

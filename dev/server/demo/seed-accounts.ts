@@ -11,8 +11,8 @@ import { getDemoAddressText } from './neighbourhoods.ts';
 import { getDemoUserId, isSimulatedEmail, listDemoCouriers, type DemoMerchant } from './roster.ts';
 
 const ADMIN_COUNTRY = 'HN';
-/** Simulated couriers never receive more cash, so their float lasts for hundreds of cash requests. */
-const CASH_FLOAT_USD = { person: 600, simulated: 100_000 };
+/** Simulated couriers never receive more cash, so their float lasts for dozens of cash requests. */
+const CASH_FLOAT_USD = { person: 600, simulated: 5000 };
 
 interface Account {
   email: string;

@@ -59,7 +59,7 @@ export function formatRating({ average }: { average: number | null }): string | 
 
 /** `4:07`. A negative duration is `0:00`. */
 export function formatCountdown(durationMs: number): string {
-  const totalSeconds = Math.max(0, Math.ceil(durationMs / 1000));
+  const totalSeconds = Math.max(0, Math.round(durationMs / 1000));
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
 

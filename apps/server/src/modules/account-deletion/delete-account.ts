@@ -6,9 +6,21 @@ import { runTransaction } from '../../transaction.ts';
 import { listWallets } from '../ledger/balances.ts';
 import { endOrder } from '../orders/end-order.ts';
 import { listActiveOrders } from '../orders/order-queries.ts';
+import { sendSettlement } from '../payments/settle-payment.ts';
 import { lockUser } from '../users/user-queries.ts';
 import { erasePersonalData } from './erase-personal-data.ts';
 import { closeWallet, planWalletClosure } from './wallet-closure.ts';
+
+/** Payments whose result, such as a top-up, cashback or a debt, would reach the wallet after it has closed. */
+function listUnresolvedPayments(db: Database, userId: string): Promise<{ id: string }[]> {
+  return db
+    .selectFrom('payments')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', 'in', ['pending', 'authorised'])
+    .where((builder) => builder('purpose', '!=', 'order').or('settlementAmount', '>', 0))
+    .execute();
+}
 
 async function findDeletionBlocker(
   db: Database,
@@ -24,15 +36,7 @@ async function findDeletionBlocker(
     .having(sumColumn('amount'), '<', 0)
     .executeTakeFirst();
   if (heldCash) return 'courier_holds_cash';
-  // A top-up that completed after the deletion would credit a closed wallet.
-  const unfinishedPayment = await db
-    .selectFrom('payments')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('purpose', '!=', 'order')
-    .where('status', 'in', ['pending', 'authorised'])
-    .executeTakeFirst();
-  return unfinishedPayment ? 'payment_in_progress' : null;
+  return (await listUnresolvedPayments(db, userId)).length > 0 ? 'payment_in_progress' : null;
 }
 
 export async function previewDeletion(db: Database, userId: string): Promise<DeletionPreview> {
@@ -45,8 +49,11 @@ export async function previewDeletion(db: Database, userId: string): Promise<Del
   };
 }
 
-export function deleteAccount(context: ServerContext, userId: string): Promise<void> {
-  return runTransaction(context, async (transaction) => {
+export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  // A capture that only waits for its job must not block the deletion.
+  const unresolvedPayments = await listUnresolvedPayments(context.db, userId);
+  await Promise.all(unresolvedPayments.map(({ id }) => sendSettlement(context, id)));
+  await runTransaction(context, async (transaction) => {
     const { db } = transaction;
     const user = await lockUser(transaction, userId);
     const activeOrders = await listActiveOrders(db, { customerId: userId, courierId: userId });
