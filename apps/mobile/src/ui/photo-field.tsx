@@ -129,7 +129,7 @@ export function PhotoField({ sources, queueGroup, value, onChange, ...fieldProps
           </Stack>
         </Stack>
       ) : (
-        <PhotoSourceButtons sources={sources} size="large" isLoading={upload.isPending} onPick={uploadPhoto} />
+        <PhotoSourceButtons sources={sources} size="small" isLoading={upload.isPending} onPick={uploadPhoto} />
       )}
       {upload.isError && (
         <ErrorNotice

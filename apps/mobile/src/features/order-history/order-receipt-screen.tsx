@@ -42,8 +42,7 @@ function OrderReceipt({ order }: { order: Order }): ReactNode {
         <>
           <OrderOverview order={order} />
           <CancellationSummary order={order} />
-          {/* The content has no control, so this focus stop lets a keyboard scroll it. */}
-          <Card role="group" aria-label={translate('receipt')} tabIndex={0}>
+          <Card>
             <OrderLines order={order} />
             <RemovedLines order={order} />
             {order.items.length > 0 && <Divider />}

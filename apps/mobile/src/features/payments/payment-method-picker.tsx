@@ -83,15 +83,16 @@ export function PaymentMethodPicker({ selection }: { selection: PaymentSelection
   const translate = usePaymentTexts();
   const translateCommon = useCommonTexts();
   const wallet = useWallet().data;
-  const { isLoading, isFetched } = useCards();
+  const { data: cards, isLoading, isFetched } = useCards();
   const [isOpen, setIsOpen] = useState(false);
   const { card, payment, availableMethods } = selection;
   if (availableMethods.length === 0) return null;
   // The preselected method depends on the cards.
   if (isLoading && !isFetched) return <SkeletonRows rowCount={1} />;
 
+  const missingCardTitle = cards ? translate('chooseCard') : translateCommon('paymentMethod.card');
   const titles: Record<PaymentMethod, string> = {
-    card: card ? formatCard(card) : translate('chooseCard'),
+    card: card ? formatCard(card) : missingCardTitle,
     wallet: wallet
       ? translate('walletWithBalance', { amount: formatMoney(wallet.balance, wallet.currency) })
       : translateCommon('paymentMethod.wallet'),
