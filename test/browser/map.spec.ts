@@ -4,7 +4,7 @@ import { test } from './support/fixtures.ts';
 
 const OFFLINE_MAP_CAPTION = /^Basic map/;
 /** A neighbourhood other than that of the saved address. */
-const MOVED_PIN_TEXT = /^(?!Cross Roads)[\w /]+, Kingston$/;
+const MOVED_PIN_TEXT = /^(?!.*Cross Roads)[\w /]+, Kingston$/;
 
 /** Signs in through the dev panel. The pin starts on Kingston, whose surroundings have many named neighbourhoods. */
 async function openAddressPicker(page) {

@@ -4,7 +4,6 @@ import { openPath, pressButton } from '../support/actions.ts';
 import { checkScreen, checkScreenAndPress } from '../support/check-screen.ts';
 import { closeSheet, openTabs } from '../support/console-actions.ts';
 import { test } from '../support/fixtures.ts';
-import { GALLERY_DIRECTORY } from '../support/gallery.ts';
 
 /** Creates at least one row for each list of the console. */
 async function createConsoleRecords(server) {
@@ -96,7 +95,6 @@ test.describe('on an empty database', () => {
   test.use({ hasDemoData: false });
 
   test('an admin sees empty states @gallery', async ({ openPage, server }) => {
-    test.skip(!GALLERY_DIRECTORY);
     const page = await openPage((await createAdminFixtures(server)).admin, { viewport: { width: 1280, height: 800 } });
     for (const [tabName, screenName, expectedText] of [
       ['Live', 'admin-live/live-screen:empty', 'No active orders'],

@@ -3,7 +3,6 @@ import { fillField, pressButton } from '../support/actions.ts';
 import { checkScreen, checkScreenAndPress } from '../support/check-screen.ts';
 import { closeSheet, openTabs } from '../support/console-actions.ts';
 import { test } from '../support/fixtures.ts';
-import { GALLERY_DIRECTORY } from '../support/gallery.ts';
 
 const PURCHASE = { type: 'errand', errandKind: 'buy', maxPurchase: 50_000, description: 'Dos libras de café molido' };
 
@@ -37,7 +36,6 @@ test('courier screens are accessible', async ({ openPage, server }) => {
 });
 
 test('each type of job has its own screen @gallery', async ({ openPage, server }) => {
-  test.skip(!GALLERY_DIRECTORY);
   const courier = await server.createCourier({ cashBalance: 100_000 });
   const page = await openPage(courier, { path: '/earnings' });
   await checkScreenAndPress(page, 'courier/earnings-screen:empty', 'Find jobs');

@@ -3,7 +3,6 @@ import { fillField, openPath, pressButton } from '../support/actions.ts';
 import { checkScreen, checkScreenAndPress } from '../support/check-screen.ts';
 import { chooseFile, openTabs } from '../support/console-actions.ts';
 import { test } from '../support/fixtures.ts';
-import { GALLERY_DIRECTORY } from '../support/gallery.ts';
 
 /** Gives the demo merchant a new, an accepted and a delivered order, and a counter payment. Returns its staff user. */
 async function createMerchantActivity(server) {
@@ -74,7 +73,6 @@ test('merchant screens are accessible', async ({ openPage, server }) => {
 });
 
 test('a new merchant sees empty states @gallery', async ({ openPage, server }) => {
-  test.skip(!GALLERY_DIRECTORY);
   const { staff } = await server.createMerchant({ items: [], hours: [] });
   const page = await openPage(staff);
   for (const [path, screenName, expectedText] of [

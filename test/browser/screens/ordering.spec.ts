@@ -2,7 +2,6 @@ import { createPlace } from '../../support/fixture-values.ts';
 import { fillField, openPath, pressButton } from '../support/actions.ts';
 import { checkScreen } from '../support/check-screen.ts';
 import { test } from '../support/fixtures.ts';
-import { GALLERY_DIRECTORY } from '../support/gallery.ts';
 
 test('discovery and order form screens are accessible', async ({ openPage, server }) => {
   const customer = await server.createCustomer({ walletBalance: 42_000 });
@@ -49,7 +48,6 @@ test('discovery and order form screens are accessible', async ({ openPage, serve
 });
 
 test('the empty states of a new customer in Jamaica @gallery', async ({ openPage, server }) => {
-  test.skip(!GALLERY_DIRECTORY);
   const page = await openPage(await server.createCustomer({ cardNumber: null, country: 'JM' }));
   await checkScreen(page, 'home/home-screen:empty', 'No orders yet');
   for (const [path, screenName, expectedText] of [

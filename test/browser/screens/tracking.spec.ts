@@ -1,7 +1,6 @@
 import { openPath, pressButton } from '../support/actions.ts';
 import { checkScreen } from '../support/check-screen.ts';
 import { test } from '../support/fixtures.ts';
-import { GALLERY_DIRECTORY } from '../support/gallery.ts';
 
 test('tracking and order history screens are accessible', async ({ openPage, server }) => {
   const { customer, order: pastOrder } = await server.createOrder({ status: 'delivered' });
@@ -36,7 +35,6 @@ test('tracking and order history screens are accessible', async ({ openPage, ser
 });
 
 test('Tracking in each phase and for each order type @gallery', async ({ openPage, server }) => {
-  test.skip(!GALLERY_DIRECTORY);
   const { customer, order } = await server.createOrder({ status: 'delivered' });
   const page = await openPage(customer, { path: `/orders/${order.id}` });
   await checkScreen(page, 'tracking/tracking-screen:delivered', 'Order delivered');
