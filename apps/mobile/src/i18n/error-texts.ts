@@ -234,7 +234,7 @@ export const useErrorTexts = defineTexts('errors', {
     server_unavailable: 'Tenemos mucha demanda. Inténtalo de nuevo en un momento.',
     message_not_sent: 'No pudimos enviar el código. Inténtalo de nuevo.',
     gateway_unavailable: 'No pudimos conectar con el banco. Inténtalo de nuevo.',
-    'decline.card_declined': 'Tu banco rechazó la tarjeta.',
+    'decline.card_declined': 'Tu banco no aceptó la tarjeta.',
     'decline.insufficient_funds': 'La tarjeta no tiene fondos suficientes.',
     'decline.card_expired': 'La tarjeta está vencida.',
     'decline.invalid_card': 'La tarjeta no es válida.',

@@ -5,7 +5,7 @@ import { useDescribeError } from '../i18n/describe-error.ts';
 import { createRequiredContext } from '../platform/create-required-context.ts';
 import { Stack } from './layout.tsx';
 import { Text } from './text.tsx';
-import { CONTENT_WIDTHS, SCREEN_MARGIN, useIsWideLayout } from './theme.ts';
+import { CONTENT_WIDTHS, SCREEN_MARGIN, useIsWideLayout, useTouchTargetSize } from './theme.ts';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -21,7 +21,8 @@ export function useShowErrorToast(): (error: unknown) => void {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
-  // The toast covers the header, because the content below it shows the action's result.
+  // The toast covers the title but not the back button, because the content below it shows the action's result.
+  const backButtonWidth = useTouchTargetSize() + 8;
   const offset = useIsWideLayout() ? 16 : 8;
   const [toast, setToast] = useState<{ message: string }>();
   const showToast = useCallback((message: string) => setToast({ message }), []);
@@ -40,7 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         role="status"
         align="center"
         paddingX={SCREEN_MARGIN}
-        style={{ position: 'absolute', top: top + offset, left: 0, right: 0, pointerEvents: 'none' }}
+        style={{ position: 'absolute', top: top + offset, left: backButtonWidth, right: 0, pointerEvents: 'none' }}
       >
         {toast && (
           <Stack

@@ -66,6 +66,7 @@ function registerRoute(
   context: ServerContext,
   routeKey: RouteKey,
   handlers: RouteHandlers,
+  pendingResults: Set<unknown>,
 ): void {
   const route: RouteDefinition = CONTRACT[routeKey];
   const [method = '', path = ''] = routeKey.split(' ');
@@ -86,7 +87,7 @@ function registerRoute(
     },
     async handler(request, reply) {
       const { params, query, headers, ip } = request;
-      const result = await handleRequest({
+      const pendingResult = handleRequest({
         context,
         actor: request.getDecorator<Actor | null>('actor'),
         idempotency: route.isIdempotent ? getIdempotency(request, route) : undefined,
@@ -96,6 +97,8 @@ function registerRoute(
         headers,
         ip,
       });
+      pendingResults.add(pendingResult);
+      const result = await Promise.resolve(pendingResult).finally(() => pendingResults.delete(pendingResult));
       return result instanceof RawResponse
         ? reply.status(result.statusCode).headers(result.headers).send(result.content)
         : result;
@@ -112,12 +115,16 @@ export async function registerRoutes(
   const routeKeys = Object.keys(CONTRACT) as RouteKey[];
   const hasBinaryBody = (routeKey: RouteKey): boolean => 'binaryBody' in CONTRACT[routeKey];
   app.decorateRequest('actor', null);
+  // Fastify waits only for open connections, so a handler whose client has left would lose the database midway.
+  const pendingResults = new Set<unknown>();
+  app.addHook('onClose', () => Promise.allSettled(pendingResults));
 
   for (const routeKey of routeKeys.filter((key) => !hasBinaryBody(key)))
-    registerRoute(app, context, routeKey, handlers);
+    registerRoute(app, context, routeKey, handlers, pendingResults);
   await app.register(async (binaryScope) => {
     binaryScope.removeAllContentTypeParsers();
     binaryScope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
-    for (const routeKey of routeKeys.filter(hasBinaryBody)) registerRoute(binaryScope, context, routeKey, handlers);
+    for (const routeKey of routeKeys.filter(hasBinaryBody))
+      registerRoute(binaryScope, context, routeKey, handlers, pendingResults);
   });
 }

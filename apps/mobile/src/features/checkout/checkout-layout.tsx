@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { joinDetails } from '../../i18n/formatters.ts';
-import { Card, Divider, Row, Stack } from '../../ui/layout.tsx';
+import { Divider, Stack } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Heading } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
@@ -9,7 +9,14 @@ import { PlaceOrderButton } from './place-order-button.tsx';
 import { useCheckoutTexts } from './texts.ts';
 import type { OrderPlacement } from './use-order-placement.ts';
 
-const PAYMENT_PANEL_WIDTH = 350;
+const PAYMENT_PANEL_PROPS = {
+  background: 'raised',
+  border: 'border',
+  radius: 'sheet',
+  padding: 16,
+  gap: 12,
+  style: { width: 350 },
+} as const;
 
 interface CheckoutLayoutProps {
   title?: string;
@@ -46,24 +53,17 @@ export function CheckoutLayout({
       width={isWideLayout ? 'medium' : 'narrow'}
       footer={!isWideLayout && button}
     >
-      {isWideLayout ? (
-        <Row gap={28} align="flex-start">
-          <Stack flex={1} gap={16}>
-            {children}
-          </Stack>
-          <Card radius="sheet" style={{ width: PAYMENT_PANEL_WIDTH }}>
-            <Heading>{translate('payment')}</Heading>
-            <PaymentFields placement={placement} />
-            {button}
-          </Card>
-        </Row>
-      ) : (
-        <>
+      {/* Both layouts have the same elements, so that rotating a tablet keeps an open sheet. */}
+      <Stack {...(isWideLayout ? ({ direction: 'row', align: 'flex-start', gap: 28 } as const) : { gap: 16 })}>
+        <Stack flex={isWideLayout ? 1 : undefined} gap={16}>
           {children}
-          <Divider />
+        </Stack>
+        <Stack gap={16} {...(isWideLayout && PAYMENT_PANEL_PROPS)}>
+          {isWideLayout ? <Heading>{translate('payment')}</Heading> : <Divider />}
           <PaymentFields placement={placement} />
-        </>
-      )}
+          {isWideLayout && button}
+        </Stack>
+      </Stack>
     </Screen>
   );
 }
