@@ -72,7 +72,14 @@ ${DEMO_ROLES.map((role) => `    ${getDemoEmail(role, 'HN')}`).join('\n')}
 }
 
 async function runProcesses({ isLan, listenHost, serverPort, appPort, apiUrl }: Addresses): Promise<void> {
-  const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
+  const expoEnvironment = {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+    BROWSER: 'none',
+    // Otherwise Metro builds each lazy chunk when a screen first needs it, long after the URL was printed.
+    EXPO_NO_METRO_LAZY: '1',
+  };
   await concurrently(
     [
       { name: 'server', command: 'tsx main.ts', cwd: import.meta.dirname, env: { HOST: listenHost, PORT: serverPort } },

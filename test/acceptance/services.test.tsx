@@ -73,6 +73,12 @@ test('books a ride to a saved address with the directions of both stops', async 
   ]);
 });
 
+test('warns that a ride is already under way before a second one is requested', async () => {
+  await openService('Rides', await server.createOrder({ type: 'ride' }));
+
+  expect(await screen.findByText(/^You already have a ride under way/)).toBeOnTheScreen();
+});
+
 test('distinguishes ride stops of the same name, and names a tapped stop after an imported place', async () => {
   const landmark = createPlace(-1, { text: 'Estadio Añil, Tegucigalpa' });
   await server.call(await server.createUser({ role: 'admin' }), 'POST /admin/places/import', {

@@ -146,6 +146,9 @@ test('shows an outstanding cancellation fee and pays it by card', async () => {
 
   await screen.findByText('Your outstanding balance is paid');
   expect((await server.call(customer, 'GET /wallet')).outstandingBalance).toBe(0);
+  await pressControl('Receipts');
+  await pressControl('Outstanding balance');
+  await screen.findByLabelText('Paid with: Visa 4242');
 });
 
 test('lists a pending top-up until it resolves, and keeps the receipt of a card payment without cashback', async () => {
@@ -165,7 +168,7 @@ test('lists a pending top-up until it resolves, and keeps the receipt of a card 
   const { number } = await server.call(customer, 'POST /merchant-payments', {
     body: { payCode, amount: 2000, paymentMethod: 'card' },
   });
-  await pressControl('Shop receipts');
+  await pressControl('Receipts');
   await pressControl(/^Baleadas La Ceiba/);
   await screen.findByText(new RegExp(number));
 });

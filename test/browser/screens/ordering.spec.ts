@@ -54,7 +54,7 @@ test('the empty states of a new customer in Jamaica @gallery', async ({ openPage
     ['/orders', 'order-history/orders-screen:empty', 'will appear here'],
     ['/wallet', 'wallet/wallet-screen:empty', 'No activity yet'],
     ['/payment-methods', 'payments/payment-methods-screen:empty', 'No saved cards'],
-    ['/receipts', 'wallet/shop-receipts-screen:empty', 'No receipts yet'],
+    ['/receipts', 'wallet/receipts-screen:empty', 'No receipts yet'],
     ['/merchants?search=zzz', 'merchants/merchant-list-screen:empty', 'Clear filters'],
     ['/shop?search=zzz', 'marketplace/marketplace-screen:empty', 'No products found'],
     ['/checkout', 'checkout/checkout-screen:empty', 'Your cart is empty'],

@@ -47,7 +47,7 @@ test('wallet, payment and profile screens are accessible', async ({ openPage, se
   await pressButton(page, /^Pay, /);
   await checkScreen(page, 'pay-at-shop/receipt-screen', 'Payment complete');
   await openPath(page, '/receipts');
-  await checkScreen(page, 'wallet/shop-receipts-screen', merchant.name);
+  await checkScreen(page, 'wallet/receipts-screen', merchant.name);
   await openPath(page, '/wallet/HNL');
   await checkScreen(page, 'wallet/other-wallet-screen', 'Top-up');
 

@@ -28,7 +28,7 @@ export { RideScreen } from '../features/rides/ride-screen.tsx';
 export { SharedOrderScreen } from '../features/shared-order/shared-order-screen.tsx';
 export { TrackingScreen } from '../features/tracking/tracking-screen.tsx';
 export { OtherWalletScreen } from '../features/wallet/other-wallet-screen.tsx';
-export { ShopReceiptsScreen } from '../features/wallet/shop-receipts-screen.tsx';
+export { ReceiptsScreen } from '../features/wallet/receipts-screen.tsx';
 export { WalletScreen } from '../features/wallet/wallet-screen.tsx';
 export { AdminNavigator } from './admin-navigator.tsx';
 export { CourierNavigator } from './courier-navigator.tsx';

@@ -117,9 +117,10 @@ export const PAYMENT_ROUTES = {
   'POST /cards/{cardId}/make-default': { summary: 'Set the default card', roles: SIGNED_IN, response: Card },
   'DELETE /cards/{cardId}': { summary: 'Remove a card', roles: SIGNED_IN, response: Empty },
   'GET /wallet/payments': {
-    summary: "List the caller's top-ups or payments at shops, newest first, without the failed ones",
+    summary:
+      "List the caller's payments of one purpose, or by default those at shops and of debts, newest first, without the failed ones",
     roles: SIGNED_IN,
-    query: Type.Object({ purpose: createEnum(['topup', 'merchant_payment']), ...PAGE_QUERY_FIELDS }),
+    query: Type.Object({ purpose: Type.Optional(createEnum(['topup', 'merchant_payment'])), ...PAGE_QUERY_FIELDS }),
     response: createPage(Payment),
   },
   'GET /payments/{paymentId}': { summary: "Get one of the caller's payments", roles: SIGNED_IN, response: Payment },

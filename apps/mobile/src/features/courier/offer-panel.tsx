@@ -29,7 +29,8 @@ function useFormatOfferSummary(): (offer: Offer) => string {
   const translate = useCourierTexts();
   return ({ pickupDistanceKm, tripDistanceKm, durationMinutes }) =>
     translate('offerSummary', {
-      distance: formatDistance(pickupDistanceKm + tripDistanceKm),
+      // The sum of the legs as they are displayed.
+      distance: formatDistance(Number(pickupDistanceKm.toFixed(1)) + Number(tripDistanceKm.toFixed(1))),
       minutes: durationMinutes,
     });
 }

@@ -4,6 +4,7 @@ import { calculateDistanceKm, calculateHeading, type Point } from '@superapp/dom
 import { useAtomValue } from 'jotai';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
+import { useActiveOrders } from '../../api/orders.ts';
 import { formatDistance, joinDetails } from '../../i18n/formatters.ts';
 import { selectedPlaceAtom } from '../../state/selected-address.ts';
 import { useCountry } from '../../state/session.ts';
@@ -44,6 +45,7 @@ export function RideScreen(): ReactNode {
   const [draft, setDraft] = useRideDraft();
   const selectedPlace = useAtomValue(selectedPlaceAtom);
   const country = useCountry();
+  const hasActiveRide = useActiveOrders('customer').data?.items.some(({ type }) => type === 'ride');
   const { vehicleClass } = draft;
   const pickup = useResolvedPlace(draft.pickup ?? selectedPlace, country.code);
   const dropoff = useResolvedPlace(draft.dropoff, country.code);
@@ -85,6 +87,7 @@ export function RideScreen(): ReactNode {
         />
       </Stack>
       {!dropoff && <SavedAddressShortcuts excludedPoint={pickup} onSelect={(place) => setStop('dropoff', place)} />}
+      {hasActiveRide && !stops && <Notice tone="highlight" message={translate('hasActiveRide')} />}
       {tripProblem ? <Notice tone="highlight" message={tripProblem.message} /> : null}
       {stops && (
         <Stack gap={6}>

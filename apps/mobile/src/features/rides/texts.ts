@@ -3,6 +3,7 @@ import { defineTexts } from '../../i18n/i18n.ts';
 export const useRideTexts = defineTexts('rides', {
   en: {
     title: 'Where to?',
+    hasActiveRide: 'You already have a ride under way. This one would bring a second car.',
     'direction.n': 'North of the pickup',
     'direction.ne': 'Northeast of the pickup',
     'direction.e': 'East of the pickup',
@@ -23,6 +24,7 @@ export const useRideTexts = defineTexts('rides', {
   },
   es: {
     title: '¿A dónde vas?',
+    hasActiveRide: 'Ya tienes un viaje en curso. Con este llegaría otro auto.',
     'direction.n': 'Al norte del origen',
     'direction.ne': 'Al noreste del origen',
     'direction.e': 'Al este del origen',

@@ -1,7 +1,7 @@
 import type { Payment } from '@superapp/domain/contract/payments.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Store from 'lucide-react-native/icons/store';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { useCountry } from '../../state/session.ts';
@@ -13,12 +13,12 @@ import { useWalletTexts } from './texts.ts';
 export function PaymentRow({ payment, onPress }: { payment: Payment; onPress?: () => void }): ReactNode {
   const translate = useWalletTexts();
   const { formatDay, formatTime } = useTimeFormatters(useCountry().code);
-  const { merchantName, amount, currency, createdAt } = payment;
+  const { merchantName, purpose, amount, currency, createdAt } = payment;
   const isPending = isPaymentUnresolved(payment);
   return (
     <ListRow
-      icon={isPending ? Hourglass : Store}
-      title={merchantName ?? translate('type.topup')}
+      icon={isPending ? Hourglass : ReceiptText}
+      title={merchantName ?? translate(purpose === 'topup' ? 'type.topup' : 'outstandingBalance')}
       subtitle={joinDetails(isPending ? translate('awaitingBank') : formatDay(createdAt), formatTime(createdAt))}
       trailing={
         <Text variant="label" isNumeric>

@@ -5,7 +5,7 @@ import { useWalletTexts } from './texts.ts';
 
 declare module '../../navigation/routes.ts' {
   interface ScreenParams {
-    ShopReceipts: undefined;
+    Receipts: undefined;
     OtherWallet: { currency: string };
   }
 }
@@ -25,8 +25,8 @@ export const WALLET_SCREENS: ScreenDefinition[] = [
     component: createDeferredComponent('OtherWalletScreen'),
   },
   {
-    name: 'ShopReceipts',
+    name: 'Receipts',
     path: 'receipts',
-    component: createDeferredComponent('ShopReceiptsScreen'),
+    component: createDeferredComponent('ReceiptsScreen'),
   },
 ];

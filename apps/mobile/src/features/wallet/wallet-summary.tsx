@@ -110,11 +110,7 @@ export function WalletSummary({ wallet, onTopUp, onPayOutstanding }: WalletSumma
         )}
       </Row>
       <PendingTopUps />
-      <ListRow
-        icon={ReceiptText}
-        title={translate('shopReceipts')}
-        onPress={() => navigation.navigate('ShopReceipts')}
-      />
+      <ListRow icon={ReceiptText} title={translate('receipts')} onPress={() => navigation.navigate('Receipts')} />
       {wallet.otherWallets.map(({ currency, balance, outstandingBalance }) => (
         <ListRow
           key={currency}

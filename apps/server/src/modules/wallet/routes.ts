@@ -42,7 +42,8 @@ export const WALLET_HANDLERS = {
   'GET /wallet/payments': ({ context, actor: { userId }, query }) =>
     fetchPageBySequence(
       selectPaymentRecords(context.db)
-        .where(({ and }) => and({ userId, purpose: query.purpose }))
+        .where('userId', '=', userId)
+        .where('purpose', 'in', query.purpose ? [query.purpose] : ['merchant_payment', 'outstanding_balance'])
         .where(IS_PAYMENT_EFFECTIVE),
       'sequence',
       query,

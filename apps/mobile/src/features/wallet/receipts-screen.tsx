@@ -7,11 +7,11 @@ import { EmptyState } from '../../ui/states.tsx';
 import { PaymentRow } from './payment-row.tsx';
 import { useWalletTexts } from './texts.ts';
 
-export function ShopReceiptsScreen({ navigation }: ScreenProps<'ShopReceipts'>): ReactNode {
+export function ReceiptsScreen({ navigation }: ScreenProps<'Receipts'>): ReactNode {
   const translate = useWalletTexts();
-  const query = usePagedQuery('GET /wallet/payments', { query: { purpose: 'merchant_payment' } }, { staleTime: 0 });
+  const query = usePagedQuery('GET /wallet/payments', {}, { staleTime: 0 });
   return (
-    <Screen title={translate('shopReceipts')} isScrollable={false}>
+    <Screen title={translate('receipts')} isScrollable={false}>
       <PagedList
         query={query}
         data={query.data}
