@@ -105,7 +105,7 @@ export function WebMap(props: WebMapProps): ReactNode {
   });
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen below the top of the navigation stack has no size.
+    // The camera cannot frame points in a container without a size.
     const isVisible = layout.width > 0 && layout.height > 0;
     if (isVisible) map?.resize();
     setSizeKey(isVisible ? `${layout.width}x${layout.height}` : null);
