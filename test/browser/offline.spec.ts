@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { expectText, pressButton } from './support/actions.ts';
+import { chooseFile } from './support/console-actions.ts';
 import { test } from './support/fixtures.ts';
 import { createAssignedOrder } from './support/orders.ts';
 
@@ -29,11 +30,10 @@ test('a courier delivers offline, reloads, and loses the first response: one del
   await expectText(page, "You're offline");
   for (const name of ["I've arrived", 'Picked up', "I've arrived", 'Delivered', 'Use a photo instead'])
     await pressButton(page, name);
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Take photo')]);
   const buffer = await sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } })
     .png()
     .toBuffer();
-  await fileChooser.setFiles({ name: 'door.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, 'Take photo', 'door.png', buffer);
   await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
   await pressButton(page, 'Confirm delivery');
   await expectText(page, 'Awaiting confirmation');

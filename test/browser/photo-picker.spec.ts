@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { expectText, pressButton } from './support/actions.ts';
+import { chooseFile } from './support/console-actions.ts';
 import { test } from './support/fixtures.ts';
 
 test('the picker refuses a file that is not an image, and downscales a photo before its upload', async ({
@@ -10,16 +11,13 @@ test('the picker refuses a file that is not an image, and downscales a photo bef
   await expectText(page, 'Baleadas La Ceiba');
   await expectText(page, 'No orders yet');
   await pressButton(page, 'Errands');
-  async function chooseFile(buffer) {
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose photo')]);
-    await fileChooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
-  }
+  const choosePhoto = (buffer) => chooseFile(page, 'Choose photo', 'photo.png', buffer);
 
-  await chooseFile(Buffer.from('not an image'));
+  await choosePhoto(Buffer.from('not an image'));
   await expectText(page, "That file isn't a photo.");
 
   const uploadRequest = page.waitForRequest('**/photos');
-  await chooseFile(
+  await choosePhoto(
     await sharp({ create: { width: 3000, height: 4000, channels: 3, background: 'green' } })
       .png()
       .toBuffer(),

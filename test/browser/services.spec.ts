@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { TEST_CARD_NUMBERS } from '@superapp/dev-server/fakes/fake-payment-gateway.ts';
 import sharp from 'sharp';
 import { expectText, fillField, pressButton } from './support/actions.ts';
+import { chooseFile } from './support/console-actions.ts';
 import { test } from './support/fixtures.ts';
 
 const CUSTOMER_EMAIL = 'customer.jm@example.com';
@@ -66,9 +67,8 @@ test('a customer completes a marketplace order, a ride, an errand and a cash req
     await searchPlace(/^Where to buy/, 'Half Way Tree');
     await fillField(page, 'What do you need?', 'Two AA batteries');
     await fillField(page, 'Maximum to spend', '1,500');
-    const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose photo')]);
     const image = sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } });
-    await fileChooser.setFiles({ name: 'batteries.png', mimeType: 'image/png', buffer: await image.png().toBuffer() });
+    await chooseFile(page, 'Choose photo', 'batteries.png', await image.png().toBuffer());
     await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
     await pressButton(page, 'Continue');
     const order = await completeOrder(/^Place order/, 'Errand completed');
