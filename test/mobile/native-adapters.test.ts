@@ -1,3 +1,6 @@
+import { calculateBounds } from '@superapp/mobile/platform/expo/map-camera.ts';
+import { createNetworkMonitor } from '@superapp/mobile/platform/expo/network-monitor.ts';
+import { createPhotoPicker } from '@superapp/mobile/platform/expo/photo-picker.ts';
 import { createSentryMonitoring } from '@superapp/mobile/platform/expo/sentry-monitoring.ts';
 import { createBackgroundLocation } from '@superapp/mobile/platform/native/background-location.ts';
 import { createNativeFileStorage } from '@superapp/mobile/platform/native/native-file-storage.ts';
@@ -109,6 +112,58 @@ describe('push', () => {
     const [[{ handleNotification }]] = library.setNotificationHandler.mock.calls;
     expect(await handleNotification(createNotification('warm'))).toMatchObject({ shouldShowBanner: false });
   });
+});
+
+describe('photo picker', () => {
+  function createPicker(assets, resize) {
+    const library = {
+      requestCameraPermissionsAsync: async () => ({ granted: false }),
+      launchImageLibraryAsync: async () => ({ canceled: assets === null, assets }),
+    };
+    const image = { saveAsync: async () => ({ uri: 'file:///small.jpg', base64: 'AQID' }) };
+    const ImageManipulator = { manipulate: () => ({ resize, renderAsync: async () => image }) };
+    return createPhotoPicker(library, { ImageManipulator, SaveFormat: { JPEG: 'jpeg' } });
+  }
+
+  test('needs the permission only for the camera, and reports a cancellation', async () => {
+    const { pickPhoto } = createPicker(null);
+    expect([await pickPhoto('camera'), await pickPhoto('library')]).toEqual(['denied', 'cancelled']);
+  });
+
+  test.each([
+    [4000, 3000, [{ width: 1280 }]],
+    [3000, 4000, [{ height: 1280 }]],
+    [1280, 720, []],
+  ])('resizes a photo of %i × %i px with %j', async (width, height, expectedSizes) => {
+    const resize = vi.fn();
+    const photo = await createPicker([{ width, height }], resize).pickPhoto('library');
+    expect(resize.mock.calls.flat()).toEqual(expectedSizes);
+    expect(photo).toEqual({ uri: 'file:///small.jpg', bytes: Uint8Array.of(1, 2, 3) });
+  });
+});
+
+test('the network counts as online while its state is unknown, and is checked again in the foreground', async () => {
+  const netInfo = { configure: vi.fn(), addEventListener: vi.fn(), refresh: vi.fn() };
+  const appState = { addEventListener: vi.fn() };
+  const listener = vi.fn();
+  createNetworkMonitor(netInfo, appState, 'https://api.example.com').subscribe(listener);
+  const [[{ reachabilityUrl, reachabilityTest }]] = netInfo.configure.mock.calls;
+  const [[emitNetworkState]] = netInfo.addEventListener.mock.calls;
+  const [[, emitAppState]] = appState.addEventListener.mock.calls;
+
+  emitNetworkState({ isConnected: null, isInternetReachable: null });
+  emitNetworkState({ isConnected: true, isInternetReachable: false });
+  emitNetworkState({ isConnected: false, isInternetReachable: null });
+  expect(listener.mock.calls.flat()).toEqual([true, false, false]);
+  for (const state of ['background', 'active']) emitAppState(state);
+  expect(netInfo.refresh).toHaveBeenCalledOnce();
+  expect(reachabilityUrl).toBe('https://api.example.com/health');
+  expect([await reachabilityTest({ status: 429 }), await reachabilityTest({ status: 503 })]).toEqual([true, false]);
+});
+
+test("a map's bounds contain every point, and span at least 0.008°", () => {
+  const points = [14, 14.2].map((lat) => ({ lat, lng: -87 }));
+  expect(calculateBounds(points)).toEqual({ south: 14, north: 14.2, west: -87.004, east: -86.996 });
 });
 
 test('file storage tolerates a missing file and turns an exception into a rejection', async () => {

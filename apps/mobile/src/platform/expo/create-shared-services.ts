@@ -2,15 +2,18 @@ import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { COUNTRY_CODES, LANGUAGES } from '@superapp/domain/countries.ts';
 import { loadAsync } from 'expo-font';
+import * as ImageManipulator from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { FONT_FAMILIES } from '../../ui/theme.ts';
 import type { AppServices } from '../services.ts';
 import { createUuid } from './create-uuid.ts';
 import { createNetworkMonitor } from './network-monitor.ts';
-import { pickPhoto } from './pick-photo.ts';
+import { createPhotoPicker } from './photo-picker.ts';
 import { upload } from './upload.ts';
 
 type PlatformServiceName =
@@ -58,7 +61,7 @@ export function createSharedServices(configuredApiUrl: string): Omit<AppServices
       setItem: (key, value) => AsyncStorage.setItem(key, value),
       removeItem: (key) => AsyncStorage.removeItem(key),
     },
-    network: createNetworkMonitor(apiUrl),
-    photoPicker: { pickPhoto },
+    network: createNetworkMonitor(NetInfo, AppState, apiUrl),
+    photoPicker: createPhotoPicker(ImagePicker, ImageManipulator),
   };
 }
