@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createSquareArea } from '../support/fixture-values.ts';
-import { pressControl, pressSheetButton, restartApp, typeText } from './support/customer-steps.ts';
+import { pressAndExpectGuard, pressControl, pressSheetButton, restartApp, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
 import { renderApp } from './support/render-app.tsx';
 
@@ -14,10 +14,11 @@ async function openConsole(...tabNames) {
   };
 }
 
-test('finds an order by phone, reassigns it, issues a new code and cancels it', async () => {
+test('finds an order by phone, reassigns it, returns it to dispatch, issues a new code and cancels it', async () => {
   const customer = await server.createCustomer({ phone: '+50499887766' });
   const { order, params } = await server.createOrder({ customer, status: 'courier_assigned' });
   const courier = await server.createCourier({ name: 'Marta Aguilar' });
+  const getOrder = () => server.call(customer, 'GET /orders/{orderId}', { params });
   await openConsole();
   await typeText('Order number or phone', '9988-7766');
   await waitFor(() => expect(screen.queryAllByRole('radio').length).toBe(0));
@@ -27,16 +28,26 @@ test('finds an order by phone, reassigns it, issues a new code and cancels it', 
   await pressControl(/Marta Aguilar/, 'radio');
   await pressSheetButton('Reassign');
   await screen.findByText('Order assigned');
-  await pressControl('Issue new code');
+  expect(await getOrder()).toMatchObject({ status: 'courier_assigned', courierId: courier.id });
+  await waitFor(() => expect(screen.queryAllByRole('radio').length).toBe(0));
+  await pressAndExpectGuard('Reassign', 'Reassign');
+  await pressSheetButton('Reassign');
+  await screen.findByRole('button', { name: /^Assign/ });
+  expect((await getOrder()).courierId).toBeNull();
+
+  await pressAndExpectGuard('Issue new code', 'Issue new code');
   await pressSheetButton('Issue new code');
   await screen.findAllByText('New code issued');
   await pressControl('Cancel order');
   await typeText('Reason', 'Road closed');
+  await pressControl('Close');
+  // The sheet reopens with the draft of its reason, so it is ready to submit.
+  await pressAndExpectGuard('Cancel order', 'Cancel order');
   await pressSheetButton('Cancel order');
   await screen.findByText('Cancelled by operations · Road closed');
 
-  const finalOrder = await server.call(customer, 'GET /orders/{orderId}', { params });
-  expect(finalOrder).toMatchObject({ status: 'cancelled', courierId: courier.id, cancellationFee: 0 });
+  const finalOrder = await getOrder();
+  expect(finalOrder).toMatchObject({ status: 'cancelled', cancellationFee: 0 });
   expect(finalOrder.deliveryCode).not.toBe(order.deliveryCode);
 });
 
@@ -64,6 +75,24 @@ test('adds staff to a merchant, suspends it and reinstates it', async () => {
   expect(screen.queryAllByLabelText('Phone or e-mail').length).toBe(0);
   await pressControl('Reinstate');
   await screen.findByText('Open');
+});
+
+test('a double press on a row neither approves an application nor reinstates a courier', async () => {
+  const applicant = await server.createUser({ name: 'Noé Bonilla' });
+  await server.call(applicant, 'POST /me/role-request', {
+    body: { role: 'courier', vehicle: { class: 'motorcycle', model: 'Honda Cargo', plate: 'BDR 7315' } },
+  });
+  const courier = await server.createCourier({ name: 'Iris Zelaya' });
+  await server.call(await server.createUser({ role: 'admin' }), 'POST /admin/couriers/{courierId}/suspend', {
+    params: { courierId: courier.id },
+    body: { reason: 'Expired licence' },
+  });
+  await openConsole('Partners');
+
+  await pressAndExpectGuard(/Noé Bonilla/, 'Approve');
+  await pressControl('Close');
+  await pressControl('Couriers', 'tab');
+  await pressAndExpectGuard(/Iris Zelaya/, 'Reinstate');
 });
 
 test('refuses a crossed outline, and keeps an unsaved zone across a restart', async () => {
@@ -104,8 +133,7 @@ test('explains a promotion limit below its uses, and ends the promotion', async 
   await typeText('Total uses', '1');
   await pressControl('Save promotion');
   await screen.findByText("The limit can't be below the uses so far: 2.");
-  fireEvent.press(screen.getByRole('button', { name: 'End promotion' }));
-  expect(screen.getByRole('button', { name: 'End now' })).toBeDisabled();
+  await pressAndExpectGuard('End promotion', 'End now');
   await pressControl('End now');
   await screen.findByText('Ended');
 });
@@ -113,7 +141,7 @@ test('explains a promotion limit below its uses, and ends the promotion', async 
 test('records a float once when its response is lost and the admin retries, then reverses it', async () => {
   const courier = await server.createCourier({ name: 'Wilmer Castro' });
   const { device, listItems } = await openConsole('Money', 'Couriers');
-  await pressControl(/Wilmer Castro/);
+  await pressAndExpectGuard(/Wilmer Castro/, /^Record float/);
   await typeText('Amount', '1,500');
   device.shouldLoseResponse = () => true;
   await pressControl(/^Record float/);
@@ -124,7 +152,7 @@ test('records a float once when its response is lost and the admin retries, then
   expect((await listItems('GET /admin/couriers'))[0]).toMatchObject({ id: courier.id, cashBalance: 150_000 });
 
   await pressControl('History', 'tab');
-  await pressControl('Reverse');
+  await pressAndExpectGuard('Reverse', 'Reverse entry');
   await typeText('Reason', 'Wrong courier');
   await pressControl('Reverse entry');
   await screen.findByText('Reversed');
@@ -136,7 +164,7 @@ test("refunds part of a QR payment at the merchant's cost", async () => {
   const body = { payCode, amount: 2000, paymentMethod: 'card' };
   const payment = await server.call(await server.createCustomer(), 'POST /merchant-payments', { body });
   const { listItems } = await openConsole('Money', 'QR payments');
-  await pressControl(`Refund payment #${payment.number}`);
+  await pressAndExpectGuard(`Refund payment #${payment.number}`, /^Refund,/);
   await typeText('Amount to refund', '5');
   await pressControl('Merchant', 'radio');
   await typeText('Reason', 'Charged twice');

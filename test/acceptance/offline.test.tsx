@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPlace } from '../support/fixture-values.ts';
 import { openJob } from './support/courier-steps.ts';
-import { pressControl, restartApp, typeText } from './support/customer-steps.ts';
+import { pressAndExpectGuard, pressControl, restartApp, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
 import { renderApp } from './support/render-app.tsx';
 
@@ -63,7 +63,8 @@ test('an offline delivery survives a restart and the loss of every first respons
 
 test('a wrong code typed offline is explained, and a photo corrects it', async () => {
   const { device, wrongCode } = await openJobOffline({ status: 'picked_up' });
-  await pressControls("I've arrived", 'Delivered');
+  await pressAndExpectGuard("I've arrived", 'Delivered');
+  await pressControl('Delivered');
   await typeText("Customer's code", wrongCode);
   await pressControl('Confirm delivery');
   await screen.findByText('Awaiting confirmation');

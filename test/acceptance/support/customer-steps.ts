@@ -25,6 +25,12 @@ export async function pressSheetButton(name) {
   fireEvent.press(getButton());
 }
 
+/** Presses the button `name`, and checks that the button `nextName`, which it reveals, ignores a second press. */
+export async function pressAndExpectGuard(name, nextName) {
+  await pressControl(name);
+  expect((await screen.findAllByRole('button', { name: nextName })).at(-1)).toBeDisabled();
+}
+
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

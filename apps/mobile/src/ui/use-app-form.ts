@@ -74,6 +74,8 @@ interface AppFormOptions<Input, Output> {
 
 export interface AppForm<Input extends FieldValues, Output> extends UseFormReturn<Input, unknown, Output> {
   submit: () => void;
+  /** True if the input differs from what the form opened with. */
+  isDirty: boolean;
   isSubmitting: boolean;
   /** A translated error that belongs to no field. */
   submitError: string | undefined;
@@ -131,12 +133,13 @@ export function useAppForm<Input extends FieldValues, Output = Input>({
     }
   }
 
-  const { isSubmitting, errors } = form.formState;
+  const { isDirty, isSubmitting, errors } = form.formState;
   return {
     ...form,
     submit: () => {
       if (!isSubmitting) void form.handleSubmit(submitValues)();
     },
+    isDirty,
     isSubmitting,
     submitError: errors.root?.message,
   };

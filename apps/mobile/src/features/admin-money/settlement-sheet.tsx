@@ -12,7 +12,6 @@ import { useWatch } from 'react-hook-form';
 import { ChipGroup } from '../../ui/chips.tsx';
 import { FormMoneyField, FormTextField } from '../../ui/form-fields.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { useIsInDoublePressWindow } from '../../ui/open-sheets.ts';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
@@ -51,7 +50,6 @@ export function SettlementSheet({
         : settleMerchant.mutateAsync({ params: { merchantId: partner.id }, body: { ...values, kind } }),
   });
   const { control } = form;
-  const isInDoublePressWindow = useIsInDoublePressWindow();
   const typedAmount = formatTypedAmount(useWatch({ control, name: 'amount' }), currency);
 
   function selectKind(selectedKind: SettlementKind): void {
@@ -67,16 +65,7 @@ export function SettlementSheet({
     <Sheet
       title={partner.name || translateAdmin('deletedUser')}
       onClose={onClose}
-      footer={
-        kinds.length > 0 && (
-          <SubmitButton
-            form={form}
-            label={translate(`submit.${kind}`)}
-            detail={typedAmount}
-            ignoresPresses={isInDoublePressWindow}
-          />
-        )
-      }
+      footer={kinds.length > 0 && <SubmitButton form={form} label={translate(`submit.${kind}`)} detail={typedAmount} />}
     >
       <FigureRow figures={figures} />
       {kinds.length > 1 && (

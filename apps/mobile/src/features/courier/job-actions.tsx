@@ -39,7 +39,7 @@ function ProofStepButton({ order, step, label }: StepButtonProps<'pickup' | 'del
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label={label} onPress={() => setIsOpen(true)} />
+      <IrreversibleButton label={label} onPress={() => setIsOpen(true)} />
       {isOpen && <ProofSheet order={order} step={step} onClose={() => setIsOpen(false)} />}
     </>
   );
@@ -51,7 +51,7 @@ function ReceiptButton({ order }: { order: Order }): ReactNode {
   const recordedAmount = order.receiptAmount === null ? undefined : formatMoney(order.receiptAmount, order.currency);
   return (
     <>
-      <Button
+      <IrreversibleButton
         variant={recordedAmount ? 'secondary' : 'primary'}
         label={translate(recordedAmount ? 'correctReceipt' : 'recordReceipt')}
         detail={recordedAmount}
@@ -62,6 +62,7 @@ function ReceiptButton({ order }: { order: Order }): ReactNode {
   );
 }
 
+/** Each step's button replaces the previous one under the finger, so each is a newly mounted `IrreversibleButton`. */
 function NextStepButton({ order }: { order: Order }): ReactNode {
   const translate = useJobTexts();
   const step = getNextJobStep(order);

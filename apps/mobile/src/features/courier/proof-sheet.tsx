@@ -12,7 +12,6 @@ import { Button } from '../../ui/button.tsx';
 import { FormCodeField } from '../../ui/code-field.tsx';
 import { ChoiceRow } from '../../ui/list-row.tsx';
 import { Notice } from '../../ui/notice.tsx';
-import { useIsInDoublePressWindow } from '../../ui/open-sheets.ts';
 import { FormPhotoField } from '../../ui/photo-field.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { SubmitButton } from '../../ui/submit-button.tsx';
@@ -52,20 +51,13 @@ export function ProofSheet({ order, step, onClose }: ProofSheetProps): ReactNode
     onSubmit: (body) => recordStep.mutateAsync(body),
   });
   const ageCheck = useController({ control: form.control, name: 'isAgeConfirmed' });
-  const isInDoublePressWindow = useIsInDoublePressWindow();
   const codeOnlyLabelKey = proofKind === 'none' ? 'confirmTripEnd' : 'confirmCode';
 
   return (
     <Sheet
       title={joinDetails(order.customerName, `#${order.number}`)}
       onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          ignoresPresses={isInDoublePressWindow && proofKind === 'none'}
-          label={translate(allowsPhotoProof ? 'confirmDelivery' : codeOnlyLabelKey)}
-        />
-      }
+      footer={<SubmitButton form={form} label={translate(allowsPhotoProof ? 'confirmDelivery' : codeOnlyLabelKey)} />}
     >
       {step === 'deliver' && <CashNotice order={order} />}
       {order.requiresAgeCheck && (
