@@ -1,7 +1,9 @@
+import { getUserStorageKey } from '@superapp/mobile/state/persistence.ts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
 import { renderApp } from './support/render-app.tsx';
+import { createTestDevice } from './support/test-device.tsx';
 
 async function openWallet(customerOptions) {
   const customer = await server.createCustomer(customerOptions);
@@ -134,14 +136,21 @@ test('manages cards, explains a refused top-up and follows a pending one to its 
   expect(await listCards()).toHaveLength(1);
 });
 
-test('shows an outstanding cancellation fee and pays it by card', async () => {
-  const { customer, params } = await server.createOrder({ paymentMethod: 'cash', status: 'courier_assigned' });
+test('names the order of an outstanding fee, and preselects the card instead of an empty wallet', async () => {
+  const { customer, order, params } = await server.createOrder({ paymentMethod: 'cash', status: 'courier_assigned' });
   await server.call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 2000 } });
-  await renderApp({ user: customer });
+  const device = createTestDevice();
+  await device.services.storage.setItem(
+    getUserStorageKey(customer.id, 'drafts'),
+    JSON.stringify({ lastPaymentMethod: 'wallet' }),
+  );
+  await renderApp({ user: customer, device });
   await pressControl('Wallet', 'tab');
 
-  await screen.findByText('You have an outstanding balance of L 20.00.');
+  await screen.findByText(`You have an outstanding balance of L 20.00 from order #${order.number}.`);
   await pressControl('Pay now');
+  await screen.findByText('Cancellation fee');
+  expect(screen.getByText(`${order.merchant.name} · #${order.number} · Today`)).toBeOnTheScreen();
   await pressControl('Pay, L 20.00');
 
   await screen.findByText('Your outstanding balance is paid');
@@ -149,6 +158,7 @@ test('shows an outstanding cancellation fee and pays it by card', async () => {
   await pressControl('Receipts');
   await pressControl('Outstanding balance');
   await screen.findByLabelText('Paid with: Visa 4242');
+  expect(screen.getByText('Payment of your outstanding balance')).toBeOnTheScreen();
 });
 
 test('lists a pending top-up until it resolves, and keeps the receipt of a card payment without cashback', async () => {

@@ -170,6 +170,9 @@ test.each([
   expect(await findFlag(params)).toBe('delivery_failed');
 
   expect(countCodes(await runConcurrently(3, sendCharge))).toEqual({ ok: 1, already_processed: 2 });
-  expect((await server.call(customer, 'GET /wallet')).outstandingBalance).toBe(expectedAmount);
+  expect(await server.call(customer, 'GET /wallet')).toMatchObject({
+    outstandingBalance: expectedAmount,
+    outstandingCharges: [{ reason: 'failed_delivery', amount: expectedAmount, orderId: params.orderId }],
+  });
   expect(await findFlag(params)).toBeUndefined();
 });

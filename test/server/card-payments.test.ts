@@ -174,5 +174,9 @@ test.each([
     cashback: 0,
     attentionReason: 'capture_failed',
   });
-  expect(await call(fixture.customer, 'GET /wallet')).toMatchObject({ balance: 0, outstandingBalance: 12_000 });
+  expect(await call(fixture.customer, 'GET /wallet')).toMatchObject({
+    balance: 0,
+    outstandingBalance: 12_000,
+    outstandingCharges: [{ reason: 'refused_charge', amount: 12_000, orderId: fixture.order.id }],
+  });
 });

@@ -142,6 +142,11 @@ describe('refunds', () => {
     await payMerchant({ payCode: (await server.createMerchant()).payCode, amount: 10_070 });
     await Promise.all([333, 7, 1659, 1].map((amount) => refundPayment(id, amount)));
     expect(await getWallet()).toMatchObject({ balance: 0, outstandingBalance: 70, cashbackEarned: 0 });
+    expect((await getWallet()).outstandingCharges[0]).toMatchObject({
+      reason: 'reversed_cashback',
+      orderId: null,
+      merchantName: merchant.name,
+    });
   });
 
   test('go to the wallet when the gateway refuses them', async () => {
@@ -175,6 +180,27 @@ describe('outstanding balance', () => {
       (await payOutstandingBalance(paymentMethod)).code,
     ]).toEqual(['ok', 'amount_out_of_range']);
     expect((await send(customer, 'POST /orders', { body })).code).toBe('ok');
+  });
+
+  test('lists its charges with their orders, and a partial payment settles the oldest first', async () => {
+    const { order, params } = await server.createOrder({
+      type: 'ride',
+      status: 'courier_assigned',
+      paymentMethod: 'cash',
+      customer,
+    });
+    await call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 4000 } });
+    const rideFee = {
+      reason: 'cancellation_fee',
+      amount: 4000,
+      orderId: order.id,
+      orderNumber: order.number,
+      orderType: 'ride',
+    };
+    expect((await getWallet()).outstandingCharges).toMatchObject([rideFee, { amount: 2000, orderType: 'delivery' }]);
+
+    await call(customer, 'POST /wallet/outstanding-payments', { body: { amount: 2500, paymentMethod: 'card' } });
+    expect((await getWallet()).outstandingCharges).toMatchObject([{ ...rideFee, amount: 3500 }]);
   });
 
   test('is collected with one cash order, outside its total', async () => {

@@ -24,7 +24,7 @@ test('wallet, payment and profile screens are accessible', async ({ openPage, se
 
   await checkScreen(page, 'wallet/wallet-screen', 'Top-up');
   await pressButton(page, 'Pay now');
-  await checkScreen(page, 'payments/outstanding-balance-sheet', 'It comes from');
+  await checkScreen(page, 'payments/outstanding-balance-sheet', 'Cancellation fee');
   await closeSheet();
   await pressButton(page, 'Top up');
   await checkScreen(page, 'payments/top-up-sheet', 'Visa 4242');

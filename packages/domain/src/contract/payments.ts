@@ -67,9 +67,21 @@ const BALANCE_FIELDS = {
   cashbackEarned: Amount,
 };
 
+const OutstandingCharge = Type.Object({
+  reason: createEnum(['cancellation_fee', 'refused_charge', 'failed_delivery', 'reversed_cashback']),
+  amount: Type.Integer({ description: 'The part that is still unpaid' }),
+  orderId: NullableId,
+  orderNumber: NullableString,
+  orderType: createNullable(createEnum(ORDER_TYPES)),
+  merchantName: NullableString,
+  createdAt: Timestamp,
+});
+export type OutstandingCharge = Static<typeof OutstandingCharge>;
+
 export const Wallet = Type.Object({
   userId: Id,
   ...BALANCE_FIELDS,
+  outstandingCharges: Type.Array(OutstandingCharge, { description: 'The parts of `outstandingBalance`, newest first' }),
   otherWallets: Type.Array(Type.Object(BALANCE_FIELDS), { description: 'Non-empty wallets in other currencies' }),
 });
 export type Wallet = Static<typeof Wallet>;

@@ -17,6 +17,7 @@ import { EmptyState, QueryPlaceholder } from '../../ui/states.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { CashbackNotice } from '../payments/cashback-notice.tsx';
 import { PaymentPendingState } from '../payments/payment-pending-state.tsx';
+import { usePaymentTexts } from '../payments/texts.ts';
 import { findPaymentError, isPaymentUnresolved, useLivePayment } from '../payments/use-live-payment.ts';
 import { usePaymentLabel } from '../payments/use-payment-label.ts';
 import { PaymentSkeleton } from './payment-skeleton.tsx';
@@ -24,6 +25,7 @@ import { usePayAtShopTexts } from './texts.ts';
 
 function Receipt({ payment }: { payment: Payment }): ReactNode {
   const translate = usePayAtShopTexts();
+  const translatePayment = usePaymentTexts();
   const paymentLabel = usePaymentLabel(payment);
   const { formatDayAndTime } = useTimeFormatters(useCountry().code);
   const formatAmount = (amount: number): string => formatMoney(amount, payment.currency);
@@ -38,7 +40,7 @@ function Receipt({ payment }: { payment: Payment }): ReactNode {
           {formatAmount(payment.amount)}
         </Text>
         <Text color="mutedText" align="center">
-          {payment.merchantName}
+          {payment.purpose === 'outstanding_balance' ? translatePayment('outstandingSubject') : payment.merchantName}
         </Text>
       </Stack>
       <CashbackNotice status="earned" amount={payment.cashback} currency={payment.currency} />

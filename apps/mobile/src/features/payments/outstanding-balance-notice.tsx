@@ -2,6 +2,7 @@ import { formatMoney } from '@superapp/domain/money.ts';
 import type { ReactNode } from 'react';
 import { useCountry } from '../../state/session.ts';
 import { Notice } from '../../ui/notice.tsx';
+import { useOutstandingCharges } from './payment-queries.ts';
 import { usePaymentTexts } from './texts.ts';
 
 interface OutstandingBalanceNoticeProps {
@@ -10,7 +11,7 @@ interface OutstandingBalanceNoticeProps {
   onPay: (amount: number) => void;
 }
 
-/** Renders nothing if `amount` is 0. */
+/** Names the order if a single one caused the whole balance. Renders nothing if `amount` is 0. */
 export function OutstandingBalanceNotice({
   amount,
   isCollectedInCash,
@@ -18,12 +19,15 @@ export function OutstandingBalanceNotice({
 }: OutstandingBalanceNoticeProps): ReactNode {
   const translate = usePaymentTexts();
   const { currency } = useCountry();
+  const orderNumbers = new Set(useOutstandingCharges().map(({ orderNumber }) => orderNumber));
   if (amount === 0) return null;
+  const [orderNumber] = orderNumbers.size === 1 ? orderNumbers : [];
   return (
     <Notice
       tone="highlight"
       message={translate(isCollectedInCash ? 'outstandingCollected' : 'outstandingDue', {
         amount: formatMoney(amount, currency),
+        ...(orderNumber && { context: 'order', orderNumber }),
       })}
       action={{ label: translate('payNow'), onPress: () => onPay(amount) }}
     />

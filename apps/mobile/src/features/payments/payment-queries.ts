@@ -1,4 +1,4 @@
-import type { Card, Wallet } from '@superapp/domain/contract/payments.ts';
+import type { Card, OutstandingCharge, Wallet } from '@superapp/domain/contract/payments.ts';
 import type { Page } from '@superapp/domain/contract/primitives.ts';
 import { HOUR_MS } from '@superapp/domain/timeouts.ts';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -10,6 +10,10 @@ export function useCards(): UseQueryResult<Page<Card>> {
 
 export function useWallet(): UseQueryResult<Wallet> {
   return useApiQuery('GET /wallet', {}, { isPersisted: true });
+}
+
+export function useOutstandingCharges(): OutstandingCharge[] {
+  return useWallet().data?.outstandingCharges ?? [];
 }
 
 /** True until the server reports that it has no payment gateway. */

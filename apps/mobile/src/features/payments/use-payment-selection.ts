@@ -20,6 +20,8 @@ interface PaymentSelectionOptions {
   attemptError?: Error | null;
   /** Preselected instead of the default card, if it is still saved. */
   preferredCard?: Pick<Card, 'brand' | 'last4'> | null;
+  /** Preselects a card if the wallet cannot cover the initial `amount`. For a form that offers no top-up. */
+  avoidsShortfall?: boolean;
 }
 
 export interface PaymentSelection<Method extends PaymentMethod = PaymentMethod> {
@@ -38,7 +40,7 @@ export interface PaymentSelection<Method extends PaymentMethod = PaymentMethod> 
 /** Preselects the method that the user chose last, and the default card. */
 export function usePaymentSelection<Method extends PaymentMethod>(
   allowedMethods: readonly Method[],
-  { amount = 0, outstandingBalance = 0, attemptError, preferredCard }: PaymentSelectionOptions = {},
+  { amount = 0, outstandingBalance = 0, attemptError, preferredCard, avoidsShortfall }: PaymentSelectionOptions = {},
 ): PaymentSelection<Method | 'card'> {
   const translate = usePaymentTexts();
   const describeError = useDescribeError();
@@ -46,7 +48,11 @@ export function usePaymentSelection<Method extends PaymentMethod>(
   const walletQuery = useWallet();
   const hasCardPayments = useHasCardPayments();
   const [lastMethod, setLastMethod] = useDraft<PaymentMethod | null>('lastPaymentMethod', null);
-  const [choice, setChoice] = useState<{ method: PaymentMethod | null; cardId?: string }>({ method: lastMethod });
+  const missingAmount = walletQuery.data ? Math.max(0, amount - walletQuery.data.balance) : 0;
+  // Decided once: a payment lowers the balance, and the retry of a lost response must keep its method.
+  const [choice, setChoice] = useState<{ method: PaymentMethod | null; cardId?: string }>({
+    method: avoidsShortfall && missingAmount > 0 ? 'card' : lastMethod,
+  });
 
   const cards = cardsQuery.data?.items ?? [];
   const availableMethods = allowedMethods.filter((method) => method !== 'card' || hasCardPayments);
@@ -58,7 +64,7 @@ export function usePaymentSelection<Method extends PaymentMethod>(
     cards.find((savedCard) => preferredCard && formatCard(savedCard) === formatCard(preferredCard)) ?? cards[0];
   const card = paymentMethod === 'card' ? (cards.find(({ id }) => id === choice.cardId) ?? preselectedCard) : undefined;
   const checksBalance = paymentMethod === 'wallet' && !hasErrorCode(attemptError, 'network_error');
-  const walletShortfall = checksBalance && walletQuery.data ? Math.max(0, amount - walletQuery.data.balance) : 0;
+  const walletShortfall = checksBalance ? missingAmount : 0;
 
   function findBlockedReason(): string | undefined {
     if (availableMethods.length === 0) return translate('cardsUnavailable');

@@ -47,7 +47,8 @@ function TransactionRow({ transaction }: { transaction: WalletTransaction }): Re
 
   function getPressHandler(): (() => void) | undefined {
     if (orderId) return () => navigation.navigate('OrderReceipt', { orderId });
-    if (purpose === 'merchant_payment' && paymentId) return () => navigation.navigate('PaymentReceipt', { paymentId });
+    if (paymentId && (purpose === 'merchant_payment' || purpose === 'outstanding_balance'))
+      return () => navigation.navigate('PaymentReceipt', { paymentId });
     return undefined;
   }
   const onPress = getPressHandler();

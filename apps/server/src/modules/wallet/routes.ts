@@ -6,13 +6,17 @@ import { createEmptyWallet, listWallets, lockWallet } from '../ledger/balances.t
 import { chargeImmediately } from '../payments/charge-immediately.ts';
 import { IS_PAYMENT_EFFECTIVE } from '../payments/payment-records.ts';
 import { buildPaymentView, selectPaymentRecords } from '../payments/payment-view.ts';
+import { listOutstandingCharges } from './outstanding-charges.ts';
 
 export const WALLET_HANDLERS = {
   async 'GET /wallet'({ context, actor }) {
     const { currency } = getActorCountry(actor);
     const wallets = await listWallets(context.db, actor.userId);
+    const localWallet =
+      wallets.find((wallet) => wallet.currency === currency) ?? createEmptyWallet(actor.userId, currency);
     return {
-      ...(wallets.find((wallet) => wallet.currency === currency) ?? createEmptyWallet(actor.userId, currency)),
+      ...localWallet,
+      outstandingCharges: await listOutstandingCharges(context.db, localWallet),
       otherWallets: wallets.filter(
         (wallet) => wallet.currency !== currency && wallet.balance + wallet.outstandingBalance > 0,
       ),
