@@ -6,6 +6,10 @@ const DOUBLE_PRESS_WINDOW_MS = 400;
 /** The last id is that of the topmost sheet. */
 const openSheetIdsAtom = atom<string[]>([]);
 
+export function useHasOpenSheet(): boolean {
+  return useAtomValue(openSheetIdsAtom).length > 0;
+}
+
 /** Registers a sheet while it is mounted. `isCovered` is true while another sheet is open above it. */
 export function useSheetRegistration(): { isCovered: boolean } {
   const sheetId = useId();

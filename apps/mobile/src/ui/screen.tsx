@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, type ViewStyle } from 'react-native';
@@ -8,10 +8,12 @@ import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton, type ButtonProps } from './button.tsx';
 import { DeferredContent } from './deferred-content.tsx';
 import { Row, Stack } from './layout.tsx';
+import { useHasOpenSheet } from './open-sheets.ts';
 import { PinnedFooter } from './pinned-footer.tsx';
 import { ScrollArea } from './scroll-area.tsx';
 import { Heading, Text } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
+import { ToastOutlet } from './toast.tsx';
 
 export function BackButton({
   variant = 'secondary',
@@ -65,6 +67,35 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+export function ScreenHeader({
+  title,
+  subtitle,
+  headerActions,
+  onBack,
+}: Pick<ScreenProps, 'title' | 'subtitle' | 'headerActions' | 'onBack'>): ReactNode {
+  const isTabScreen = useIsTabScreen();
+  const navigation = useNavigation();
+  const hasBackButton = onBack !== undefined || (!isTabScreen && navigation.canGoBack());
+  return (
+    <Row gap={12} paddingX={SCREEN_MARGIN} paddingY={12}>
+      {hasBackButton && <BackButton onPress={onBack} />}
+      <Stack flex={1}>
+        <Heading variant={hasBackButton ? 'heading' : 'title'} numberOfLines={2}>
+          {title}
+        </Heading>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Stack>
+      {headerActions}
+    </Row>
+  );
+}
+
+/** Shows the toast while the screen is focused and no sheet covers it. */
+export function ScreenToastOutlet(): ReactNode {
+  const hasOpenSheet = useHasOpenSheet();
+  return <ToastOutlet isActive={useIsFocused() && !hasOpenSheet} />;
+}
+
 /** The frame of a screen: safe areas, header, scrolling content and a pinned footer that stays above the keyboard. */
 export function Screen({
   title,
@@ -80,26 +111,14 @@ export function Screen({
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const isTabScreen = useIsTabScreen();
   const isWideLayout = useIsWideLayout();
-  const navigation = useNavigation();
   useScreenTitle(title);
 
-  const hasBackButton = onBack !== undefined || (!isTabScreen && navigation.canGoBack());
   const columnStyle: ViewStyle = { width: '100%', maxWidth: CONTENT_WIDTHS[width], alignSelf: 'center' };
   const outerPadding = isWideLayout ? 8 : 0;
   const content = <DeferredContent>{children}</DeferredContent>;
   const standardHeader = (
-    <Row gap={12} paddingX={SCREEN_MARGIN} paddingY={12}>
-      {hasBackButton && <BackButton onPress={onBack} />}
-      <Stack flex={1}>
-        <Heading variant={hasBackButton ? 'heading' : 'title'} numberOfLines={2}>
-          {title}
-        </Heading>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </Stack>
-      {headerActions}
-    </Row>
+    <ScreenHeader title={title} subtitle={subtitle} headerActions={headerActions} onBack={onBack} />
   );
 
   return (
@@ -125,6 +144,7 @@ export function Screen({
             {content}
           </Stack>
         )}
+        <ScreenToastOutlet />
         {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
       </Stack>
     </KeyboardAvoidingView>

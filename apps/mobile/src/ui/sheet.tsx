@@ -11,6 +11,7 @@ import { ScrollArea } from './scroll-area.tsx';
 import { useSheetRegistration } from './open-sheets.ts';
 import { Heading } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
+import { ToastOutlet } from './toast.tsx';
 
 interface SheetProps {
   title: string;
@@ -69,6 +70,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
           >
             {children}
           </ScrollArea>
+          <ToastOutlet isActive={!isCovered} />
           {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
         </Stack>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -1,16 +1,16 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDescribeError } from '../i18n/describe-error.ts';
 import { createRequiredContext } from '../platform/create-required-context.ts';
 import { Stack } from './layout.tsx';
 import { Text } from './text.tsx';
-import { CONTENT_WIDTHS, SCREEN_MARGIN, useIsWideLayout, useTouchTargetSize } from './theme.ts';
+import { CONTENT_WIDTHS, SCREEN_MARGIN } from './theme.ts';
 
 const TOAST_DURATION_MS = 4000;
 
 const [ToastContext, useShowToast] = createRequiredContext<(message: string) => void>('ToastContext');
 export { useShowToast };
+const ToastMessageContext = createContext<string | undefined>(undefined);
 
 /** For failures of actions that have no form to show an error in. */
 export function useShowErrorToast(): (error: unknown) => void {
@@ -20,10 +20,6 @@ export function useShowErrorToast(): (error: unknown) => void {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const { top } = useSafeAreaInsets();
-  // The toast covers the title but not the back button, because the content below it shows the action's result.
-  const backButtonWidth = useTouchTargetSize() + 8;
-  const offset = useIsWideLayout() ? 16 : 8;
   const [toast, setToast] = useState<{ message: string }>();
   const showToast = useCallback((message: string) => setToast({ message }), []);
 
@@ -36,14 +32,26 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastMessageContext value={toast?.message}>{children}</ToastMessageContext>
+    </ToastContext>
+  );
+}
+
+/**
+ * Takes no space, and floats the toast above its own position. Screens and sheets put it below their content, so that
+ * the toast is clear of the title, the footer, the tab bar and the keyboard. Only the frontmost outlet is active.
+ */
+export function ToastOutlet({ isActive }: { isActive: boolean }): ReactNode {
+  const message = use(ToastMessageContext);
+  return (
+    <Stack style={{ pointerEvents: 'none' }}>
       <Stack
         role="status"
         align="center"
         paddingX={SCREEN_MARGIN}
-        style={{ position: 'absolute', top: top + offset, left: backButtonWidth, right: 0, pointerEvents: 'none' }}
+        style={{ position: 'absolute', bottom: 12, left: 0, right: 0 }}
       >
-        {toast && (
+        {isActive && message ? (
           <Stack
             background="text"
             radius="control"
@@ -53,11 +61,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
             style={{ maxWidth: CONTENT_WIDTHS.narrow }}
           >
             <Text variant="label" color="background">
-              {toast.message}
+              {message}
             </Text>
           </Stack>
-        )}
+        ) : null}
       </Stack>
-    </ToastContext>
+    </Stack>
   );
 }

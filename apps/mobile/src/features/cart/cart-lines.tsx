@@ -4,7 +4,7 @@ import { LIMITS } from '@superapp/domain/limits.ts';
 import { formatMoney } from '@superapp/domain/money.ts';
 import { calculateSubtotal } from '@superapp/domain/pricing.ts';
 import { useSetAtom } from 'jotai';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { getLineKey, listOptionIds, replaceCartLineAtom } from '../../state/cart.ts';
 import { CatalogueImage } from '../../ui/images.tsx';
@@ -14,15 +14,20 @@ import { Stepper } from '../../ui/stepper.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADII } from '../../ui/theme.ts';
 import { formatOptions } from '../orders/format-lines.ts';
-import { ItemSheet } from './item-sheet.tsx';
 import { useCartTexts } from './texts.ts';
 import type { CheckedLine } from './use-checked-lines.ts';
+import type { EditLine } from './use-line-editor.tsx';
 
-function CartLineRow({ line, item, problem, currency }: CheckedLine & { currency: Currency }): ReactNode {
+function CartLineRow({
+  line,
+  item,
+  problem,
+  currency,
+  onEdit,
+}: CheckedLine & { currency: Currency; onEdit: () => void }): ReactNode {
   const translate = useCartTexts();
   const translateCommon = useCommonTexts();
   const replaceLine = useSetAtom(replaceCartLineAtom);
-  const [isEditing, setIsEditing] = useState(false);
   const setQuantity = (qty: number): void => replaceLine(line, { ...line, qty });
   const groupName = item && findUnsatisfiedGroup(item, listOptionIds(line))?.name;
 
@@ -32,7 +37,7 @@ function CartLineRow({ line, item, problem, currency }: CheckedLine & { currency
         <Touchable
           accessibilityHint={translate('editLine', { name: line.name })}
           disabled={!item?.inStock}
-          onPress={() => setIsEditing(true)}
+          onPress={onEdit}
           direction="row"
           gap={12}
           flex={1}
@@ -70,26 +75,29 @@ function CartLineRow({ line, item, problem, currency }: CheckedLine & { currency
         <Notice
           tone="highlight"
           message={groupName ? translate('missingChoice', { groupName }) : translate('optionsChanged')}
-          action={{ label: translate('choose'), onPress: () => setIsEditing(true) }}
-        />
-      )}
-      {isEditing && item && (
-        <ItemSheet
-          item={item}
-          initialLine={line}
-          onSubmit={(nextLine) => replaceLine(line, nextLine)}
-          onClose={() => setIsEditing(false)}
+          action={{ label: translate('choose'), onPress: onEdit }}
         />
       )}
     </Stack>
   );
 }
 
-export function CartLines({ checkedLines, currency }: { checkedLines: CheckedLine[]; currency: Currency }): ReactNode {
+interface CartLinesProps {
+  checkedLines: CheckedLine[];
+  currency: Currency;
+  onEdit: EditLine;
+}
+
+export function CartLines({ checkedLines, currency, onEdit }: CartLinesProps): ReactNode {
   return (
     <Stack gap={14}>
       {checkedLines.map((checkedLine) => (
-        <CartLineRow key={getLineKey(checkedLine.line)} {...checkedLine} currency={currency} />
+        <CartLineRow
+          key={getLineKey(checkedLine.line)}
+          {...checkedLine}
+          currency={currency}
+          onEdit={() => onEdit(checkedLine)}
+        />
       ))}
     </Stack>
   );

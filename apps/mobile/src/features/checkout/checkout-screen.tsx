@@ -15,6 +15,7 @@ import { DeliveryAddressRow } from '../addresses/address-selector.tsx';
 import { CartLines } from '../cart/cart-lines.tsx';
 import { useCartTexts } from '../cart/texts.ts';
 import { useCheckedLines } from '../cart/use-checked-lines.ts';
+import { useLineEditor } from '../cart/use-line-editor.tsx';
 import { useOrderTexts } from '../orders/texts.ts';
 import { CheckoutLayout } from './checkout-layout.tsx';
 import { useCheckoutTexts } from './texts.ts';
@@ -28,6 +29,7 @@ function CartCheckout({ cart }: { cart: Cart }): ReactNode {
   const checkedLines = useCheckedLines(cart);
   const { merchantId, note = '' } = cart;
   const items = cart.lines.map((line) => ({ itemId: line.itemId, qty: line.qty, options: listOptionIds(line) }));
+  const { editLine, sheet } = useLineEditor();
   const placement = useOrderPlacement({
     type: cart.orderType,
     request: dropoff && { merchantId, items, dropoff },
@@ -53,7 +55,8 @@ function CartCheckout({ cart }: { cart: Cart }): ReactNode {
           onPress={() => navigation.navigate('Merchant', { merchantId }, { pop: true })}
         />
       </Row>
-      <CartLines checkedLines={checkedLines} currency={cart.currency} />
+      <CartLines checkedLines={checkedLines} currency={cart.currency} onEdit={editLine} />
+      {sheet}
       <TextField
         label={translate('note')}
         placeholder={translate('notePlaceholder')}

@@ -19,7 +19,7 @@ import { MapScreen } from '../../ui/map-screen.tsx';
 import { ErrorNotice, Notice } from '../../ui/notice.tsx';
 import { PhotoField } from '../../ui/photo-field.tsx';
 import { RadioCard } from '../../ui/radio-card.tsx';
-import { BackButton, Screen } from '../../ui/screen.tsx';
+import { BackButton } from '../../ui/screen.tsx';
 import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { PlaceField } from '../addresses/place-field.tsx';
@@ -107,8 +107,15 @@ export function ErrandScreen(): ReactNode {
     </>
   );
 
-  const fields = (
-    <>
+  return (
+    <MapScreen
+      title={translate('title')}
+      map={<StopsMap stops={{ pickup, dropoff }} />}
+      isMapOptional
+      mapControls={<BackButton variant="floating" />}
+      footer={footer}
+    >
+      {isWideLayout && <Heading variant="title">{translate('title')}</Heading>}
       <KindPicker value={errandKind} onChange={selectKind} />
       <PlaceField
         label={translate('pickup', { context: errandKind })}
@@ -145,19 +152,6 @@ export function ErrandScreen(): ReactNode {
         value={photoId}
         onChange={(id) => setValue('photoId', id)}
       />
-    </>
-  );
-
-  const screenProps = { title: translate('title'), footer };
-  if (!isWideLayout) return <Screen {...screenProps}>{fields}</Screen>;
-  return (
-    <MapScreen
-      {...screenProps}
-      map={<StopsMap stops={{ pickup, dropoff }} />}
-      mapControls={<BackButton variant="floating" />}
-    >
-      <Heading variant="title">{translate('title')}</Heading>
-      {fields}
     </MapScreen>
   );
 }

@@ -112,7 +112,7 @@ export function MerchantScreen({ route }: ScreenProps<'Merchant'>): ReactNode {
           ) : (
             <MerchantSkeleton merchantId={merchantId} />
           )}
-          {isWideLayout && <CartPanel />}
+          <CartPanel />
         </Row>
       )}
     </Screen>
