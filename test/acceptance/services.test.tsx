@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { CITY_CENTER, createPlace } from '../support/fixture-values.ts';
 import { listOrders, pressControl, restartApp, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
-import { renderApp } from './support/render-app.tsx';
+import { renderApp, resizeWindow } from './support/render-app.tsx';
 
 async function openService(tileName, { customer, address = createPlace(2) } = {}) {
   customer ??= await server.createCustomer({ walletBalance: 100_000 });
@@ -79,7 +79,7 @@ test('warns that a ride is already under way before a second one is requested', 
   expect(await screen.findByText(/^You already have a ride under way/)).toBeOnTheScreen();
 });
 
-test('distinguishes ride stops of the same name, and names a tapped stop after an imported place', async () => {
+test('distinguishes ride stops named only by their city, uses imported places, and requires directions to the pickup', async () => {
   const landmark = createPlace(-1, { text: 'Estadio Añil, Tegucigalpa' });
   await server.call(await server.createUser({ role: 'admin' }), 'POST /admin/places/import', {
     query: { country: 'HN' },
@@ -92,13 +92,25 @@ test('distinguishes ride stops of the same name, and names a tapped stop after a
   fireEvent(screen.getByLabelText(/^Trip map/), 'press', offsetPoint(CITY_CENTER, 0, -1));
 
   expect(await screen.findByText(landmark.text)).toBeOnTheScreen();
+  expect(screen.getByText(/^Open the pickup and add directions/)).toBeOnTheScreen();
+  await pressControl(/^Pickup: Tegucigalpa/);
+  await pressControl('Confirm location');
+  await screen.findByText('This is required.');
+  expect(screen.getByRole('button', { name: /^Request ride, / })).toBeDisabled();
+  await typeText('Directions', 'Portón verde');
+  await pressControl('Confirm location');
+  await screen.findByText('Pickup · Portón verde');
+  expect(screen.queryByText(/^Open the pickup and add directions/)).toBeNull();
 });
 
-test('validates a purchase errand, keeps its text through a restart and holds the maximum plus the fees', async () => {
+test('validates a purchase errand, keeps its input through a rotation and a restart, and holds the maximum plus the fees', async () => {
   const { customer, device } = await openService('Errands');
   await pressControl('Buy', 'radio');
   await pressControl(/^Where to buy/);
   fireEvent(await screen.findByTestId('map'), 'centerChange', CITY_CENTER);
+  await typeText('Directions', 'Pulpería Lila');
+  resizeWindow(1000);
+  await screen.findByLabelText(/^Trip map/);
   await pressControl('Confirm location');
   await screen.findByLabelText('Estimated fee: L 60.00');
   await typeText('What do you need?', 'Dos baterías AA');
@@ -114,7 +126,13 @@ test('validates a purchase errand, keeps its text through a restart and holds th
 
   await screen.findByRole('heading', { name: 'Finding a courier' });
   expect(await listOrders(customer)).toMatchObject([
-    { errandKind: 'buy', description: 'Dos baterías AA', maxPurchase: 50_000, dropoff: { text: 'Calle Norte, km 2' } },
+    {
+      errandKind: 'buy',
+      description: 'Dos baterías AA',
+      maxPurchase: 50_000,
+      pickup: { note: 'Pulpería Lila' },
+      dropoff: { text: 'Calle Norte, km 2' },
+    },
   ]);
 });
 

@@ -53,6 +53,7 @@ test('an operator launches a city from an empty database and settles its first o
     await completeProfile(merchant, 'Rosa Martínez', 'Sell with my business');
     await fillField(merchant, 'Business name', 'Comedor Rosa');
     await pressButton(merchant, /^Business address/);
+    await fillField(merchant, 'Directions', 'Frente al parque');
     await pressButton(merchant, 'Confirm location');
     await pressButton(merchant, 'Send application');
     await completeProfile(courier, 'Carlos Mejía', 'Deliver or drive');

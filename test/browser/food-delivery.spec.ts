@@ -21,6 +21,7 @@ test('a new user orders lunch, which a merchant prepares and a courier delivers'
 
   await test.step('the customer orders with a new card', async () => {
     await pressButton(customer, /Set your address/);
+    await fillField(customer, 'Directions', 'Portón verde');
     await pressButton(customer, 'Confirm address');
     await expectText(customer, 'Baleadas La Ceiba');
     await pressButton(customer, 'Delivery');

@@ -1,5 +1,9 @@
+import type { Place } from '@superapp/domain/contract/primitives.ts';
+import { getGazetteerEntries } from '@superapp/domain/gazetteer.ts';
+import type { DemoCity } from './cities.ts';
+
 /**
- * Neighbourhood names for the fictional addresses of demo merchants and customers. The demo points do not lie in
+ * Neighbourhood names for the fictional addresses of demo merchants and customers. The merchants do not lie in
  * the neighbourhoods that they name. The first name of each city is its demo customer's.
  */
 const NEIGHBOURHOODS_BY_CITY: Record<string, string[]> = {
@@ -27,4 +31,11 @@ const NEIGHBOURHOODS_BY_CITY: Record<string, string[]> = {
 export function getDemoAddressText(cityName: string, index: number): string {
   const neighbourhoods = NEIGHBOURHOODS_BY_CITY[cityName];
   return neighbourhoods ? `${neighbourhoods[index % neighbourhoods.length]}, ${cityName}` : cityName;
+}
+
+/** In the customer's neighbourhood if the gazetteer has it, so that an offer names it; otherwise at the city's centre. */
+export function getDemoCustomerPlace({ name, country, center }: DemoCity): Place {
+  const text = getDemoAddressText(name, 0);
+  const { lat, lng } = getGazetteerEntries(country).find(({ place }) => place.text === text)?.place ?? center;
+  return { text, lat, lng };
 }

@@ -7,7 +7,7 @@ import type { Transaction } from '@superapp/server/context.ts';
 import { selectLanguage } from './catalogue-files.ts';
 import { convertUsd, MARKETS, type DemoCity } from './cities.ts';
 import { getDemoEmail } from './demo-accounts.ts';
-import { getDemoAddressText } from './neighbourhoods.ts';
+import { getDemoCustomerPlace } from './neighbourhoods.ts';
 import { getDemoUserId, isSimulatedEmail, listDemoCouriers, type DemoMerchant } from './roster.ts';
 
 const ADMIN_COUNTRY = 'HN';
@@ -68,10 +68,9 @@ async function seedCustomer(db: Database, city: DemoCity): Promise<void> {
   await db
     .insertInto('addresses')
     .values({
-      ...city.center,
+      ...getDemoCustomerPlace(city),
       userId: getDemoUserId(email),
       label: selectLanguage('Casa ~ Home', language),
-      text: getDemoAddressText(city.name, 0),
       note: selectLanguage('Portón verde, frente al parque ~ Green gate, across from the park', language),
     })
     .execute();

@@ -2,9 +2,12 @@ import { App } from '@superapp/mobile/app/app.tsx';
 // Compiles the deferred screens before any test's timeout starts.
 import '@superapp/mobile/navigation/deferred-components.ts';
 import { getUserStorageKey, SESSION_STORAGE_KEY } from '@superapp/mobile/state/persistence.ts';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { server } from './remote-server.ts';
 import { createTestDevice } from './test-device.tsx';
+
+const PHONE_WINDOW = Dimensions.get('window');
 
 /**
  * Starts the app on `device`. With `user`, a fixture that has a token, it starts signed in, optionally with a selected
@@ -17,6 +20,12 @@ export async function renderApp({ user, address, device = createTestDevice() } =
     await services.secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   }
   if (address) await services.storage.setItem(getUserStorageKey(user.id, 'selectedAddress'), JSON.stringify(address));
+  Dimensions.set({ window: PHONE_WINDOW });
   render(<App services={services} />);
   return device;
+}
+
+/** Lasts until the next `renderApp`. */
+export function resizeWindow(width) {
+  act(() => Dimensions.set({ window: { ...PHONE_WINDOW, width } }));
 }

@@ -32,7 +32,7 @@ export function PinDetails<Input extends { note: string }, Output>({
           <Text variant="heading" aria-live="polite">
             {pin.place.text}
           </Text>
-          <Text variant="caption">{translate(pin.isUnnamed ? 'noteRequired' : 'pinHint')}</Text>
+          <Text variant="caption">{translate(pin.isNoteRequired ? 'noteRequired' : 'pinHint')}</Text>
         </Stack>
       </Row>
       <FormTextField

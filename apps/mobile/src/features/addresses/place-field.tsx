@@ -25,6 +25,8 @@ interface PlaceFieldProps {
   icon?: IconComponent;
   /** The country to search. Defaults to the user's. */
   country?: CountryCode;
+  /** Accepts any place without directions. */
+  isNoteOptional?: boolean;
 }
 
 /** A control that opens a picker with a map pin, search and the user's known addresses. */
@@ -36,6 +38,7 @@ export function PlaceInput({
   placeholder,
   icon = MapPin,
   country,
+  isNoteOptional,
 }: PlaceFieldProps): ReactNode {
   const translate = useAddressTexts();
   const user = useUser();
@@ -75,6 +78,7 @@ export function PlaceInput({
             title={label}
             country={country ?? user.country ?? COUNTRY_CODES[0]}
             initialPlace={value}
+            isNoteOptional={isNoteOptional}
             onClose={() => setIsPickerOpen(false)}
             onSelect={(place) => {
               setIsPickerOpen(false);

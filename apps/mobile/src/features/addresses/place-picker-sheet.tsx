@@ -4,9 +4,9 @@ import Joi from 'joi';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { addRecentAddressAtom, convertToPlace, selectedPointAtom } from '../../state/selected-address.ts';
-import { Button } from '../../ui/button.tsx';
 import { Stack } from '../../ui/layout.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { SubmitButton } from '../../ui/submit-button.tsx';
 import { useAppForm } from '../../ui/use-app-form.ts';
 import { RecentAddresses, SavedAddressShortcuts } from './known-addresses.tsx';
 import { PinDetails } from './pin-details.tsx';
@@ -19,6 +19,7 @@ interface PlacePickerSheetProps {
   title: string;
   country: CountryCode;
   initialPlace: Place | null;
+  isNoteOptional?: boolean;
   onSelect: (place: Place) => void;
   onClose: () => void;
 }
@@ -27,13 +28,14 @@ export function PlacePickerSheet({
   title,
   country,
   initialPlace,
+  isNoteOptional,
   onSelect,
   onClose,
 }: PlacePickerSheetProps): ReactNode {
   const translate = useAddressTexts();
   const selectedPoint = useAtomValue(selectedPointAtom);
   const addRecentAddress = useSetAtom(addRecentAddressAtom);
-  const pin = useMapPin(initialPlace ?? selectedPoint ?? getCountry(country).capital, country);
+  const pin = useMapPin(initialPlace ?? selectedPoint ?? getCountry(country).capital, country, { isNoteOptional });
 
   function selectPlace(place: Place): void {
     addRecentAddress(place);
@@ -50,7 +52,7 @@ export function PlacePickerSheet({
     <Sheet
       title={title}
       onClose={onClose}
-      footer={!pin.isSearching && <Button label={translate('confirmPlace')} onPress={form.submit} />}
+      footer={!pin.isSearching && <SubmitButton form={form} label={translate('confirmPlace')} />}
     >
       <PlaceSearch pin={pin}>
         <SavedAddressShortcuts onSelect={onSelect} />

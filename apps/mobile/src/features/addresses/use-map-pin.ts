@@ -5,8 +5,8 @@ import { calculateDistanceKm, type Point } from '@superapp/domain/geo.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
 import type { StringSchema } from 'joi';
 import { useRef, useState } from 'react';
-import { formatCoordinates } from '../../i18n/formatters.ts';
 import { useServices } from '../../platform/services.ts';
+import { requiresDirections } from './requires-directions.ts';
 import { useResolvedPlace } from './use-resolved-place.ts';
 
 /** A place's note remains valid while the pin is within this distance of it. */
@@ -18,9 +18,8 @@ export interface MapPin {
   country: CountryCode;
   place: Place;
   hasMoved: boolean;
-  /** True if no gazetteer entry is near, so that `place.text` holds coordinates. */
-  isUnnamed: boolean;
-  /** Requires a note if `isUnnamed`. */
+  /** True if a courier could not find the place by `place.text`. */
+  isNoteRequired: boolean;
   noteRule: StringSchema;
   /** The note of the initial place, once the pin is beyond `NOTE_RADIUS_KM`. */
   staleNote: string | null | undefined;
@@ -38,7 +37,11 @@ export interface MapPin {
   moveToDevicePosition: () => Promise<void>;
 }
 
-export function useMapPin(initialTarget: Point | Place, country: CountryCode): MapPin {
+export function useMapPin(
+  initialTarget: Point | Place,
+  country: CountryCode,
+  { isNoteOptional }: { isNoteOptional?: boolean } = {},
+): MapPin {
   const { location } = useServices();
   const [origin] = useState<Point & Partial<Place>>(initialTarget);
   const [pin, setPin] = useState({ target: initialTarget, hasMoved: false });
@@ -75,13 +78,13 @@ export function useMapPin(initialTarget: Point | Place, country: CountryCode): M
     }
   }
 
-  const isUnnamed = place.text === formatCoordinates(place);
-  const noteRule = (isUnnamed ? createTextRule : createOptionalTextRule)(LIMITS.noteLength);
+  const isNoteRequired = !isNoteOptional && requiresDirections(place, country);
+  const noteRule = (isNoteRequired ? createTextRule : createOptionalTextRule)(LIMITS.noteLength);
   return {
     country,
     place,
     hasMoved: pin.hasMoved,
-    isUnnamed,
+    isNoteRequired,
     noteRule,
     staleNote: calculateDistanceKm(origin, place) > NOTE_RADIUS_KM ? origin.note : undefined,
     camera,

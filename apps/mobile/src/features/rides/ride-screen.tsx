@@ -16,6 +16,7 @@ import { Heading, Text } from '../../ui/text.tsx';
 import { useIsWideLayout } from '../../ui/theme.ts';
 import { SavedAddressShortcuts } from '../addresses/known-addresses.tsx';
 import { PlaceInput } from '../addresses/place-field.tsx';
+import { requiresDirections } from '../addresses/requires-directions.ts';
 import { StopsMap, type StopName } from '../addresses/stops-map.tsx';
 import { useAddressTexts } from '../addresses/texts.ts';
 import { useResolvedPlace } from '../addresses/use-resolved-place.ts';
@@ -59,7 +60,10 @@ export function RideScreen(): ReactNode {
   const setStop = (stopName: StopName, stop: Point | Place): void => setDraft({ ...draft, [stopName]: stop });
   const direction = stops ? findDistinguishingDirection(stops) : undefined;
   const requiredStopName = tripProblem?.stopName ?? (pickup ? 'dropoff' : 'pickup');
-  const incompleteReason = stops ? undefined : translate(`${requiredStopName}Required`);
+  // The drop-off needs no directions, because the passenger is on board.
+  const lacksDirections = pickup && !pickup.note && requiresDirections(pickup, country.code);
+  const pickupError = lacksDirections ? translate('directionsRequired') : undefined;
+  const incompleteReason = stops ? pickupError : translate(`${requiredStopName}Required`);
 
   return (
     <MapScreen
@@ -77,12 +81,14 @@ export function RideScreen(): ReactNode {
           placeholder={translateAddress('pickup')}
           icon={CircleDot}
           value={pickup}
+          error={pickupError}
           onChange={(place) => setStop('pickup', place)}
         />
         <PlaceInput
           label={translateAddress('dropoff')}
           placeholder={joinDetails(translateAddress('dropoff'), direction && translate(`direction.${direction}`))}
           value={dropoff}
+          isNoteOptional
           onChange={(place) => setStop('dropoff', place)}
         />
       </Stack>
