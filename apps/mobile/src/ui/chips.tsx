@@ -11,9 +11,11 @@ interface ChipProps {
   /** `radio` for one of several values, `checkbox` for an independent filter. */
   role?: 'radio' | 'checkbox';
   icon?: IconComponent;
+  /** Shown instead of `label`, in a chip that takes an equal share of its row's width. */
+  shortLabel?: string;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipProps): ReactNode {
+export function Chip({ label, isSelected, onPress, role = 'radio', icon, shortLabel }: ChipProps): ReactNode {
   const color = isSelected ? 'background' : 'text';
   const minHeight = useTouchTargetSize();
   return (
@@ -22,14 +24,22 @@ export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipP
       aria-checked={isSelected}
       aria-label={label}
       onPress={() => onPress()}
+      flex={shortLabel ? 1 : undefined}
       justify="center"
       paddingY={4}
       style={{ minHeight }}
     >
-      <Row background={isSelected ? 'text' : 'surface'} radius="pill" paddingX={14} paddingY={9} gap={6}>
+      <Row
+        background={isSelected ? 'text' : 'surface'}
+        radius="pill"
+        justify="center"
+        paddingX={shortLabel ? 0 : 14}
+        paddingY={9}
+        gap={6}
+      >
         {icon && <Icon icon={icon} size={15} color={color} />}
         <Text variant="captionStrong" color={color}>
-          {label}
+          {shortLabel ?? label}
         </Text>
       </Row>
     </Touchable>
