@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPlace } from '../support/fixture-values.ts';
-import { openCheckout, pressControl, SIZE_OPTIONS, typeText } from './support/customer-steps.ts';
+import { openCheckout, pressControl, pressSheetButton, SIZE_OPTIONS, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
-import { renderApp } from './support/render-app.tsx';
+import { renderApp, resizeWindow } from './support/render-app.tsx';
 
 async function openHome() {
   await renderApp({ user: await server.createCustomer(), address: createPlace(2) });
@@ -27,6 +27,22 @@ test("check 2: adding another merchant's item asks whether to replace the cart",
   await pressControl('Add Pupusa');
   await pressControl('Replace cart');
   await screen.findByRole('button', { name: 'View cart · 1, L 45.00' });
+});
+
+test("keeps a cart line's sheet open when a rotation removes the cart panel", async () => {
+  await server.createMerchant({ name: 'Comedor Alba', items: [{ name: 'Baleada', price: 3000 }] });
+  await openHome();
+  await pressControl('Comedor Alba');
+  await pressControl('Add Baleada');
+  resizeWindow(1000);
+  const cartLine = await screen.findByHintText('Edit Baleada');
+  await waitFor(() => expect(cartLine).toBeEnabled());
+  fireEvent.press(cartLine);
+  await pressSheetButton(/^More/);
+
+  resizeWindow(700);
+  await pressControl(/^Update item/);
+  await screen.findByRole('button', { name: 'View cart · 2, L 60.00' });
 });
 
 test('enforces option limits and stock, and carries a promotion from Home to Checkout', async () => {

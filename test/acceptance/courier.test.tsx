@@ -59,8 +59,11 @@ test('check 11: a wrong code refuses the delivery, and the right one with the ag
 });
 
 test('five wrong codes lock the start of a ride, and its cancellation is shown', async () => {
-  const { order, params, customer, wrongCode } = await openJob({ type: 'ride', status: 'courier_assigned' });
-  await pressControl("I've arrived");
+  const { order, params, customer, wrongCode } = await openJob({
+    type: 'ride',
+    status: 'courier_assigned',
+    hasArrived: true,
+  });
   await pressControl('Start trip');
   await typeText("Customer's code", wrongCode);
   for (const remainingAttempts of [4, 3, 2, 1]) {
@@ -99,10 +102,9 @@ test.each([
   ['respond', 'Hand over L 500.00'],
   ['decline', "Don't give the cash"],
 ])('a cash job shows "Wait" until the capture outcome is %s, then "%s", across restarts', async (outcome, title) => {
-  const { order, device } = await openJob({ type: 'cash', status: 'picked_up' });
+  const { order, device } = await openJob({ type: 'cash', status: 'picked_up', hasArrived: true });
   await server.runPendingJobs();
   await server.gateway.scriptOutcomes('capture', ...Array(20).fill('lose_request'));
-  await pressControl("I've arrived");
   await pressControl('Ask for the code');
   await typeText("Customer's code", order.deliveryCode);
   await pressControl('Confirm code');

@@ -20,6 +20,7 @@ test('a customer completes a marketplace order, a ride, an errand and a cash req
     const dialog = page.getByRole('dialog');
     await dialog.getByRole('searchbox').fill(placeName);
     await dialog.getByRole('button', { name: placeName }).first().click();
+    await fillField(dialog, 'Directions', 'By the main gate');
     await pressButton(dialog, 'Confirm location');
   }
 

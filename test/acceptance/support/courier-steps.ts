@@ -4,8 +4,9 @@ import { renderApp } from './render-app.tsx';
 
 const PHOTO = { bytes: Uint8Array.from(readFileSync(require.resolve('@superapp/mobile/ui/generated/receipt.png'))) };
 
-export async function openJob(orderOptions) {
+export async function openJob({ hasArrived, ...orderOptions }) {
   const { order, params, customer, courier } = await server.createOrder(orderOptions);
+  if (hasArrived) await server.call(courier, 'POST /orders/{orderId}/arrive', { params, body: {} });
   const device = await renderApp({ user: courier });
   device.nextPhoto = PHOTO;
   const getOrder = () => server.call(customer, 'GET /orders/{orderId}', { params });

@@ -28,7 +28,7 @@ export async function pressSheetButton(name) {
 /** Presses the button `name`, and checks that the button `nextName`, which it reveals, ignores a second press. */
 export async function pressAndExpectGuard(name, nextName) {
   await pressControl(name);
-  expect((await screen.findAllByRole('button', { name: nextName })).at(-1)).toBeDisabled();
+  await waitFor(() => expect(screen.getAllByRole('button', { name: nextName }).at(-1)).toBeDisabled());
 }
 
 export async function typeText(label, text) {
