@@ -23,7 +23,7 @@ function createScriptedPush({ permission = 'granted', launchData } = {}) {
   return push;
 }
 
-test('a customer reads a message live, answers offline, and sees when the answer is read', async () => {
+test('a customer reads a message live, answers offline, and sees the read mark and the courier arrive', async () => {
   const { customer, courier, params } = await server.createOrder({ status: 'picked_up' });
   const device = await renderApp({ user: customer });
   await screen.findByText('Your order is on its way');
@@ -52,6 +52,10 @@ test('a customer reads a message live, answers offline, and sees when the answer
     body: { messageId: messages[2].id },
   });
   await screen.findByLabelText(/^You: The green one.*Read/);
+
+  expect(screen.queryByText(/is here$/)).toBeNull();
+  const order = await server.call(courier, 'POST /orders/{orderId}/arrive', { params, body: {} });
+  await screen.findByText(`${order.courier.name} is here`);
 });
 
 test('a tap that launches the app opens the ride, whose emergency button dials the local number', async () => {

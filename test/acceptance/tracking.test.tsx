@@ -112,13 +112,24 @@ test('asks again, with the fee, if a courier accepts while a free cancellation i
 
   await pressControl('Yes, cancel');
 
-  await screen.findByText('A courier has already taken the job, so cancelling costs L 20.00.');
+  await screen.findByText(
+    'A courier has already taken the job, so cancelling costs L 20.00. Your card is charged only that.',
+  );
   expect(await server.gateway.listCalls(order.paymentId)).toEqual(['authorise 12000']);
   await pressControl('Cancel and pay L 20.00');
   await screen.findByText('You paid only the L 20.00 cancellation fee.');
   await waitFor(async () => expect(await server.gateway.listCalls(order.paymentId)).toContain('capture 2000'));
   await pressControl('Reorder');
   await screen.findByRole('button', { name: 'Place order, L 120.00' });
+});
+
+test('says that no fee was charged if the order is picked up while its cancellation is being confirmed', async () => {
+  const { courier, params } = await openTracking({ status: 'courier_assigned' });
+  await pressControl('Cancel order');
+  await server.call(courier, 'POST /orders/{orderId}/pickup', { params, body: {} });
+  await pressControl('Cancel and pay L 20.00');
+
+  expect(await screen.findByText("It's too late to cancel, so no fee was charged.")).toBeOnTheScreen();
 });
 
 test('shows a pending payment until the bank calls back', async () => {

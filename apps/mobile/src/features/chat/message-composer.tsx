@@ -1,5 +1,7 @@
 import type { Order } from '@superapp/domain/contract/order-schemas.ts';
 import { LIMITS } from '@superapp/domain/limits.ts';
+import { isPassengerOrder } from '@superapp/domain/order-types.ts';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { useQueuedMutation } from '../../api/queued-mutations.ts';
@@ -18,6 +20,12 @@ interface MessageComposerProps {
   order: Order;
   courierId: string;
   relation: 'customer' | 'courier';
+}
+
+/** True while the courier is at the stop where the customer's code is given. */
+function isCourierWaiting(order: Order): boolean {
+  if (!isPassengerOrder(order)) return Boolean(order.arrivedAtDropoffAt);
+  return order.status === 'courier_assigned' && Boolean(order.arrivedAtPickupAt);
 }
 
 export function MessageComposer({ order, courierId, relation }: MessageComposerProps): ReactNode {
@@ -45,6 +53,9 @@ export function MessageComposer({ order, courierId, relation }: MessageComposerP
   });
   return (
     <>
+      {relation === 'customer' && order.courier && isCourierWaiting(order) && (
+        <Notice tone="highlight" icon={MapPin} message={translate('arrived', { name: order.courier.name })} />
+      )}
       <ErrorNotice error={messageCommand.error} />
       {order.deliveryCode && draft.includes(order.deliveryCode) ? (
         <Notice tone="highlight" message={translate('codeWarning')} />

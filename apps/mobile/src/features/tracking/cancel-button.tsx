@@ -6,12 +6,13 @@ import { hasErrorCode } from '../../api/api-error.ts';
 import { useOrderCommand } from '../../api/orders.ts';
 import { Button } from '../../ui/button.tsx';
 import { useRequestConfirmation } from '../../ui/dialog.tsx';
-import { useShowErrorToast } from '../../ui/toast.tsx';
+import { useShowErrorToast, useShowToast } from '../../ui/toast.tsx';
 import { useTrackingTexts } from './texts.ts';
 
 export function CancelButton({ order }: { order: Order }): ReactNode {
   const translate = useTrackingTexts();
   const requestConfirmation = useRequestConfirmation();
+  const showToast = useShowToast();
   const showErrorToast = useShowErrorToast();
   const command = useOrderCommand('POST /orders/{orderId}/cancel', { invalidates: ['GET /wallet'] });
   const context = order.type;
@@ -19,9 +20,10 @@ export function CancelButton({ order }: { order: Order }): ReactNode {
   /** Sends the fee that the dialog showed. If the server's fee differs, the user confirms that one instead. */
   async function confirmCancellation(fee: number): Promise<void> {
     const amount = formatMoney(fee, order.currency);
+    const collection = translate(`feeCollection.${order.paymentMethod}`);
     const isConfirmed = await requestConfirmation({
       title: translate('cancelTitle'),
-      message: translate(fee > 0 ? 'cancelFee' : 'cancelFree', { amount, context }),
+      message: translate(fee > 0 ? 'cancelFee' : 'cancelFree', { amount, collection, context }),
       confirmLabel: translate(fee > 0 ? 'confirmFee' : 'confirmFree', { amount }),
       cancelLabel: translate('keep'),
       isDestructive: true,
@@ -31,6 +33,7 @@ export function CancelButton({ order }: { order: Order }): ReactNode {
       await command.mutateAsync({ params: { orderId: order.id }, body: { expectedCancellationFee: fee } });
     } catch (error) {
       if (hasErrorCode(error, 'cancellation_fee_changed')) await confirmCancellation(error.details.amount ?? 0);
+      else if (hasErrorCode(error, 'invalid_transition')) showToast(translate('tooLateToCancel'));
       else showErrorToast(error);
     }
   }
