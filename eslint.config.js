@@ -40,10 +40,14 @@ const DEVICE_LIBRARY_RESTRICTION = {
     '^(expo-(?!image$|status-bar$)|react-native-maps|maplibre-gl|@sentry/|@react-native-(async-storage|community)/)',
   message: 'Only src/platform imports device libraries. Use useServices().',
 };
-const COLOR_LITERAL_RESTRICTION = {
-  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-  message: 'Use a colour token from ui/theme.ts.',
-};
+const VIEW_SELECTOR = 'JSXElement:not([openingElement.name.name=/(Text|Heading)$/])';
+const SCREEN_SYNTAX_RESTRICTIONS = [
+  { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Use a colour token from ui/theme.ts.' },
+  {
+    selector: `${VIEW_SELECTOR} > JSXText[value=/\\S|^ +$/], ${VIEW_SELECTOR} > JSXExpressionContainer > :matches(Literal, TemplateLiteral)`,
+    message: 'React Native accepts a string, even a space, only inside Text.',
+  },
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/generated', '**/test-results']),
@@ -94,7 +98,7 @@ export default defineConfig(
         'error',
         { patterns: [...BUNDLE_RESTRICTIONS, DEVICE_LIBRARY_RESTRICTION] },
       ],
-      'no-restricted-syntax': ['error', COLOR_LITERAL_RESTRICTION],
+      'no-restricted-syntax': ['error', ...SCREEN_SYNTAX_RESTRICTIONS],
     },
   },
   { files: ['bench/peer-vendure/**'], rules: { 'import/no-unresolved': 'off' } },
@@ -103,7 +107,7 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
-        COLOR_LITERAL_RESTRICTION,
+        ...SCREEN_SYNTAX_RESTRICTIONS,
         {
           selector: 'ImportExpression',
           message: 'Another chunk enlarges the first download. Use createDeferredComponent.',

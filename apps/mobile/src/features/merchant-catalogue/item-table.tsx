@@ -82,7 +82,6 @@ function NoItems({ sectionId, search }: ItemFilter): ReactNode {
   if (search) return <EmptyState illustration="search" title={translate('noMatches', { search })} />;
   return (
     <Stack align="center">
-      {' '}
       <EmptyState
         illustration="package"
         title={translate(sectionId ? 'emptySection' : 'emptyTitle')}
