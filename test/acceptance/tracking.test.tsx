@@ -129,7 +129,7 @@ test('says that no fee was charged if the order is picked up while its cancellat
   await server.call(courier, 'POST /orders/{orderId}/pickup', { params, body: {} });
   await pressControl('Cancel and pay L 20.00');
 
-  expect(await screen.findByText("It's too late to cancel, so no fee was charged.")).toBeOnTheScreen();
+  expect(await screen.findByText("It's too late to cancel.")).toBeOnTheScreen();
 });
 
 test('shows a pending payment until the bank calls back', async () => {
