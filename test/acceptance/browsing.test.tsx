@@ -29,6 +29,20 @@ test("check 2: adding another merchant's item asks whether to replace the cart",
   await screen.findByRole('button', { name: 'View cart · 1, L 45.00' });
 });
 
+test("adding to the cart does not render Home's content", async () => {
+  await server.createMerchant({ name: 'Comedor Luz', items: [{ name: 'Baleada', price: 3000 }] });
+  await openHome();
+  const serviceLabel = await screen.findByText('Errands');
+  await pressControl('Comedor Luz');
+  await screen.findByRole('button', { name: 'Add Baleada' });
+  // Every render creates new props.
+  const initialProps = serviceLabel.props;
+
+  await pressControl('Add Baleada');
+  await screen.findByRole('button', { name: 'View cart · 1, L 30.00' });
+  expect(serviceLabel.props).toBe(initialProps);
+});
+
 test("keeps a cart line's sheet open when a rotation removes the cart panel", async () => {
   await server.createMerchant({ name: 'Comedor Alba', items: [{ name: 'Baleada', price: 3000 }] });
   await openHome();

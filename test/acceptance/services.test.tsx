@@ -67,7 +67,7 @@ test('books a ride to a saved address with the directions of both stops', async 
   await pressControl('Request ride, L 70.00');
 
   await screen.findByRole('heading', { name: 'Finding your driver' });
-  expect(screen.getByText('Pickup · Portón verde')).toBeOnTheScreen();
+  expect(await screen.findByText('Pickup · Portón verde')).toBeOnTheScreen();
   expect(await listOrders(customer)).toMatchObject([
     { pickup: { note: 'Portón verde' }, dropoff: { note: 'Torre 2' } },
   ]);

@@ -43,10 +43,16 @@ export function useQueuedMutation<Key extends QueueableRouteKey>(
   });
 }
 
-/** The user's unapplied writes, oldest first, to lay over server data. `routeKey` narrows the type of `input`. */
-export function useQueuedWrites(): QueuedWrite[] {
+const NO_WRITES: QueuedWrite[] = [];
+
+/**
+ * The user's unapplied writes, oldest first, to lay over server data. `routeKey` narrows the type of `input`. While no
+ * write passes `isRelevant`, changes of the queue do not render the caller.
+ */
+export function useQueuedWrites(isRelevant: (write: QueuedWrite) => boolean = () => true): QueuedWrite[] {
   const { store } = useConnection().writeQueue;
-  return useSyncExternalStore(store.subscribe, store.getWrites);
+  const getSnapshot = (): QueuedWrite[] => (store.getWrites().some(isRelevant) ? store.getWrites() : NO_WRITES);
+  return useSyncExternalStore(store.subscribe, getSnapshot).filter(isRelevant);
 }
 
 export function getRefusalError({ refusal }: QueuedWrite): ApiError | undefined {

@@ -31,7 +31,8 @@ const IS_WEB = Platform.OS === 'web';
  * every row, fetch every page and lose their scroll offset. A screen below a transparent one keeps its layout.
  */
 const STACK_OPTIONS = { headerShown: false, presentation: IS_WEB ? 'transparentModal' : 'card' } as const;
-const INVISIBLE_STYLE = { visibility: 'hidden' } as ViewStyle;
+/** Unlike `visibility`, this is not inherited, so the browser does not restyle the whole screen. */
+const INVISIBLE_STYLE = { contentVisibility: 'hidden' } as ViewStyle;
 
 /** On the web, an unfocused tab or screen keeps its layout, but is invisible and out of the tab order. */
 function SceneLayout({ children }: { children: ReactNode }): ReactNode {

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { CountBadge } from '../ui/badge.tsx';
 import { Icon } from '../ui/icon.tsx';
@@ -20,22 +21,22 @@ function TabBadge({ useBadgeCount }: { useBadgeCount: () => number }): ReactNode
   return <CountBadge count={useBadgeCount()} position={{ top: -7, left: 13 }} />;
 }
 
-function TabButton({
+const TabButton = memo(function TabButton({
   tab,
   isSelected,
   isInSidebar,
-  onPress,
+  onSelect,
 }: {
   tab: TabDefinition;
   isSelected: boolean;
   isInSidebar: boolean;
-  onPress: () => void;
+  onSelect: (tabName: string) => void;
 }): ReactNode {
   const { useLabel, useBadgeCount } = tab;
   const label = useLabel();
   const idleColor = isInSidebar ? 'text' : 'mutedText';
   const color = isSelected ? 'primary' : idleColor;
-  const tabProps = { role: 'tab', 'aria-selected': isSelected, onPress } as const;
+  const tabProps = { role: 'tab', 'aria-selected': isSelected, onPress: () => onSelect(tab.name) } as const;
   const icon = (
     <Stack>
       <Icon icon={tab.icon} color={color} size={isInSidebar ? 20 : 22} />
@@ -80,7 +81,7 @@ function TabButton({
       </Text>
     </Touchable>
   );
-}
+});
 
 function BrandHeader(): ReactNode {
   const translate = useCommonTexts();
@@ -104,13 +105,14 @@ export function TabBar({ tabs, sidebarHeader = <BrandHeader />, state, navigatio
   const colors = useColors();
   const isWideLayout = useIsWideLayout();
   const isSidebar = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
+  const selectTab = useLatestCallback((tabName: string) => navigation.navigate(tabName));
   const buttons = tabs.map((tab, index) => (
     <TabButton
       key={tab.name}
       tab={tab}
       isInSidebar={isSidebar}
       isSelected={state.index === index}
-      onPress={() => navigation.navigate(tab.name)}
+      onSelect={selectTab}
     />
   ));
 

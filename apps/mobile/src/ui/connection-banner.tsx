@@ -25,7 +25,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactNo
   const isDisconnected = useConnectionStatus() === 'disconnected';
   const hasGraceElapsed = useDebouncedValue(isDisconnected, DISCONNECTION_GRACE_MS);
   const isVisible = !isOnline || (isDisconnected && hasGraceElapsed);
-  const unsentWrites = useQueuedWrites().filter(({ status }) => status !== 'sending');
+  const unsentWrites = useQueuedWrites(({ status }) => status !== 'sending');
   const coversTop = isVisible || unsentWrites.length > 0;
   const childInsets = useMemo(() => (coversTop ? { ...insets, top: 0 } : insets), [insets, coversTop]);
 

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme.ts';
 
@@ -13,11 +13,11 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text', isFilled }: IconProps): ReactNode {
   const colorValue = useColors()[color];
   return (
     <View aria-hidden>
       <Glyph size={size} color={colorValue} fill={isFilled ? colorValue : 'none'} />
     </View>
   );
-}
+});

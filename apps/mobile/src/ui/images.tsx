@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../platform/services.ts';
 import { useSessionToken } from '../state/session.ts';
@@ -11,13 +11,19 @@ import { RADII, useColors } from './theme.ts';
 export type IllustrationName = keyof typeof ILLUSTRATIONS;
 
 /** Decorative: hidden from screen readers. */
-export function Illustration({ name, size }: { name: IllustrationName; size: number }): ReactNode {
+export const Illustration = memo(function Illustration({
+  name,
+  size,
+}: {
+  name: IllustrationName;
+  size: number;
+}): ReactNode {
   return (
     <Stack aria-hidden>
       <Image source={ILLUSTRATIONS[name]} alt="" style={{ width: size, height: size }} />
     </Stack>
   );
-}
+});
 
 interface CatalogueImageProps {
   /** An `imageUrl` from the API. */

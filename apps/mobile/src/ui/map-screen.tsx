@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DeferredContent } from './deferred-content.tsx';
 import { Row, Stack } from './layout.tsx';
 import { PinnedFooter } from './pinned-footer.tsx';
 import { ScrollArea } from './scroll-area.tsx';
@@ -52,7 +53,7 @@ export function MapScreen({ title, map, isMapOptional, mapControls, footer, chil
     >
       {hasMap && (
         <Stack flex={1}>
-          {map}
+          <DeferredContent>{map}</DeferredContent>
           <Row
             justify="space-between"
             gap={8}
@@ -75,7 +76,7 @@ export function MapScreen({ title, map, isMapOptional, mapControls, footer, chil
       >
         {!hasMap && <ScreenHeader title={title} />}
         <ScrollArea contentContainerStyle={{ gap: 14, padding: SCREEN_MARGIN, paddingTop: hasMap ? 20 : 4 }}>
-          {children}
+          {isMapOptional ? <DeferredContent>{children}</DeferredContent> : children}
         </ScrollArea>
         <ScreenToastOutlet />
         {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}

@@ -30,7 +30,7 @@ export function AccountDetails(): ReactNode {
   const hasSmsSignIn = useHasSmsSignIn();
   const updateProfile = useUpdateProfile(useShowErrorToast());
   const updateLanguage = useQueuedProfileUpdate('language', useShowErrorToast());
-  const nameWrite = useQueuedWrites().find(({ group }) => group === 'profile.name');
+  const [nameWrite] = useQueuedWrites(({ group }) => group === 'profile.name');
   const [openSheet, setOpenSheet] = useState<'name' | 'phone' | 'country'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 

@@ -14,7 +14,7 @@ type StepRouteKey<Step extends CourierStep> = `POST /orders/{orderId}/${Step}`;
 
 /** The job's unapplied steps and photos. */
 export function useJobWrites(orderId: string): QueuedWrite[] {
-  return useQueuedWrites().filter(({ group }) => group === orderId);
+  return useQueuedWrites(({ group }) => group === orderId);
 }
 
 /** Records a step with its time. It is queued unless the courier must not act before the server has confirmed it. */

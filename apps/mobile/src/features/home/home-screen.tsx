@@ -2,7 +2,7 @@ import { formatMoney } from '@superapp/domain/money.ts';
 import { useAtomValue } from 'jotai';
 import Search from 'lucide-react-native/icons/search';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useActiveOrders } from '../../api/orders.ts';
 import { showTab, useAppNavigation } from '../../navigation/routes.ts';
 import { cartAtom } from '../../state/cart.ts';
@@ -88,6 +88,22 @@ function OrderStrip(): ReactNode {
   );
 }
 
+const HomeContent = memo(function HomeContent(): ReactNode {
+  const isWideLayout = useIsWideLayout();
+  return (
+    <>
+      {!isWideLayout && <SearchButton />}
+      <RoleRequestNotice />
+      <AddressPrompt />
+      <ServiceAreaNotice />
+      <OrderStrip />
+      <ServiceTiles />
+      <PromotionCarousel />
+      <NearbyMerchants />
+    </>
+  );
+});
+
 export function HomeScreen(): ReactNode {
   const translate = useHomeTexts();
   const isWideLayout = useIsWideLayout();
@@ -101,14 +117,7 @@ export function HomeScreen(): ReactNode {
   );
   return (
     <Screen title={translate('title')} header={header} width="wide" footer={cart && <CartButton cart={cart} />}>
-      {!isWideLayout && <SearchButton />}
-      <RoleRequestNotice />
-      <AddressPrompt />
-      <ServiceAreaNotice />
-      <OrderStrip />
-      <ServiceTiles />
-      <PromotionCarousel />
-      <NearbyMerchants />
+      <HomeContent />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export interface ItemFilter {
 
 export function useOwnSections(): QueryState<OwnSection[]> {
   const { data, error, isPaused, refetch } = useApiQuery('GET /merchant/sections', {}, { isPersisted: true });
-  const writes = useQueuedWrites();
+  const writes = useQueuedWrites(({ routeKey }) => routeKey.includes('/merchant/sections'));
   return { data: data && writes.reduce(applySectionWrite, data.items), error, isPaused, refetch };
 }
 

@@ -18,7 +18,7 @@ export function useOwnMerchant(): QueryState<OwnMerchant> {
     {},
     { refetchInterval: MINUTE_MS, isPersisted: true },
   );
-  const writes = useQueuedWrites();
+  const writes = useQueuedWrites(({ routeKey }) => routeKey === 'PATCH /merchant');
   return { data: data && writes.reduce(applySettingsWrite, data), error, isPaused, refetch };
 }
 
