@@ -3,6 +3,7 @@ import { getCountry, type CountryCode } from '@superapp/domain/countries.ts';
 import Joi from 'joi';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { addRecentAddressAtom, convertToPlace, selectedPointAtom } from '../../state/selected-address.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
@@ -14,6 +15,9 @@ import { LocateButton, PinMap } from './pin-map.tsx';
 import { PlaceSearch } from './place-search.tsx';
 import { useAddressTexts } from './texts.ts';
 import { useMapPin } from './use-map-pin.ts';
+
+/** Leaves room for the directions and their error on a small phone. */
+const MAP_HEIGHT_FRACTION = 0.27;
 
 interface PlacePickerSheetProps {
   title: string;
@@ -34,6 +38,7 @@ export function PlacePickerSheet({
 }: PlacePickerSheetProps): ReactNode {
   const translate = useAddressTexts();
   const selectedPoint = useAtomValue(selectedPointAtom);
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const addRecentAddress = useSetAtom(addRecentAddressAtom);
   const pin = useMapPin(initialPlace ?? selectedPoint ?? getCountry(country).capital, country, { isNoteOptional });
 
@@ -56,7 +61,7 @@ export function PlacePickerSheet({
     >
       <PlaceSearch pin={pin}>
         <SavedAddressShortcuts onSelect={onSelect} />
-        <Stack radius="card" background="mapLand" style={{ height: 240, overflow: 'hidden' }}>
+        <Stack radius="card" background="mapLand" style={{ height: mapHeight, overflow: 'hidden' }}>
           <PinMap pin={pin} />
           <Stack style={{ position: 'absolute', top: 8, left: 8 }}>
             <LocateButton pin={pin} />

@@ -9,7 +9,6 @@ import { useCommonTexts } from '../../i18n/common-texts.ts';
 import { joinDetails } from '../../i18n/formatters.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes.ts';
 import { Button, IconButton } from '../../ui/button.tsx';
-import { DeferredContent } from '../../ui/deferred-content.tsx';
 import { Divider, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { MapScreen } from '../../ui/map-screen.tsx';
@@ -127,13 +126,11 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
       )}
       {isOrderActive(order) && <NotificationNotice />}
       <OrderSummaryRow order={order} />
-      <DeferredContent>
-        <OrderLines order={order} />
-        <Divider />
-        <OrderStops order={order} />
-        <Divider />
-        <OrderTimeline order={order} />
-      </DeferredContent>
+      <OrderLines order={order} />
+      <Divider />
+      <OrderStops order={order} />
+      <Divider />
+      <OrderTimeline order={order} />
     </MapScreen>
   );
 }
