@@ -20,6 +20,16 @@ async function pressCardButton(name) {
   await pressControl(name);
 }
 
+test('says that an order cancelled after it was ready is still paid', async () => {
+  const { merchant, customer, params, order } = await server.createOrder({ status: 'accepted' });
+  await server.call(merchant.staff, 'POST /orders/{orderId}/mark-ready', { params });
+  await renderApp({ user: merchant.staff });
+  await screen.findByText(`#${order.number}`);
+
+  await server.call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 0 } });
+  expect(await screen.findByText(/was cancelled\. Don't hand it over\. You are still paid/)).toBeOnTheScreen();
+});
+
 test('shows a dropped socket, and alerts for the order placed and reports the one cancelled meanwhile', async () => {
   const { merchant, customer, params, order: cancelledOrder } = await server.createOrder({ status: 'accepted' });
   const device = await renderApp({ user: merchant.staff });

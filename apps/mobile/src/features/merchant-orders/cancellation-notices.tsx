@@ -34,7 +34,7 @@ function RemovedOrderNotice({ orderId, onDismiss }: { orderId: string; onDismiss
   return (
     <Notice
       tone="danger"
-      message={translate(textKey, { number: order.number })}
+      message={translate(textKey, { number: order.number, ...(order.readyAt && { context: 'ready' }) })}
       action={{ label: translate('dismiss'), onPress: onDismiss }}
     />
   );

@@ -57,6 +57,8 @@ export const useMerchantOrderTexts = defineTexts('merchantOrders', {
     reasonBusy: "We're too busy",
     reasonClosing: "We're about to close",
     cancelledNotice: "Order #{{number}} was cancelled. Don't prepare it.",
+    cancelledNotice_ready:
+      "Order #{{number}} was cancelled. Don't hand it over. You are still paid, because it was ready.",
     timedOutNotice: "Order #{{number}} was rejected because it wasn't answered in time.",
     dismiss: 'Got it',
     pastOrders: 'Past orders',
@@ -125,6 +127,8 @@ export const useMerchantOrderTexts = defineTexts('merchantOrders', {
     reasonBusy: 'Tenemos demasiados pedidos',
     reasonClosing: 'Estamos por cerrar',
     cancelledNotice: 'El pedido #{{number}} fue cancelado. No lo prepares.',
+    cancelledNotice_ready:
+      'El pedido #{{number}} fue cancelado. No lo entregues. Igual te lo pagamos, porque ya estaba listo.',
     timedOutNotice: 'El pedido #{{number}} se rechazó porque no se respondió a tiempo.',
     dismiss: 'Entendido',
     pastOrders: 'Historial',
