@@ -14,6 +14,16 @@ async function openConsole(...tabNames) {
   };
 }
 
+test("shows a cancelled cash order's fee, not its total, as the uncollected amount", async () => {
+  const { order } = await server.createDebt();
+  await openConsole();
+  await typeText('Order number or phone', order.number);
+  await pressControl(new RegExp(`#${order.number}`));
+
+  await screen.findByText('Cancellation fee · Cash');
+  expect(screen.root).toHaveTextContent(/Couldn't be collectedL\s20\.00/);
+});
+
 test('finds an order by phone, reassigns it, returns it to dispatch, issues a new code and cancels it', async () => {
   const customer = await server.createCustomer({ phone: '+50499887766' });
   const { order, params } = await server.createOrder({ customer, status: 'courier_assigned' });

@@ -1,6 +1,6 @@
 import { getUserStorageKey } from '@superapp/mobile/state/persistence.ts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressControl, typeText } from './support/customer-steps.ts';
+import { openCheckout, pressControl, typeText } from './support/customer-steps.ts';
 import { server } from './support/remote-server.ts';
 import { renderApp } from './support/render-app.tsx';
 import { createTestDevice } from './support/test-device.tsx';
@@ -137,8 +137,7 @@ test('manages cards, explains a refused top-up and follows a pending one to its 
 });
 
 test('names the order of an outstanding fee, and preselects the card instead of an empty wallet', async () => {
-  const { customer, order, params } = await server.createOrder({ paymentMethod: 'cash', status: 'courier_assigned' });
-  await server.call(customer, 'POST /orders/{orderId}/cancel', { params, body: { expectedCancellationFee: 2000 } });
+  const { customer, order } = await server.createDebt();
   const device = createTestDevice();
   await device.services.storage.setItem(
     getUserStorageKey(customer.id, 'drafts'),
@@ -159,6 +158,26 @@ test('names the order of an outstanding fee, and preselects the card instead of 
   await pressControl('Outstanding balance');
   await screen.findByLabelText('Paid with: Visa 4242');
   expect(screen.getByText('Payment of your outstanding balance')).toBeOnTheScreen();
+});
+
+test('does not invite paying a balance that a cash order collects, and lists it on the receipt', async () => {
+  const { customer, merchant } = await server.createDebt();
+  const { order } = await server.createOrder({ customer, type: 'ride', paymentMethod: 'cash' });
+  await openCheckout({ customer, merchant });
+  await pressControl('Pay now');
+  await screen.findByText(new RegExp(`^Order #${order.number} will still collect L 20.00`));
+  await pressControl('Close');
+  await pressControl('Back');
+
+  await pressControl('Wallet', 'tab');
+  await screen.findByText(`You will pay your outstanding balance of L 20.00 in cash with order #${order.number}.`);
+  expect(screen.queryByRole('button', { name: 'Pay now' })).toBeNull();
+
+  await pressControl('Orders', 'tab');
+  await pressControl(/Finding your driver/);
+  await pressControl(/^Ride ·/);
+  await screen.findByLabelText('Earlier outstanding balance: L 20.00');
+  expect(screen.getByLabelText(`Total in cash: L ${order.total / 100 + 20}.00`)).toBeOnTheScreen();
 });
 
 test('lists a pending top-up until it resolves, and keeps the receipt of a card payment without cashback', async () => {

@@ -95,12 +95,23 @@ export function createOrderFixtures({ context, call, createCustomer, createMerch
     return { order: await call(customer, 'GET /orders/{orderId}', { params }), params, customer, merchant, courier };
   }
 
+  /** Cancels a cash order after its assignment, so that its customer owes the fee. */
+  async function createDebt(fields = {}) {
+    const fixture = await createOrder({ ...fields, paymentMethod: 'cash', status: 'courier_assigned' });
+    await call(fixture.customer, 'POST /orders/{orderId}/cancel', {
+      params: fixture.params,
+      body: { expectedCancellationFee: fixture.order.deliveryFee },
+    });
+    return fixture;
+  }
+
   return {
     buildQuoteRequest,
     buildOrderRequest,
     uploadPhoto,
     createOffer,
     createOrder,
+    createDebt,
     listOrderEvents: (orderId) =>
       context.db.selectFrom('orderEvents').selectAll().where('orderId', '=', orderId).orderBy('version').execute(),
     runDispatch: () => dispatchOrders(context),

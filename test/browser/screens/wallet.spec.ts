@@ -9,16 +9,7 @@ test('wallet, payment and profile screens are accessible', async ({ openPage, se
   await server.call(customer, 'POST /cards', {
     body: { number: TEST_CARD_NUMBERS.declines, expiry: '12/39', cvc: '123' },
   });
-  const { order, params } = await server.createOrder({
-    customer,
-    merchant,
-    status: 'courier_assigned',
-    paymentMethod: 'cash',
-  });
-  await server.call(customer, 'POST /orders/{orderId}/cancel', {
-    params,
-    body: { expectedCancellationFee: order.deliveryFee },
-  });
+  await server.createDebt({ customer, merchant });
   const page = await openPage(customer, { path: '/wallet' });
   const closeSheet = () => pressButton(page, 'Close');
 
@@ -65,4 +56,15 @@ test('wallet, payment and profile screens are accessible', async ({ openPage, se
   await checkScreen(page, 'account/credits-screen', 'GeoNames');
   await openPath(page, '/profile/delete');
   await checkScreen(page, 'account/delete-account-screen', 'Returns to your cards');
+});
+
+test('a balance that a cash order collects', { tag: '@gallery' }, async ({ openPage, server }) => {
+  const { customer, order: cancelledOrder } = await server.createDebt();
+  const { order } = await server.createOrder({ customer, paymentMethod: 'cash' });
+  const page = await openPage(customer, { path: '/wallet' });
+  await checkScreen(page, 'wallet/wallet-screen:collection', /^You will pay your outstanding balance/);
+  await page.goto(`/orders/${order.id}/receipt`);
+  await checkScreen(page, 'order-history/order-receipt-screen:collection', 'Total in cash');
+  const adminPage = await openPage('admin@example.com', { path: `/orders/${cancelledOrder.id}` });
+  await checkScreen(adminPage, 'admin-live/order-screen:collection', 'Cancellation fee · Cash');
 });

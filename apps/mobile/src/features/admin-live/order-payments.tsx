@@ -37,16 +37,18 @@ function PaymentRows({ detail: { order, refunds }, payment }: { detail: OrderDet
   const [isRefunding, setIsRefunding] = useState(false);
   const { card, currency, capturedAmount } = payment;
   const isTip = payment.purpose === 'tip';
+  const cancellationFee = isTip ? 0 : order.cancellationFee;
   return (
     <>
       <AmountRow
         title={joinDetails(
           isTip && translate('tip'),
+          cancellationFee > 0 && translate('cancellationFee'),
           translateCommon(`paymentMethod.${payment.paymentMethod}`),
           card?.last4,
         )}
         detail={translate(`payment.${payment.status}`)}
-        amount={formatMoney(capturedAmount || payment.amount, currency)}
+        amount={formatMoney(capturedAmount || cancellationFee || payment.amount, currency)}
       />
       {refunds
         .filter(({ paymentId }) => paymentId === payment.id)

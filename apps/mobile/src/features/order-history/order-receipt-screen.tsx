@@ -14,6 +14,7 @@ import { OrderAmounts, OrderAmountsSkeleton } from '../orders/order-amounts.tsx'
 import { OrderLines } from '../orders/order-lines.tsx';
 import { RemovedLines } from '../orders/removed-lines.tsx';
 import { useCustomerOrder } from '../orders/use-customer-order.ts';
+import { getCollectedBalance } from '../payments/balance-collection.ts';
 import { usePaymentLabel } from '../payments/use-payment-label.ts';
 import { CancellationSummary } from '../tracking/cancellation-summary.tsx';
 import { CourierRow } from '../tracking/courier-row.tsx';
@@ -31,6 +32,7 @@ function OrderReceipt({ order }: { order: Order }): ReactNode {
   const paymentLabel = usePaymentLabel(order);
   const { rating, currency } = order;
   const isCancelled = order.cancelReason !== null;
+  const collectedBalance = getCollectedBalance(order);
   return (
     <Screen
       title={translate('receipt')}
@@ -53,6 +55,16 @@ function OrderReceipt({ order }: { order: Order }): ReactNode {
                 value={formatMoney(order.cancellationFee, currency)}
                 isEmphasized
               />
+            )}
+            {!isCancelled && collectedBalance > 0 && (
+              <>
+                <ValueRow label={translate('collectedBalance')} value={formatMoney(collectedBalance, currency)} />
+                <ValueRow
+                  label={translate('cashTotal')}
+                  value={formatMoney(order.total + collectedBalance, currency)}
+                  isEmphasized
+                />
+              </>
             )}
             <Divider />
             <ValueRow label={translate('paymentMethod')} value={paymentLabel} />

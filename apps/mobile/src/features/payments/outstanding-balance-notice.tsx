@@ -2,12 +2,16 @@ import { formatMoney } from '@superapp/domain/money.ts';
 import type { ReactNode } from 'react';
 import { useCountry } from '../../state/session.ts';
 import { Notice } from '../../ui/notice.tsx';
+import { useBalanceCollection } from './balance-collection.ts';
 import { useOutstandingCharges } from './payment-queries.ts';
 import { usePaymentTexts } from './texts.ts';
 
 interface OutstandingBalanceNoticeProps {
   amount: number;
+  /** The order being placed will collect the balance. */
   isCollectedInCash?: boolean;
+  /** Offers no payment while an active order collects the whole balance. */
+  isPaymentOptional?: boolean;
   onPay: (amount: number) => void;
 }
 
@@ -15,12 +19,20 @@ interface OutstandingBalanceNoticeProps {
 export function OutstandingBalanceNotice({
   amount,
   isCollectedInCash,
+  isPaymentOptional,
   onPay,
 }: OutstandingBalanceNoticeProps): ReactNode {
   const translate = usePaymentTexts();
   const { currency } = useCountry();
   const orderNumbers = new Set(useOutstandingCharges().map(({ orderNumber }) => orderNumber));
+  const collection = useBalanceCollection();
   if (amount === 0) return null;
+  if (isPaymentOptional && collection && collection.amount >= amount)
+    return (
+      <Notice
+        message={translate('outstandingInCollection', { ...collection, amount: formatMoney(amount, currency) })}
+      />
+    );
   const [orderNumber] = orderNumbers.size === 1 ? orderNumbers : [];
   return (
     <Notice

@@ -8,8 +8,10 @@ import { joinDetails, useTimeFormatters } from '../../i18n/formatters.ts';
 import { useCountry } from '../../state/session.ts';
 import { Stack } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
+import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useShowToast } from '../../ui/toast.tsx';
+import { useBalanceCollection } from './balance-collection.ts';
 import { useOutstandingCharges } from './payment-queries.ts';
 import { PaymentSheet } from './payment-sheet.tsx';
 import { usePaymentTexts } from './texts.ts';
@@ -45,6 +47,7 @@ export function OutstandingBalanceSheet({ amount, onClose }: { amount: number; o
   const showToast = useShowToast();
   const { currency } = useCountry();
   const charges = useOutstandingCharges();
+  const collection = useBalanceCollection();
   const payBalance = useIdempotentMutation('POST /wallet/outstanding-payments');
   const selection = usePaymentSelection(ELECTRONIC_PAYMENT_METHODS, {
     amount,
@@ -72,7 +75,17 @@ export function OutstandingBalanceSheet({ amount, onClose }: { amount: number; o
           <ChargeRow key={index} charge={charge} />
         ))}
       </Stack>
-      <Text color="mutedText">{translate('outstandingMessage')}</Text>
+      {collection ? (
+        <Notice
+          tone="highlight"
+          message={translate('outstandingPaidTwice', {
+            ...collection,
+            amount: formatMoney(collection.amount, currency),
+          })}
+        />
+      ) : (
+        <Text color="mutedText">{translate('outstandingMessage')}</Text>
+      )}
     </PaymentSheet>
   );
 }

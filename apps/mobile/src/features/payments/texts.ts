@@ -47,6 +47,9 @@ export const usePaymentTexts = defineTexts('payments', {
     outstandingCollected: 'Your outstanding balance of {{amount}} is collected in cash with this order.',
     outstandingCollected_order:
       'The {{amount}} that you owe from order #{{orderNumber}} is collected in cash with this order.',
+    outstandingInCollection: 'You will pay your outstanding balance of {{amount}} in cash with order #{{orderNumber}}.',
+    outstandingPaidTwice:
+      'Order #{{orderNumber}} will still collect {{amount}} of this in cash. Whatever you pay twice goes to your wallet.',
     outstandingBlocked: 'Pay your outstanding balance first.',
     outstandingPaid: 'Your outstanding balance is paid',
     outstandingSubject: 'Payment of your outstanding balance',
@@ -102,6 +105,9 @@ export const usePaymentTexts = defineTexts('payments', {
     outstandingCollected: 'Tu saldo pendiente de {{amount}} se cobra en efectivo con este pedido.',
     outstandingCollected_order:
       'Los {{amount}} que debes del pedido #{{orderNumber}} se cobran en efectivo con este pedido.',
+    outstandingInCollection: 'Pagarás tu saldo pendiente de {{amount}} en efectivo con el pedido #{{orderNumber}}.',
+    outstandingPaidTwice:
+      'Con el pedido #{{orderNumber}} igual se te cobrarán {{amount}} de este saldo en efectivo. Lo que pagues dos veces irá a tu billetera.',
     outstandingBlocked: 'Primero paga tu saldo pendiente.',
     outstandingPaid: 'Pagaste tu saldo pendiente',
     outstandingSubject: 'Pago de tu saldo pendiente',

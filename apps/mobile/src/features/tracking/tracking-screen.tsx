@@ -23,6 +23,7 @@ import { isRatingAllowed } from '../orders/rating-rules.ts';
 import { RemovedLines } from '../orders/removed-lines.tsx';
 import { useOrderTexts } from '../orders/texts.ts';
 import { useCustomerOrder } from '../orders/use-customer-order.ts';
+import { getCollectedBalance } from '../payments/balance-collection.ts';
 import { usePaymentLabel } from '../payments/use-payment-label.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { CancellationSummary } from './cancellation-summary.tsx';
@@ -88,7 +89,7 @@ function NextActionButton({ order }: { order: Order }): ReactNode {
 /** Only the map, the headline and the delay warning subscribe to the courier's position. */
 function OrderTracking({ order }: { order: Order }): ReactNode {
   const translate = useTrackingTexts();
-  const cashDue = isOrderActive(order) ? (order.cashToCollect ?? 0) : 0;
+  const collectedBalance = getCollectedBalance(order);
   useRatingRedirect(order);
   return (
     <MapScreen
@@ -117,11 +118,11 @@ function OrderTracking({ order }: { order: Order }): ReactNode {
         <ShareButton order={order} />
       </CourierRow>
       <DeliveryCode order={order} />
-      {cashDue > order.total && (
+      {isOrderActive(order) && collectedBalance > 0 && (
         <Notice
           tone="highlight"
           icon={Banknote}
-          message={translate('cashDue', { amount: formatMoney(cashDue, order.currency) })}
+          message={translate('cashDue', { amount: formatMoney(order.total + collectedBalance, order.currency) })}
         />
       )}
       {isOrderActive(order) && <NotificationNotice />}
