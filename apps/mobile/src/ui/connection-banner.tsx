@@ -7,6 +7,7 @@ import { useQueuedWrites } from '../api/queued-mutations.ts';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { displayedRoleAtom } from '../state/session.ts';
 import { Icon } from './icon.tsx';
+import { KeyboardOffsetProvider } from './keyboard-avoiding-frame.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { SCREEN_MARGIN } from './theme.ts';
@@ -47,7 +48,9 @@ export function ConnectionBanner({ children }: { children: ReactNode }): ReactNo
         </Row>
       )}
       {unsentWrites.length > 0 && <UnsentChangesBar writes={unsentWrites} topInset={isVisible ? 0 : insets.top} />}
-      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={childInsets}>
+        <KeyboardOffsetProvider>{children}</KeyboardOffsetProvider>
+      </SafeAreaInsetsContext>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DeferredContent } from './deferred-content.tsx';
+import { KeyboardAvoidingFrame } from './keyboard-avoiding-frame.tsx';
 import { Row, Stack } from './layout.tsx';
 import { PinnedFooter } from './pinned-footer.tsx';
 import { ScrollArea } from './scroll-area.tsx';
@@ -42,9 +43,8 @@ export function MapScreen({ title, map, isMapOptional, mapControls, footer, chil
   const phonePanelStyle = hasMap ? BOTTOM_PANEL_STYLE : { ...FULL_PANEL_STYLE, paddingTop: top };
 
   return (
-    <KeyboardAvoidingView
+    <KeyboardAvoidingFrame
       role="main"
-      behavior="padding"
       style={{
         flex: 1,
         flexDirection: isWideLayout ? 'row' : 'column',
@@ -81,6 +81,6 @@ export function MapScreen({ title, map, isMapOptional, mapControls, footer, chil
         <ScreenToastOutlet />
         {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
       </Stack>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { use, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, type ViewStyle } from 'react-native';
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { BackHandler, Platform, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '../i18n/common-texts.ts';
 import { IconButton, type ButtonProps } from './button.tsx';
 import { DeferredContent } from './deferred-content.tsx';
+import { KeyboardAvoidingFrame } from './keyboard-avoiding-frame.tsx';
 import { Row, Stack } from './layout.tsx';
 import { useHasOpenSheet } from './open-sheets.ts';
 import { PinnedFooter } from './pinned-footer.tsx';
@@ -15,12 +16,29 @@ import { Heading, Text } from './text.tsx';
 import { CONTENT_WIDTHS, SCREEN_MARGIN, useColors, useIsWideLayout } from './theme.ts';
 import { ToastOutlet } from './toast.tsx';
 
+/** While the screen is focused, `onBack` replaces the default action of Android's Back button and gesture. */
+function useSystemBack(onBack: (() => void) | undefined): void {
+  const navigation = useNavigation();
+  const isEnabled = onBack !== undefined && Platform.OS !== 'web';
+  const handleBackPress = useEffectEvent(() => {
+    if (!navigation.isFocused()) return false;
+    onBack?.();
+    return true;
+  });
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
+
 export function BackButton({
   variant = 'secondary',
   onPress,
 }: Partial<Pick<ButtonProps, 'variant' | 'onPress'>>): ReactNode {
   const translate = useCommonTexts();
   const navigation = useNavigation();
+  useSystemBack(onPress);
   return (
     <IconButton
       icon={ArrowLeft}
@@ -122,7 +140,7 @@ export function Screen({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.background }}>
+    <KeyboardAvoidingFrame style={{ flex: 1, backgroundColor: colors.background }}>
       <Stack
         role="main"
         flex={1}
@@ -147,6 +165,6 @@ export function Screen({
         <ScreenToastOutlet />
         {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
       </Stack>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }
