@@ -5,11 +5,12 @@ import type { i18n as I18n } from 'i18next';
 import { createStore, Provider as StoreProvider, useAtomValue, useStore } from 'jotai';
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, View } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppState } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ConnectionContext } from '../api/connection.ts';
 import { useQueuedWrites } from '../api/queued-mutations.ts';
 import { createI18n, useLanguage } from '../i18n/i18n.ts';
+import { LaunchUrlProvider } from '../navigation/launch-url.tsx';
 import { RootNavigator } from '../navigation/root-navigator.tsx';
 import { ServicesContext, useServices, type AppServices } from '../platform/services.ts';
 import type { Store } from '../state/persistence.ts';
@@ -24,6 +25,8 @@ import { ToastProvider } from '../ui/toast.tsx';
 import { useSessionScope } from './use-session-scope.ts';
 
 const ZERO_METRICS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+/** In landscape, the camera cutout and Android's navigation bar are at the sides. Screens handle the other edges. */
+const SIDE_EDGES = ['left', 'right'] as const;
 
 /** Provides the user with their queued profile edits applied, and follows their language. */
 function UserProvider({ storedUser, children }: { storedUser: User | null; children: ReactNode }): ReactNode {
@@ -93,12 +96,14 @@ export function App({ services, store: providedStore, i18n: providedI18n }: AppP
       <StoreProvider store={store}>
         <PresentationProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics ?? ZERO_METRICS}>
-            <View style={{ flex: 1, backgroundColor: colors.background }}>
+            <SafeAreaView edges={SIDE_EDGES} style={{ flex: 1, backgroundColor: colors.background }}>
               <StatusBar style="auto" />
               <ScreenBoundary>
-                <SessionRoot />
+                <LaunchUrlProvider>
+                  <SessionRoot />
+                </LaunchUrlProvider>
               </ScreenBoundary>
-            </View>
+            </SafeAreaView>
           </SafeAreaProvider>
         </PresentationProvider>
       </StoreProvider>

@@ -9,6 +9,7 @@ import { joinDetails } from '../i18n/formatters.ts';
 import { useServices } from '../platform/services.ts';
 import { ScreenBoundary } from '../ui/screen-boundary.tsx';
 import { useColors, useIsDarkTheme, useIsWideLayout } from '../ui/theme.ts';
+import { useLaunchUrlState } from './launch-url.tsx';
 import { RequestedScreenOpener } from './requested-screen-opener.ts';
 import type { ScreenDefinition, StackParamList, TabDefinition } from './routes.ts';
 import { TabBar } from './tab-bar.tsx';
@@ -78,6 +79,7 @@ export function RoleNavigator({ tabs, screens: roleScreens, sidebarHeader, child
   const isDark = useIsDarkTheme();
 
   const [isReady, setIsReady] = useState(false);
+  const [isLaunchUrlHandled, setIsLaunchUrlHandled] = useLaunchUrlState();
   // A share link opens for every role, and without a session.
   const screens = useMemo(() => [...roleScreens, SHARED_ORDER_SCREEN], [roleScreens]);
   const theme = useMemo(
@@ -87,20 +89,27 @@ export function RoleNavigator({ tabs, screens: roleScreens, sidebarHeader, child
   const linking = useMemo(
     (): LinkingOptions<StackParamList> => ({
       prefixes: linkPrefixes,
+      getInitialURL: isLaunchUrlHandled ? () => null : undefined,
       config: {
         path: basePath || undefined,
         initialRouteName: tabs ? 'Tabs' : screens[0]?.name,
         screens: { ...(tabs && { Tabs: { screens: mapNamesToPaths(tabs) } }), ...mapNamesToPaths(screens) },
       },
     }),
-    [basePath, linkPrefixes, tabs, screens],
+    [basePath, linkPrefixes, isLaunchUrlHandled, tabs, screens],
   );
+
+  function handleReady(): void {
+    setIsReady(true);
+    // Sign-in and onboarding have no tabs, and leave the URL to the navigator that follows them.
+    if (tabs) setIsLaunchUrlHandled(true);
+  }
 
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
-      onReady={() => setIsReady(true)}
+      onReady={handleReady}
       documentTitle={{
         formatter: (options) => joinDetails(options?.title as string | undefined, translate('appName')),
       }}

@@ -39,6 +39,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // The default on iOS is portrait only, whatever the app's orientation.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       // react-native-web removes a covered modal's role but leaves its content in the accessibility tree.
       aria-hidden={Platform.OS === 'web' && isCovered}
