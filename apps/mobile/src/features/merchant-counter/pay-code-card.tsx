@@ -1,5 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 import { decodeBase64 } from '../../platform/decode-base64.ts';
@@ -12,7 +13,9 @@ import { useShowErrorToast } from '../../ui/toast.tsx';
 import { useCounterTexts } from './texts.ts';
 
 const QR_CODE_SIZE = 256;
-const SAVED_IMAGE_SIZE = { width: 1024, height: 1024 };
+/** On iOS the length is in points, and react-native-svg enlarges the canvas without scaling the drawing. */
+const SAVED_IMAGE_LENGTH = Platform.OS === 'ios' ? QR_CODE_SIZE : 1024;
+const SAVED_IMAGE_SIZE = { width: SAVED_IMAGE_LENGTH, height: SAVED_IMAGE_LENGTH };
 /** At least four modules wide, as the QR standard requires. */
 const QUIET_ZONE_WIDTH = 24;
 
