@@ -48,7 +48,15 @@ export function UploadProgress({ progress }: { progress: number }): ReactNode {
   const percent = Math.floor(progress * 100);
   const label = progress < 1 ? translate('uploading', { percent }) : translate('processing');
   return (
-    <Stack role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} gap={8}>
+    <Stack
+      role="progressbar"
+      accessible
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      gap={8}
+    >
       <Stack background="border" radius="pill">
         <Stack background="primary" radius="pill" style={{ width: `${percent}%`, height: 8 }} />
       </Stack>

@@ -67,7 +67,7 @@ export function Skeleton({ width, height }: { width?: DimensionValue; height: nu
 /** Announces its skeletons as one loading indicator. */
 export function SkeletonGroup(props: BoxProps & { children: ReactNode }): ReactNode {
   const translate = useCommonTexts();
-  return <Stack role="progressbar" aria-label={translate('loading')} {...props} />;
+  return <Stack role="progressbar" accessible aria-label={translate('loading')} {...props} />;
 }
 
 export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }): ReactNode {

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TEXT_VARIANTS, useColors, type ColorName, type TextVariant } from './theme.ts';
 
 export interface TextProps extends NativeTextProps {
@@ -12,11 +12,24 @@ export interface TextProps extends NativeTextProps {
   isNumeric?: boolean;
 }
 
+/** iOS has no live regions, so an alert's text is announced when it appears or changes. */
+function AnnouncedText(props: NativeTextProps): ReactNode {
+  const { children } = props;
+  useEffect(() => {
+    if (typeof children === 'string') AccessibilityInfo.announceForAccessibilityWithOptions(children, { queue: true });
+  }, [children]);
+  return <NativeText {...props} />;
+}
+
 export function Text({ variant = 'body', color, align, flex, isNumeric, style, ...props }: TextProps): ReactNode {
   const colors = useColors();
+  const TextComponent = Platform.OS === 'ios' && props.role === 'alert' ? AnnouncedText : NativeText;
+  const liveRegion = Platform.OS === 'web' ? undefined : props['aria-live'];
   return (
-    <NativeText
+    <TextComponent
       {...props}
+      // React Native converts `aria-live` on View and Pressable, but not on Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color ?? (variant === 'caption' ? 'mutedText' : 'text')], textAlign: align },
