@@ -29,7 +29,7 @@ function ErrandCheckout({ errand, onPlaced }: { errand: Errand; onPlaced: () => 
   return (
     <CheckoutLayout subtitle={translateCommon('orderType.errand')} placement={placement}>
       <Row justify="space-between">
-        <Heading>{translateCommon(`errandKind.${errandKind}`)}</Heading>
+        <Heading flex={1}>{translateCommon(`errandKind.${errandKind}`)}</Heading>
         <Button
           variant="tinted"
           size="small"

@@ -40,7 +40,7 @@ export function NearbyMerchants(): ReactNode {
   return (
     <Stack>
       <Row justify="space-between" style={{ marginTop: -8, marginRight: -14 }}>
-        <Heading>{translate('nearby')}</Heading>
+        <Heading flex={1}>{translate('nearby')}</Heading>
         <Button
           variant="link"
           size="small"
