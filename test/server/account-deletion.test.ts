@@ -1,6 +1,6 @@
 import { DAY_MS } from '@superapp/domain/timeouts.ts';
 import { expect, test } from 'vitest';
-import { createPlace } from '../support/fixture-values.ts';
+import { CITY_CENTER, createPlace } from '../support/fixture-values.ts';
 import { searchAllTables } from '../support/search-database.ts';
 import { setUpServer } from '../support/set-up-server.ts';
 import { openSocket } from '../support/test-socket.ts';
@@ -23,6 +23,10 @@ test('leaves no personal data in any table, and keeps the amounts', async () => 
     customer,
     dropoff,
     note: 'Tocar tres veces',
+  });
+  // The straight-line estimator stores no route. A road route ends at the drop-off.
+  await server.updateRow('orders', deliveredFixture.order.id, {
+    route: [CITY_CENTER, { lat: dropoff.lat, lng: dropoff.lng }],
   });
   await call(customer, 'POST /orders/{orderId}/rating', {
     ...deliveredFixture,

@@ -84,6 +84,15 @@ test('cash that the current job needs cannot be remitted', async () => {
   expect(body).toMatchObject({ code: 'settlement_exceeds_balance', details: { field: 'amount', amount: 20_000 } });
 });
 
+test('a courier who remits cash after an offer cannot accept a job that needs it', async () => {
+  const courier = await server.createCourier({ cashBalance: 50_000 });
+  const { order, params } = await server.createOrder({ type: 'cash', cashAmount: 50_000 });
+  await server.createOffer(order.id, courier.id);
+  await settleCourier(courier, { kind: 'cash_remittance', amount: 1 });
+  const { code } = await server.send(courier, 'POST /courier/offers/{orderId}/accept', { params });
+  expect(code).toBe('offer_unavailable');
+});
+
 test('exports have major units, local times and no formulas', async () => {
   const merchant = await server.createMerchant({ name: '=Pupusas' });
   await deliverCashOrder({ merchant });

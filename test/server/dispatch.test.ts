@@ -115,6 +115,14 @@ test('offers nothing to offline, stale, suspended, out-of-zone or busy couriers,
   expect(await listRecipientIds()).toEqual([staleCourier.id]);
 });
 
+test('offers a pickup near the zone boundary to a courier inside the zone, not to a nearer one outside', async () => {
+  // The zone ends 50 km from its center.
+  const couriers = [await createCourierAt(50.2), await createCourierAt(48.5)];
+  await server.createOrder({ type: 'errand', pickup: createPlace(49.8), dropoff: createPlace(48) });
+  await runDispatch();
+  expect(await countOffers(...couriers)).toEqual([0, 1]);
+});
+
 test.each([
   ['standard', [0, 1, 0]],
   ['luxury', [0, 0, 1]],

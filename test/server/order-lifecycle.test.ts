@@ -72,6 +72,15 @@ test('shows each party only its own fields', async () => {
   ).toBeNull();
 });
 
+test('hides the road route, which ends at the drop-off, from the merchant', async () => {
+  const fixture = await server.createOrder();
+  const { lat, lng } = fixture.order.dropoff;
+  const route = [CITY_CENTER, { lat, lng }];
+  await server.updateRow('orders', fixture.order.id, { route });
+  expect((await getOrder(fixture)).route).toEqual(route);
+  expect((await getOrder(fixture, fixture.merchant.staff)).route).toBeNull();
+});
+
 test('treats a courier or staff member as the customer of their own order', async () => {
   const merchant = await server.createMerchant({ cashbackBps: 500 });
   const fixture = await server.createOrder({ customer: merchant.staff, paymentMethod: 'cash' });
@@ -107,6 +116,13 @@ describe('timeouts', () => {
     expect(await getOrder(fixture)).toMatchObject(expectedFields);
   }
   const NO_COURIER = { status: 'cancelled', cancelReason: 'no_courier' };
+
+  test('cancels an order whose payment is still pending after 10 minutes', async () => {
+    gateway.scriptOutcomes('authorise', 'lose_response');
+    const fixture = await server.createOrder();
+    await expectTimeout(fixture, 10, { status: 'cancelled', cancelReason: 'payment_timeout' });
+    expect(await listGatewayCalls(fixture)).toContain('voidAuthorisation');
+  });
 
   test('rejects an unanswered order after 5 minutes', async () => {
     const fixture = await server.createOrder();
@@ -194,7 +210,9 @@ describe('cancellation', () => {
   test('is refused after pickup, as is a country change', async () => {
     const fixture = await server.createOrder({ status: 'picked_up' });
     expect((await cancelOrder(fixture, 0)).code).toBe('invalid_transition');
-    expect((await send(fixture.customer, 'PATCH /me', { body: { country: 'GT' } })).code).toBe('active_order_exists');
+    for (const user of [fixture.customer, fixture.courier]) {
+      expect((await send(user, 'PATCH /me', { body: { country: 'GT' } })).code).toBe('active_order_exists');
+    }
   });
 });
 
@@ -298,10 +316,11 @@ describe('proof', () => {
     const fixture = await server.createOrder({ status: 'picked_up' });
     const reportUnreachable = () => sendCourierStep(fixture, 'fail', { reason: 'unreachable' });
     await server.advanceTime(20 * MINUTE_MS);
-    await sendCourierStep(fixture, 'arrive');
-    await server.advanceTime(9 * MINUTE_MS);
     expect((await reportUnreachable()).code).toBe('wait_not_elapsed');
-    await server.advanceTime(MINUTE_MS);
+    await sendCourierStep(fixture, 'arrive');
+    await server.advanceTime(10 * MINUTE_MS - 1);
+    expect((await reportUnreachable()).code).toBe('wait_not_elapsed');
+    await server.advanceTime(1);
     expect((await reportUnreachable()).body).toMatchObject({ status: 'cancelled', cancelReason: 'unreachable' });
   });
 });

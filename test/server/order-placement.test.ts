@@ -143,6 +143,19 @@ describe('idempotency', () => {
     expect((await placeOrder({ ...request, note: 'otra' }, 'key')).code).toBe('idempotency_key_reused');
   });
 
+  test('refuses a key that is reused with the same body for another order', async () => {
+    const request = await buildRequest();
+    const responses = await runConcurrently(2, () => placeOrder(request));
+    const cancelOrder = ({ body: order }) =>
+      send(customer, 'POST /orders/{orderId}/cancel', {
+        params: { orderId: order.id },
+        body: { expectedCancellationFee: 0 },
+        idempotencyKey: 'key',
+      });
+    expect((await cancelOrder(responses[0])).body.status).toBe('cancelled');
+    expect((await cancelOrder(responses[1])).code).toBe('idempotency_key_reused');
+  });
+
   test('scopes keys to the user and leaves the key of a refused request unused', async () => {
     expect((await placeOrder({ ...(await buildRequest()), expectedTotal: 1 }, 'key')).code).toBe('total_changed');
     expect((await placeOrder(await buildRequest(), 'key')).code).toBe('ok');
@@ -265,6 +278,14 @@ describe('cash requests', () => {
     expect((await placeOrder(await buildRequest({ type: 'cash', paymentMethod }))).code).toBe(
       'payment_method_not_allowed',
     );
+  });
+
+  test('counts a delivered request toward the daily limit', async () => {
+    await server.createOrder({ type: 'cash', cashAmount: 200_000, status: 'delivered', customer });
+    expect((await requestQuote({ type: 'cash', cashAmount: 110_000 })).body).toMatchObject({
+      code: 'daily_cash_limit_exceeded',
+      details: { amount: 100_000 },
+    });
   });
 
   test('keeps concurrent requests within the daily limit, which resets at local midnight', async () => {

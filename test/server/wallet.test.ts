@@ -149,6 +149,19 @@ describe('refunds', () => {
     });
   });
 
+  test('take spent cashback from the amount that returns to the wallet', async () => {
+    const { id } = (await payMerchant()).body;
+    await payMerchant({ payCode: (await server.createMerchant()).payCode, amount: 8100 });
+    await refundPayment(id, 500);
+    expect(await getWallet()).toMatchObject({ balance: 475, outstandingBalance: 0 });
+  });
+
+  test("move no money for another merchant's payment", async () => {
+    const { id } = (await payMerchant({ payCode: (await server.createMerchant()).payCode })).body;
+    expect((await refundPayment(id, 500)).code).toBe('not_found');
+    expect((await getWallet()).balance).toBe(8000);
+  });
+
   test('go to the wallet when the gateway refuses them', async () => {
     await server.runPendingJobs();
     await refundPayment((await payMerchant({ paymentMethod: 'card' })).body.id, 2000);
