@@ -98,6 +98,9 @@ test('distinguishes ride stops named only by their city, uses imported places, a
   await screen.findByText('This is required.');
   expect(screen.getByRole('button', { name: /^Request ride, / })).toBeDisabled();
   await typeText('Directions', 'Portón verde');
+  // Directions survive closing the picker.
+  await pressControl('Close');
+  await pressControl(/^Pickup: Tegucigalpa/);
   await pressControl('Confirm location');
   await screen.findByText('Pickup · Portón verde');
   expect(screen.queryByText(/^Open the pickup and add directions/)).toBeNull();
