@@ -80,6 +80,12 @@ test('rounds a distance fee to the zone step', () => {
   ]);
 });
 
+test('floors 20% of a subtotal of 9999 to 1999, for a total of 9500 with a fee of 1500', () => {
+  const charges = { subtotal: 9999, deliveryFee: 1500, serviceFee: 0 };
+  const discount = calculateDiscount({ kind: 'percent', value: 2000, maxDiscount: null }, 'delivery', charges);
+  expect([discount, calculateTotal(charges, discount)]).toEqual([1999, 9500]);
+});
+
 test('keeps the discount within subtotal and delivery fee, so the service fee is always paid', () => {
   const terms = fc.record({
     kind: fc.constantFrom('percent', 'fixed', 'free_delivery'),

@@ -65,6 +65,31 @@ test("a merchant's negative balance is collected, and a merchant gets no float",
   expect(await getMerchantBalance(merchant)).toBe(0);
 });
 
+test('a refund and its cashback reversal are based on the captured amount, not on the hold', async () => {
+  const merchant = await server.createMerchant({ cashbackBps: 500, items: [{}, { name: 'Flan' }] });
+  const items = merchant.items.map(({ id }) => ({ itemId: id, qty: 1 }));
+  const { order, params, customer, courier } = await server.createOrder({
+    status: 'courier_assigned',
+    paymentMethod: 'wallet',
+    merchant,
+    items,
+  });
+  await server.call(merchant.staff, 'POST /orders/{orderId}/remove-line', {
+    params,
+    body: { lineIndex: 1, expectedLineCount: 2 },
+  });
+  await server.call(courier, 'POST /orders/{orderId}/pickup', { params });
+  await server.call(courier, 'POST /orders/{orderId}/deliver', { params, body: { deliveryCode: order.deliveryCode } });
+  const sendRefund = (amount) =>
+    send('POST /admin/orders/{orderId}/refunds', {
+      params,
+      body: { paymentId: order.paymentId, amount, bearer: 'platform', reason: 'Frío' },
+    });
+  expect((await sendRefund(12_001)).code).toBe('refund_exceeds_payment');
+  await sendRefund(12_000);
+  expect(await server.call(customer, 'GET /wallet')).toMatchObject({ balance: 100_000, cashbackEarned: 0 });
+});
+
 test("a courier's float, collected cash and earnings settle to zero", async () => {
   const { courier } = await deliverCashOrder();
   const listBalances = () => listItems('GET /admin/couriers', { search: courier.email });
@@ -75,6 +100,51 @@ test("a courier's float, collected cash and earnings settle to zero", async () =
   await settleCourier(courier, { kind: 'payout', amount: 1600 });
   expect(await listBalances()).toMatchObject([{ balance: 0, cashBalance: 0 }]);
   expect(await listItems('GET /admin/couriers', { search: courier.email, isUnsettled: true })).toEqual([]);
+});
+
+test("a courier's earnings cannot be paid out in another currency", async () => {
+  const { courier } = await deliverCashOrder({ type: 'errand' });
+  await server.db.updateTable('courierStates').set({ country: 'GT' }).where('courierId', '=', courier.id).execute();
+  expect((await settleCourier(courier, { kind: 'payout', amount: 1 })).body).toMatchObject({
+    code: 'settlement_exceeds_balance',
+    details: { currency: 'GTQ', amount: 0 },
+  });
+});
+
+test("a merchant's cashback rate is at most 20%", async () => {
+  const params = { merchantId: (await server.createMerchant()).id };
+  const setCashbackRate = (cashbackBps) =>
+    send('PUT /admin/merchants/{merchantId}/terms', {
+      params,
+      body: { commissionBps: 1500, cashbackBps, deliveryRadiusKm: 10 },
+    });
+  expect([(await setCashbackRate(2000)).code, (await setCashbackRate(2001)).code]).toEqual(['ok', 'invalid_input']);
+});
+
+test.each([
+  ['orderTypes.0', { orderTypes: ['cash'] }],
+  ['title.en', { title: { es: 'Gratis', en: ' ' } }],
+])('a promotion with an invalid %s is refused', async (field, fields) => {
+  const body = {
+    country: 'HN',
+    code: 'GRATIS',
+    title: { es: 'Gratis', en: 'Free' },
+    kind: 'percent',
+    value: 10_000,
+    minSubtotal: 0,
+    maxDiscount: null,
+    orderTypes: ['delivery'],
+    startsOn: '2027-01-08',
+    endsOn: '2027-01-31',
+    maxUsesPerUser: 1,
+    maxTotalUses: null,
+    isListed: true,
+    ...fields,
+  };
+  expect((await send('POST /admin/promotions', { body })).body).toMatchObject({
+    code: 'invalid_input',
+    details: { field },
+  });
 });
 
 test('cash that the current job needs cannot be remitted', async () => {

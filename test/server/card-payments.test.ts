@@ -68,6 +68,17 @@ test("refuses another user's card", async () => {
   ).toBe('card_not_found');
 });
 
+test('charges the chosen card, or the default card if none is chosen', async () => {
+  const customer = await server.createCustomer();
+  const { id: cardId } = await call(customer, 'POST /cards', {
+    body: { number: '5555555555554444', expiry: '12/30', cvc: '123' },
+  });
+  await call(customer, 'POST /cards/{cardId}/make-default', { params: { cardId } });
+  const body = await server.buildOrderRequest(customer, { type: 'ride' });
+  expect((await call(customer, 'POST /orders', { body })).card.last4).toBe('4242');
+  expect((await call(customer, 'POST /orders', { body: { ...body, cardId: undefined } })).card.last4).toBe('4444');
+});
+
 test('holds an order as payment_pending when the response is lost, until the status query places it', async () => {
   const fixture = await createPendingOrder();
   gateway.scriptOutcomes('getPaymentStatus', 'reject');
@@ -134,6 +145,16 @@ test('voids an approval that follows a recorded decline', async () => {
   await server.sendCallback(paymentId);
   await server.runPendingJobs();
   expect(gateway.holdsByPaymentId.get(paymentId).state).toBe('voided');
+});
+
+test('voids a request that may still be in transit, and retries a void with an unknown result', async () => {
+  const { paymentId } = (await createPendingOrder('lose_request')).order;
+  await server.runPendingJobs(['reconcile_payment']);
+  gateway.scriptOutcomes('voidAuthorisation', 'lose_request');
+  for (const expectedCount of [1, 2, 2]) {
+    await server.runPendingJobs(['void_orphaned_hold']);
+    expect(gateway.listCalls(paymentId).filter((entry) => entry === 'voidAuthorisation')).toHaveLength(expectedCount);
+  }
 });
 
 test('rejects a wrongly signed or stale callback', async () => {

@@ -73,6 +73,13 @@ test('a fixed discount larger than the remainder leaves a total of zero and rele
   expect(await deliverOrder()).toMatchObject({ paymentStatus: 'voided', cashback: 0 });
 });
 
+test('the maximum discount that applied at placement still applies', async () => {
+  const promotion = await server.createPromotion({ maxDiscount: 700 });
+  const { removeLine } = await createThreeLineOrder({ status: 'placed', promoCode: promotion.code });
+  await server.updateRow('promotions', promotion.id, { maxDiscount: 100 });
+  expect((await removeLine(1, 3)).body).toMatchObject({ discount: 700, total: 12_299 });
+});
+
 test('a retry or a stale screen never removes another line', async () => {
   const { removeLine, customer, params } = await createThreeLineOrder({ status: 'placed' });
   expect(countCodes(await runConcurrently(3, () => removeLine(0, 3, 'retried')))).toEqual({ ok: 3 });

@@ -182,6 +182,49 @@ describe('zones', () => {
     expect((await requestQuote({ type: 'ride', pickup: center })).code).toBe('service_disabled');
   });
 
+  test.each([
+    [9.99, 'ok'],
+    [10.01, 'address_out_of_range'],
+  ])('returns, at %f km from a merchant with a radius of 10 km, %s', async (distanceKm, expectedCode) => {
+    expect((await requestQuote({ dropoff: createPlace(distanceKm) })).code).toBe(expectedCode);
+  });
+
+  test("prices each type by its own tariff, rounded to the zone's step", async () => {
+    const center = createPlace(-30);
+    await server.createZone({
+      center,
+      halfSideKm: 1,
+      roundingStep: 500,
+      tariffs: {
+        shop: { base: 2500, perKm: 600, serviceFee: 200 },
+        errand: { base: 5000, perKm: 700, serviceFee: 300 },
+        cash: { base: 3500, perKm: 900, serviceFee: 400 },
+        standard: { base: 4200, perKm: 1100, serviceFee: 600 },
+      },
+    });
+    merchant = await server.createMerchant({ lat: center.lat, category: 'shop', shopCategory: 'home' });
+    const dropoff = createPlace(2, {}, center);
+    const responses = await Promise.all([
+      requestQuote({ type: 'shop', dropoff }),
+      requestQuote({ type: 'errand', pickup: center, dropoff }),
+      requestQuote({ type: 'ride', pickup: center, dropoff }),
+      // The drop-off selects the zone of a cash request, even if the body names a pickup.
+      requestQuote({ type: 'cash', pickup: createPlace(0), dropoff: center }),
+    ]);
+    expect(responses.map(({ body }) => body)).toMatchObject([
+      { subtotal: 10_000, deliveryFee: 4500, serviceFee: 200, total: 14_700 },
+      { subtotal: 0, deliveryFee: 7000, serviceFee: 300, total: 7300 },
+      { subtotal: 3500, deliveryFee: 4000, serviceFee: 600, total: 8100 },
+      { subtotal: 50_000, deliveryFee: 3500, serviceFee: 400, total: 53_900 },
+    ]);
+  });
+
+  test("limits maxPurchase to the zone's maximum", async () => {
+    const quotePurchase = (maxPurchase) => requestQuote({ type: 'errand', errandKind: 'buy', maxPurchase });
+    expect((await quotePurchase(200_000)).code).toBe('ok');
+    expect((await quotePurchase(200_001)).code).toBe('amount_out_of_range');
+  });
+
   test.each(['pickup', 'dropoff'])("refuses a %s in another country's zone", async (field) => {
     await server.createZone({ country: 'NI', center: createPlace(-80), halfSideKm: 5 });
     expect((await requestQuote({ type: 'ride', [field]: createPlace(-80) })).body).toMatchObject({
@@ -199,6 +242,7 @@ describe('promotions', () => {
     [10_000, 1, { maxDiscount: 700 }, 700, 11_300],
     [10_000, 1, { kind: 'free_delivery', value: 0 }, 2000, 10_000],
     [10_000, 1, { kind: 'fixed', value: 2500, minSubtotal: 10_000 }, 2500, 9500],
+    [10_000, 1, { startsAt: new Date(START_TIME) }, 2000, 10_000],
   ])('prices %i × %i with %j', async (price, qty, columns, discount, total) => {
     await setPrice(price);
     const promoCode = ` ${(await server.createPromotion(columns)).code.toLowerCase()} `;
@@ -225,6 +269,26 @@ describe('promotions', () => {
     expect(
       (await requestQuote({ type: 'errand', errandKind: 'buy', maxPurchase: 50_000, promoCode })).body,
     ).toMatchObject({ discount: 5000, total: 51_000 });
+  });
+
+  test.each([
+    ['the delivery fee of an errand', { type: 'errand', errandKind: 'buy', maxPurchase: 50_000 }, 1000],
+    ['the subtotal of a ride', { type: 'ride' }, 600],
+  ])('takes a percentage of %s', async (_name, fields, expectedDiscount) => {
+    const { code: promoCode } = await server.createPromotion();
+    expect((await requestQuote({ ...fields, promoCode })).body.discount).toBe(expectedDiscount);
+  });
+
+  test('quotes cashback on the subtotal minus the discount', async () => {
+    await server.updateRow('merchants', merchant.id, { cashbackBps: 500 });
+    expect((await requestQuote({ promoCode: (await server.createPromotion()).code })).body.cashback).toBe(400);
+  });
+
+  test('does not reveal an unlisted code', async () => {
+    const { code } = await server.createPromotion({ country: 'JM' });
+    await server.createPromotion({ country: 'JM', isListed: false });
+    const { items } = await call(await server.createUser({ country: 'JM' }), 'GET /promotions');
+    expect(items).toMatchObject([{ code }]);
   });
 
   test('never sends a total of 0 to the gateway', async () => {

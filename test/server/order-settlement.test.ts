@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { sumColumn } from '@superapp/server/db/database.ts';
 import { JOB_NAMES } from '@superapp/server/jobs/job-queue.ts';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { createPlace } from '../support/fixture-values.ts';
 import { setUpServer } from '../support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -184,4 +185,39 @@ test('credits no cashback when the discount exceeds the subtotal', async () => {
   });
   await server.runPendingJobs();
   expect(await sumEntriesByAccount(order.id)).toMatchObject({ gateway: -1000, merchant: 8500, platform: -9100 });
+});
+
+test('settles at the rates that applied at placement', async () => {
+  const center = createPlace(-20);
+  const zone = await server.createZone({ center, halfSideKm: 1, courierShareBps: 7000 });
+  const merchant = await server.createMerchant({ lat: center.lat, commissionBps: 1000, cashbackBps: 300 });
+  const courier = await server.createCourier({ position: center });
+  const { order, params } = await server.createOrder({ status: 'picked_up', merchant, courier, dropoff: center });
+  await server.updateRow('zones', zone.id, { courierShareBps: 9000 });
+  await server.updateRow('merchants', merchant.id, { commissionBps: 2000, cashbackBps: 900 });
+  await call(courier, 'POST /orders/{orderId}/deliver', { params, body: { deliveryCode: order.deliveryCode } });
+  await server.runPendingJobs(['settle_payment']);
+  expect(await sumEntriesByAccount(order.id)).toMatchObject({
+    merchant: 8700,
+    courier: 1400,
+    wallet: 300,
+    platform: 1600,
+  });
+});
+
+test('captures a receipt equal to maxPurchase, less the discount', async () => {
+  const { order } = await server.createOrder({
+    ...PURCHASE,
+    errandKind: 'buy',
+    receiptAmount: 50_000,
+    status: 'delivered',
+    promoCode: (await server.createPromotion({ kind: 'fixed', value: 1000 })).code,
+  });
+  await server.runPendingJobs(['settle_payment']);
+  expect(gateway.listCalls(order.paymentId)).toEqual(['authorise 55000', 'capture 55000']);
+});
+
+test.each(['card', 'wallet'])('asks the courier to collect no cash for an order paid by %s', async (paymentMethod) => {
+  const { courier, params } = await server.createOrder({ type: 'errand', status: 'courier_assigned', paymentMethod });
+  expect((await call(courier, 'GET /orders/{orderId}', { params })).cashToCollect).toBe(0);
 });

@@ -1,6 +1,7 @@
 import { TEST_CARD_NUMBERS } from '@superapp/dev-server/fakes/fake-payment-gateway.ts';
 import { MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createPlace } from '../support/fixture-values.ts';
 import { countCodes, runConcurrently, setUpServer } from '../support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -59,10 +60,46 @@ test('credits a timed-out top-up only when it resolves, and a refused one never'
   await runConcurrently(2, () => server.sendCallback(payment.id));
   await server.runPendingJobs();
   expect((await getWallet()).balance).toBe(15_000);
-  expect((await topUpWallet(0)).code).toBe('amount_out_of_range');
+  expect((await topUpWallet(99)).code).toBe('amount_out_of_range');
 
   customer = await server.createCustomer({ cardNumber: TEST_CARD_NUMBERS.declines });
   expect([(await topUpWallet(5000)).statusCode, (await getWallet()).balance]).toEqual([402, 0]);
+});
+
+test('returns 402 and credits nothing if the capture of a top-up is refused', async () => {
+  gateway.scriptOutcomes('capture', 'decline');
+  expect([(await topUpWallet(5000)).statusCode, (await getWallet()).balance]).toEqual([402, 10_000]);
+});
+
+test.each([
+  ['top-up', 2_500_000, topUpWallet],
+  ['QR payment', 5_000_000, (amount) => payMerchant({ amount, paymentMethod: 'card' })],
+  [
+    'payment request',
+    5_000_000,
+    (amount) => send(merchant.staff, 'POST /merchant/payment-requests', { body: { amount } }),
+  ],
+])('limits a %s to %i', async (_name, maximum, sendAmount) => {
+  expect((await sendAmount(maximum + 1)).code).toBe('amount_out_of_range');
+  expect((await sendAmount(maximum)).code).toBe('ok');
+});
+
+test('limits a tip to 125000 and gives no cashback for it', async () => {
+  const { params } = await server.createOrder({ status: 'delivered', paymentMethod: 'cash', customer, merchant });
+  const sendTip = (amount) =>
+    send(customer, 'POST /orders/{orderId}/tip', { params, body: { amount, paymentMethod: 'card' } });
+  expect((await sendTip(125_001)).code).toBe('amount_out_of_range');
+  expect((await sendTip(125_000)).body).toMatchObject({ status: 'captured', cashback: 0 });
+});
+
+test('lists a QR payment only for its payer and its merchant', async () => {
+  await payMerchant();
+  customer = await server.createCustomer();
+  merchant = await server.createMerchant();
+  const { id } = (await payMerchant({ paymentMethod: 'card' })).body;
+  expect((await call(customer, 'GET /wallet/payments')).items).toMatchObject([{ id }]);
+  expect((await call(customer, 'GET /wallet/transactions')).items).toEqual([]);
+  expect((await call(merchant.staff, 'GET /merchant/payments')).items).toMatchObject([{ id }]);
 });
 
 test('lets one of 20 concurrent payments and an order spend the same funds', async () => {
@@ -83,7 +120,22 @@ test('keeps one wallet per currency after a country change', async () => {
     balance: 0,
     otherWallets: [{ currency: 'HNL', balance: 10_000 }],
   });
+  expect((await call(customer, 'GET /wallet/transactions')).items).toEqual([]);
   expect((await payMerchant()).code).toBe('pay_code_other_country');
+  await topUpWallet(100);
+  expect(await getWallet()).toMatchObject({ balance: 100, otherWallets: [{ currency: 'HNL', balance: 10_000 }] });
+});
+
+test('refuses a wallet payment that exceeds the balance by 1', async () => {
+  expect((await payMerchant({ amount: 10_001 })).body).toMatchObject({
+    code: 'insufficient_balance',
+    details: { amount: 1 },
+  });
+});
+
+test('refuses a payment to a suspended merchant', async () => {
+  await server.updateRow('merchants', merchant.id, { status: 'suspended' });
+  expect((await payMerchant()).code).toBe('pay_code_not_found');
 });
 
 describe('per-amount codes', () => {
@@ -103,6 +155,24 @@ describe('per-amount codes', () => {
     expect((await call(merchant.staff, 'GET /merchant/payments')).items).toMatchObject([
       { paymentRequestId: id, card: null },
     ]);
+  });
+
+  test('are payable until 5 minutes have passed', async () => {
+    const { payCode } = await createPaymentRequest();
+    server.clock.advanceTime(5 * MINUTE_MS - 1);
+    expect((await payMerchant({ payCode })).code).toBe('ok');
+  });
+
+  test('stay reserved by a timed-out payment, which the counter lists only after its capture', async () => {
+    const { payCode } = await createPaymentRequest();
+    gateway.scriptOutcomes('authorise', 'lose_response');
+    const { body: payment } = await payMerchant({ payCode, paymentMethod: 'card' });
+    expect(payment).toMatchObject({ status: 'pending', cashback: 0 });
+    expect((await payMerchant({ payCode })).code).toBe('pay_code_used');
+    expect((await call(merchant.staff, 'GET /merchant/payments')).items).toEqual([]);
+    await server.runPendingJobs(['reconcile_payment', 'settle_payment']);
+    expect((await call(merchant.staff, 'GET /merchant/payments')).items).toMatchObject([{ id: payment.id }]);
+    expect((await getWallet()).balance).toBe(10_100);
   });
 
   test('charge nothing when expired, damaged, foreign or unknown', async () => {
@@ -128,7 +198,7 @@ describe('refunds', () => {
   ])('return 500 to the %s once and reverse 25 of cashback', async (paymentMethod, balance, gatewayCalls) => {
     const { id } = (await payMerchant({ paymentMethod })).body;
     expect(countCodes(await runConcurrently(2, () => refundPayment(id, 500, 'key')))).toEqual({ ok: 2 });
-    expect((await refundPayment(id, 1600)).body).toMatchObject({
+    expect((await refundPayment(id, 1501)).body).toMatchObject({
       code: 'refund_exceeds_payment',
       details: { amount: 1500 },
     });
@@ -156,10 +226,37 @@ describe('refunds', () => {
     expect(await getWallet()).toMatchObject({ balance: 475, outstandingBalance: 0 });
   });
 
+  test.each([
+    ['amount', { amount: 0, reason: 'Devolución' }],
+    ['reason', { amount: 500, reason: ' ' }],
+  ])('need a valid %s', async (field, body) => {
+    const params = { paymentId: (await payMerchant()).body.id };
+    const response = await send(merchant.staff, 'POST /merchant/payments/{paymentId}/refunds', { params, body });
+    expect(response.body).toMatchObject({ code: 'invalid_input', details: { field } });
+  });
+
   test("move no money for another merchant's payment", async () => {
     const { id } = (await payMerchant({ payCode: (await server.createMerchant()).payCode })).body;
     expect((await refundPayment(id, 500)).code).toBe('not_found');
     expect((await getWallet()).balance).toBe(8000);
+  });
+
+  test("move no money for the payment of the merchant's own order", async () => {
+    const { order } = await server.createOrder({ status: 'delivered', paymentMethod: 'cash', customer, merchant });
+    expect((await refundPayment(order.paymentId, 500)).code).toBe('not_found');
+    expect((await getWallet()).balance).toBe(10_000);
+  });
+
+  test('are retried, and not credited to the wallet, when the gateway times out', async () => {
+    await server.runPendingJobs(['send_refund']);
+    const { id } = (await payMerchant({ paymentMethod: 'card' })).body;
+    await refundPayment(id, 2000);
+    gateway.scriptOutcomes('refund', 'lose_response');
+    for (const status of ['pending', 'refunded_to_card']) {
+      await server.runPendingJobs(['send_refund']);
+      expect(await server.countRows('refunds', { paymentId: id, status })).toBe(1);
+    }
+    expect((await getWallet()).balance).toBe(10_000);
   });
 
   test('go to the wallet when the gateway refuses them', async () => {
@@ -193,6 +290,20 @@ describe('outstanding balance', () => {
       (await payOutstandingBalance(paymentMethod)).code,
     ]).toEqual(['ok', 'amount_out_of_range']);
     expect((await send(customer, 'POST /orders', { body })).code).toBe('ok');
+  });
+
+  test('cannot be overpaid', async () => {
+    const body = { amount: 2001, paymentMethod: 'card' };
+    expect((await send(customer, 'POST /wallet/outstanding-payments', { body })).code).toBe('amount_out_of_range');
+  });
+
+  test('is neither quoted nor payable in another currency', async () => {
+    const pickup = createPlace(80);
+    await server.createZone({ country: 'GT', center: pickup, halfSideKm: 5 });
+    await call(customer, 'PATCH /me', { body: { country: 'GT' } });
+    const body = server.buildQuoteRequest({ type: 'ride', pickup, dropoff: createPlace(82) });
+    expect((await call(customer, 'POST /orders/quote', { body })).outstandingBalance).toBe(0);
+    expect((await payOutstandingBalance('card')).code).toBe('amount_out_of_range');
   });
 
   test('lists its charges with their orders, and a partial payment settles the oldest first', async () => {
