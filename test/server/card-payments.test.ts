@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@superapp/domain/timeouts.ts';
-import { afterEach, expect, test } from 'vitest';
+import { callGateway } from '@superapp/server/modules/payments/call-gateway.ts';
+import { afterEach, expect, test, vi } from 'vitest';
 import { runConcurrently, setUpServer } from '../support/set-up-server.ts';
 
 const server = await setUpServer();
@@ -155,6 +156,37 @@ test('voids a request that may still be in transit, and retries a void with an u
     await server.runPendingJobs(['void_orphaned_hold']);
     expect(gateway.listCalls(paymentId).filter((entry) => entry === 'voidAuthorisation')).toHaveLength(expectedCount);
   }
+});
+
+test('treats 20 s without a response from the gateway as an unknown result', async () => {
+  vi.useFakeTimers({ now: 0 });
+  const result = callGateway({ paymentGateway: gateway }, () => new Promise(() => undefined));
+  vi.runAllTimers();
+  const elapsedMs = Date.now();
+  vi.useRealTimers();
+  expect([elapsedMs, (await result).status]).toEqual([20_000, 'unknown']);
+});
+
+test('leaves no debt if the void of a cancelled order is declined', async () => {
+  const fixture = await server.createOrder();
+  gateway.scriptOutcomes('voidAuthorisation', 'decline');
+  await call(fixture.customer, 'POST /orders/{orderId}/cancel', { ...fixture, body: { expectedCancellationFee: 0 } });
+  await server.runPendingJobs(['settle_payment']);
+  expect((await getOrder(fixture)).paymentStatus).toBe('voided');
+  expect((await call(fixture.customer, 'GET /wallet')).outstandingBalance).toBe(0);
+});
+
+test('captures a timed-out QR payment after its callback, without a status query', async () => {
+  const customer = await server.createCustomer();
+  const { payCode } = await server.createMerchant({ cashbackBps: 500 });
+  gateway.scriptOutcomes('authorise', 'lose_response');
+  const payment = await call(customer, 'POST /merchant-payments', {
+    body: { payCode, amount: 2000, paymentMethod: 'card' },
+  });
+  await server.sendCallback(payment.id);
+  await server.runPendingJobs();
+  expect(gateway.listCalls(payment.id)).toEqual(['authorise 2000', 'capture 2000']);
+  expect((await call(customer, 'GET /wallet')).balance).toBe(100);
 });
 
 test('rejects a wrongly signed or stale callback', async () => {
