@@ -1,4 +1,4 @@
-import { DAY_MS } from '@superapp/domain/timeouts.ts';
+import { DAY_MS, MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { expect, test } from 'vitest';
 import { CITY_CENTER, createPlace } from '../support/fixture-values.ts';
 import { searchAllTables } from '../support/search-database.ts';
@@ -38,6 +38,7 @@ test('leaves no personal data in any table, and keeps the amounts', async () => 
     body: { reason: 'Perdón, Xiomara' },
   });
   const photoId = await server.uploadPhoto(customer);
+  const unattachedPhotoId = await server.uploadPhoto(customer);
   const activeFixture = await server.createOrder({
     type: 'errand',
     customer,
@@ -60,6 +61,7 @@ test('leaves no personal data in any table, and keeps the amounts', async () => 
     String(dropoff.lat),
     String(pickup.lat),
     photoId,
+    unattachedPhotoId,
     customer.cardId,
   ];
   expect(new Set((await searchAllTables(server.db, personalTexts)).map((match) => match.split(': ')[1]))).toEqual(
@@ -76,6 +78,13 @@ test('leaves no personal data in any table, and keeps the amounts', async () => 
     customerName: '',
     paymentStatus: 'captured',
   });
+});
+
+test("erases a courier's vehicle and last position", async () => {
+  const courier = await server.createCourier();
+  expect(await server.countRows('courierStates', { courierId: courier.id })).toBe(1);
+  await call(courier, 'DELETE /me');
+  expect(await server.countRows('courierStates', { courierId: courier.id })).toBe(0);
 });
 
 test('returns unspent top-ups to their card and forfeits cashback', async () => {
@@ -129,6 +138,15 @@ test('is refused while a courier is on an order, holds cash, or a top-up is unre
   ]);
 });
 
+test('is refused once a courier is assigned, so that it cannot avoid the cancellation fee', async () => {
+  const { customer } = await server.createOrder({ status: 'courier_assigned' });
+  expect(await call(customer, 'GET /me/deletion-preview')).toMatchObject({
+    blockedBy: 'active_order_exists',
+    cancelledOrderCount: 0,
+  });
+  expect((await send(customer, 'DELETE /me')).code).toBe('active_order_exists');
+});
+
 test("completes a delivered order's capture first, so that its cashback cannot reach a closed wallet", async () => {
   const merchant = await server.createMerchant({ cashbackBps: 500 });
   const { customer } = await server.createOrder({ status: 'delivered', merchant });
@@ -157,8 +175,19 @@ test('ends the session, blocks the number for 30 days, then registers it as a ne
   await call(customer, 'DELETE /me');
 
   expect([(await send(customer, 'GET /me')).statusCode, await socket.closeCode]).toEqual([401, 4401]);
-  expect((await signInAfter(29 * DAY_MS)).code).toBe('account_deleted');
-  const { body: session } = await signInAfter(DAY_MS);
+  expect((await signInAfter(30 * DAY_MS - MINUTE_MS)).code).toBe('account_deleted');
+  const { body: session } = await signInAfter(MINUTE_MS);
   expect(session.user.id).not.toBe(customer.id);
   for (const routeKey of ['GET /orders', 'GET /cards']) expect((await call(session, routeKey)).items).toEqual([]);
+});
+
+test('blocks the e-mail address too, and reveals the deletion only for a correct code', async () => {
+  const customer = await server.createUser({ phone: '+50496660001' });
+  const { email } = customer;
+  const verifyCode = (code) => send(null, 'POST /auth/verify', { body: { email, code } });
+  await call(customer, 'DELETE /me');
+  await call(null, 'POST /auth/code', { body: { email } });
+  const code = server.messaging.getLatestCode(email);
+  expect((await verifyCode(code === '000000' ? '111111' : '000000')).code).toBe('sign_in_code_invalid');
+  expect((await verifyCode(code)).code).toBe('account_deleted');
 });

@@ -65,6 +65,15 @@ test("measures an offer's distance to the approximate point of a private pickup"
   ]);
 });
 
+test('reveals the address of a private pickup only after acceptance', async () => {
+  const courier = await createCourierAt(1);
+  const pickup = createPlace(0, { text: 'Casa 12', note: 'Portón azul' });
+  const fixture = await server.createOrder({ type: 'errand', pickup });
+  await runDispatch();
+  expect(JSON.stringify(await listOffers(courier))).not.toMatch(/Casa 12|Portón/);
+  expect((await acceptOffer(courier, fixture)).body.pickup).toMatchObject(pickup);
+});
+
 test('pushes an offer with the fee and the neighbourhood, but not the address', async () => {
   const courier = await createCourierAt(1);
   const socket = await openSocket(server, courier, `users/${courier.id}`);
@@ -113,6 +122,50 @@ test('offers nothing to offline, stale, suspended, out-of-zone or busy couriers,
   await dispatchAfter(6 * MINUTE_MS);
   await dispatchAfter(3 * MINUTE_MS);
   expect(await listRecipientIds()).toEqual([staleCourier.id]);
+});
+
+test('offers to a courier whose position is exactly 90 seconds old', async () => {
+  const courier = await createCourierAt(0);
+  server.clock.advanceTime(90 * SECOND_MS);
+  await server.createOrder({ type: 'errand' });
+  await runDispatch();
+  expect(await countOffers(courier)).toEqual([1]);
+});
+
+test('offers no order that awaits its payment or its merchant', async () => {
+  const courier = await createCourierAt(0);
+  await server.createOrder();
+  server.gateway.scriptOutcomes('authorise', 'lose_response');
+  expect((await server.createOrder({ type: 'errand' })).order.status).toBe('payment_pending');
+  await runDispatch();
+  expect(await countOffers(courier)).toEqual([0]);
+});
+
+test('withdraws the offer of a courier who goes offline', async () => {
+  const courier = await createCourierAt(0);
+  const fixture = await server.createOrder({ type: 'errand' });
+  await server.createOffer(fixture.order.id, courier.id);
+  await call(courier, 'PUT /courier/state', { body: { online: false } });
+  expect((await acceptOffer(courier, fixture)).code).toBe('offer_unavailable');
+});
+
+test('offers a released job to other couriers only', async () => {
+  const fixture = await server.createOrder({ type: 'errand', status: 'courier_assigned' });
+  const otherCourier = await createCourierAt(1);
+  await call(fixture.courier, 'POST /orders/{orderId}/release', fixture);
+  await runDispatch();
+  await dispatchAfter(2 * MINUTE_MS);
+  expect(await countOffers(fixture.courier, otherCourier)).toEqual([0, 1]);
+});
+
+test('offers an errand to a standard car, not to a nearer luxury car', async () => {
+  const couriers = [
+    await createCourierAt(0, { vehicleClass: 'luxury' }),
+    await createCourierAt(1, { vehicleClass: 'standard' }),
+  ];
+  await server.createOrder({ type: 'errand' });
+  await runDispatch();
+  expect(await countOffers(...couriers)).toEqual([0, 1]);
 });
 
 test('offers a pickup near the zone boundary to a courier inside the zone, not to a nearer one outside', async () => {

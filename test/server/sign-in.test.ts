@@ -1,5 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@superapp/domain/timeouts.ts';
+import { createAdmin } from '@superapp/server/modules/users/create-admin.ts';
+import { createHmac } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { createPlace } from '../support/fixture-values.ts';
 import { countCodes, runConcurrently, setUpServer } from '../support/set-up-server.ts';
 import { TEST_CONFIG } from '../support/test-server.ts';
 
@@ -101,6 +104,47 @@ test('accepts a code once, even concurrently, and not after 10 minutes', async (
   expect((await verifyCode()).code).toBe('sign_in_code_expired');
 });
 
+test('stores a six-digit code as an HMAC that is bound to its destination', async () => {
+  await requestCode();
+  const code = messaging.getLatestCode(email);
+  expect(code).toMatch(/^\d{6}$/);
+  const codeHash = createHmac('sha256', TEST_CONFIG.hashSecret).update(`code:${email}:${code}`).digest('base64url');
+  expect(await server.countRows('signInChallenges', { codeHash })).toBe(1);
+});
+
+test('keeps a code valid for 10 minutes, also after a refused resend', async () => {
+  await requestCode();
+  clock.advanceTime(MINUTE_MS - 1);
+  expect((await requestCode()).code).toBe('rate_limited');
+  clock.advanceTime(9 * MINUTE_MS);
+  expect((await verifyCode()).code).toBe('ok');
+});
+
+test.each([
+  ['an hour', () => clock.advanceTime(59 * MINUTE_MS)],
+  ['a correct code', () => verifyCode()],
+])('allows five attempts again after %s', async (_name, resetFailureCount) => {
+  await requestCode();
+  await runConcurrently(4, verifyWrongCode);
+  clock.advanceTime(MINUTE_MS);
+  await resetFailureCount();
+  await requestCode();
+  expect((await verifyWrongCode()).body.details.remainingAttempts).toBe(4);
+});
+
+test('refuses the correct code of a suspended user', async () => {
+  const body = { email: (await server.createUser({ suspended: true })).email };
+  await requestCode(body);
+  const code = messaging.getLatestCode(body.email);
+  expect((await send(null, 'POST /auth/verify', { body: { ...body, code } })).code).toBe('account_suspended');
+});
+
+test("keeps the user's other sessions on sign-out", async () => {
+  const user = await server.createUser();
+  await call({ token: await server.createToken(user) }, 'POST /auth/sign-out');
+  expect((await send(user, 'GET /me')).code).toBe('ok');
+});
+
 test('allows an immediate retry when the provider is unavailable', async () => {
   messaging.isAvailable = false;
   expect(await requestCode()).toMatchObject({ statusCode: 503, code: 'message_not_sent' });
@@ -150,4 +194,26 @@ test('keeps an applicant a customer, and accepts no request for admin', async ()
     roleRequest: { ...application, status: 'pending' },
   });
   expect((await requestRole(application)).code).toBe('role_request_not_allowed');
+});
+
+test('requires the business details of a merchant application', async () => {
+  const user = await server.createUser();
+  const requestRole = (business) => send(user, 'POST /me/role-request', { body: { role: 'merchant_staff', business } });
+  const business = { name: 'Moda Lenca', category: 'shop', address: createPlace(1) };
+  expect((await requestRole()).body).toMatchObject({ details: { field: 'business' } });
+  expect((await requestRole(business)).body).toMatchObject({ details: { field: 'shopCategory' } });
+  expect((await requestRole({ ...business, shopCategory: 'clothing' })).body.roleRequest.status).toBe('pending');
+});
+
+test('refuses a role request from a user who already has a role', async () => {
+  const { staff } = await server.createMerchant();
+  const body = { role: 'courier', vehicle: { class: 'motorcycle', model: 'Honda XR', plate: 'BAK 1' } };
+  expect((await send(staff, 'POST /me/role-request', { body })).code).toBe('role_request_not_allowed');
+});
+
+test("createAdmin applies to a customer's existing session, and refuses a courier", async () => {
+  const [customer, courier] = [await server.createUser(), await server.createCourier({ online: false })];
+  await createAdmin(server.db, customer.email);
+  expect((await send(customer, 'GET /orders', { query: { relation: 'admin' } })).code).toBe('ok');
+  await expect(createAdmin(server.db, courier.email)).rejects.toMatchObject({ code: 'role_request_not_allowed' });
 });
