@@ -44,6 +44,10 @@ test.each(ORDER_RELATIONS)('allows the %s of a merchant order exactly the listed
     expect(listActionsByStatus(type, role)).toEqual(EXPECTED_ACTIONS_BY_ROLE[role]);
 });
 
+test('never returns a picked-up order to dispatch', () => {
+  expect(listActionsByStatus('delivery', 'system').picked_up).toEqual(['cancel', 'deliver']);
+});
+
 test.each(['ride', 'errand', 'cash'])('lets a courier take an order of type=%s once it is placed', (type) => {
   const { accepted, ...laterActions } = EXPECTED_ACTIONS_BY_ROLE.courier;
   expect(listActionsByStatus(type, 'courier')).toEqual({ placed: accepted, ...laterActions });

@@ -32,6 +32,12 @@ test('leaves no personal data in any table, and keeps the amounts', async () => 
     ...deliveredFixture,
     body: { stars: 5, comment: 'Saludos de mi gato' },
   });
+  const admin = await server.createUser({ role: 'admin' });
+  await server.runPendingJobs();
+  await call(admin, 'POST /admin/orders/{orderId}/refunds', {
+    ...deliveredFixture,
+    body: { paymentId: deliveredFixture.order.paymentId, amount: 500, bearer: 'platform', reason: 'Xiomara reclamó' },
+  });
   const rejectedFixture = await server.createOrder({ customer, dropoff });
   await call(rejectedFixture.merchant.staff, 'POST /orders/{orderId}/reject', {
     ...rejectedFixture,
@@ -76,8 +82,10 @@ test('leaves no personal data in any table, and keeps the amounts', async () => 
   expect(await call(deliveredFixture.merchant.staff, 'GET /orders/{orderId}', deliveredFixture)).toMatchObject({
     total: 12_000,
     customerName: '',
+    dropoffArea: '',
     paymentStatus: 'captured',
   });
+  expect((await call(admin, 'GET /orders/{orderId}', deliveredFixture)).card).toBeNull();
 });
 
 test("erases a courier's vehicle and last position", async () => {

@@ -204,6 +204,13 @@ test.each([
   expect(await countOffers(...couriers)).toEqual([0, 1]);
 });
 
+test('lets a courier with a negative cash balance take a job that needs no cash', async () => {
+  const courier = await createCourierAt(0, { cashBalance: -1 });
+  const fixture = await server.createOrder({ type: 'errand' });
+  await runDispatch();
+  expect((await acceptOffer(courier, fixture)).code).toBe('ok');
+});
+
 test('gives a courier who accepts two offers at once one job, and keeps the other order on offer', async () => {
   const [courier, otherCourier] = [await createCourierAt(0), await createCourierAt(1)];
   const fixtures = await runConcurrently(2, () => server.createOrder({ type: 'errand' }));

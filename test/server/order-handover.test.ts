@@ -105,8 +105,9 @@ test('makes the courier wait while the capture of a cash request is unknown', as
   expect(await getOrder(fixture)).toMatchObject({ status: 'delivered', paymentStatus: 'captured' });
 });
 
-test('allows "unreachable" only 10 minutes after arrival', async () => {
-  const fixture = await server.createOrder({ status: 'picked_up' });
+test('allows "unreachable" only 10 minutes after arrival at the drop-off', async () => {
+  const fixture = await server.createOrder({ status: 'courier_assigned' });
+  for (const step of ['arrive', 'pickup']) await sendCourierStep(fixture, step);
   const reportUnreachable = () => sendCourierStep(fixture, 'fail', { reason: 'unreachable' });
   await server.advanceTime(20 * MINUTE_MS);
   expect((await reportUnreachable()).code).toBe('wait_not_elapsed');
@@ -137,4 +138,10 @@ test('accepts a receipt that equals maxPurchase', async () => {
   });
   const photoId = await server.uploadPhoto(fixture.courier);
   expect((await sendCourierStep(fixture, 'receipt', { amount: 50_000, photoId })).body.total).toBe(56_000);
+});
+
+test('refuses a receipt for a send errand', async () => {
+  const fixture = await server.createOrder({ type: 'errand', status: 'picked_up' });
+  const photoId = await server.uploadPhoto(fixture.courier);
+  expect((await sendCourierStep(fixture, 'receipt', { amount: 100, photoId })).code).toBe('invalid_transition');
 });

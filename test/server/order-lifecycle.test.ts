@@ -15,6 +15,7 @@ test('records the timeline, captures at delivery and notifies each party in thei
   const customer = await server.createCustomer({ language: 'es' });
   const fixture = await server.createOrder({ status: 'picked_up', customer });
   expect(await listGatewayCalls(fixture)).toEqual(['authorise 12000']);
+  expect(fixture.order.number).toMatch(/^[A-Z0-9]{4}$/);
   const occurredAt = '2027-01-08T17:58:00.000Z';
   const deliverOrder = () =>
     sendCourierStep(fixture, 'deliver', { deliveryCode: fixture.order.deliveryCode, occurredAt }, 'key');
@@ -113,6 +114,13 @@ describe('timeouts', () => {
     },
   );
 
+  test('keeps a running courier timeout when the order is marked ready', async () => {
+    const fixture = await server.createOrder({ status: 'accepted' });
+    await server.advanceTime(4 * MINUTE_MS);
+    await sendStep(fixture.merchant.staff, fixture, 'mark-ready');
+    await expectTimeout(fixture, 6, NO_COURIER);
+  });
+
   test('takes the job from a courier with no position for 10 minutes, unpaid, and restarts dispatch', async () => {
     const fixture = await server.createOrder({ status: 'courier_assigned' });
     await server.advanceTime(5 * MINUTE_MS);
@@ -126,8 +134,9 @@ describe('timeouts', () => {
   test('restarts the timeout when a driver releases a ride', async () => {
     const fixture = await server.createOrder({ type: 'ride', status: 'courier_assigned' });
     await server.advanceTime(9 * MINUTE_MS);
+    await sendCourierStep(fixture, 'arrive');
     await sendCourierStep(fixture, 'release');
-    expect((await getOrder(fixture)).status).toBe('placed');
+    expect(await getOrder(fixture)).toMatchObject({ status: 'placed', arrivedAtPickupAt: null });
     await expectTimeout(fixture, 10, NO_COURIER);
   });
 });

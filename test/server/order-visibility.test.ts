@@ -87,3 +87,13 @@ test('shows the review flag of a failed delivery only to admins', async () => {
 test.each(['admin', 'courier', 'merchant'])('refuses a customer the order list of relation=%s', async (relation) => {
   expect((await send(await server.createUser(), 'GET /orders', { query: { relation } })).code).toBe('forbidden');
 });
+
+test('lists active and past orders separately', async () => {
+  const pastFixture = await server.createOrder({ type: 'errand' });
+  const { customer } = pastFixture;
+  await sendStep(customer, pastFixture, 'cancel', { expectedCancellationFee: 0 });
+  const activeFixture = await server.createOrder({ type: 'errand', customer });
+  const listIds = async (state) =>
+    (await call(customer, 'GET /orders', { query: { state } })).items.map(({ id }) => id);
+  expect([await listIds('active'), await listIds('past')]).toEqual([[activeFixture.order.id], [pastFixture.order.id]]);
+});
