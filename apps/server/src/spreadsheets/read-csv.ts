@@ -33,11 +33,17 @@ export async function readCsv(file: Buffer, definitions: ColumnDefinitions<strin
     return { delimiter, ...findHeader(rows, definitions) };
   }).sort(compareHeaderMatches);
   try {
-    const parser = new Parser({ ...PARSER_OPTIONS, delimiter: bestCandidate?.delimiter, to: MAX_RECORD_COUNT + 1 });
-    const rows = (await Readable.from(yieldPeriodically(text.match(CHUNK_PATTERN) ?? []))
-      .pipe(parser)
-      .toArray()) as string[][];
-    if (rows.length <= MAX_RECORD_COUNT) return rows;
+    const parser = new Parser({ ...PARSER_OPTIONS, delimiter: bestCandidate?.delimiter });
+    const rows: string[][] = [];
+    // The parser's `to` option ends its stream, so a chunk that is already on its way would raise a stream error.
+    for await (const row of Readable.from(yieldPeriodically(text.match(CHUNK_PATTERN) ?? [])).pipe(parser)) {
+      if (rows.push(row as string[]) > MAX_RECORD_COUNT) {
+        throw new DomainError('spreadsheet_too_large', `The file has more than ${MAX_RECORD_COUNT} lines`, {
+          field: 'body',
+        });
+      }
+    }
+    return rows;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const rowNumber = Number(error.records) + 1;
@@ -46,5 +52,4 @@ export async function readCsv(file: Buffer, definitions: ColumnDefinitions<strin
       rowNumber,
     });
   }
-  throw new DomainError('spreadsheet_too_large', `The file has more than ${MAX_RECORD_COUNT} lines`, { field: 'body' });
 }
