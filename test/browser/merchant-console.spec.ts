@@ -23,6 +23,8 @@ test('a merchant imports, edits and exports its catalogue on a desktop', async (
   await pressButton(page, /^Sopa marinera/);
   const photo = sharp({ create: { width: 64, height: 48, channels: 3, background: 'coral' } }).png();
   await chooseFile(page, 'Choose photo', 'sopa.png', await photo.toBuffer());
+  // The preview moves the controls below it.
+  await expect(page.getByRole('button', { name: 'Remove: Photo' })).toBeVisible();
   await pressButton(page, 'Add option group');
   await fillField(page, 'Group name', 'Tamaño');
   await fillField(page, 'Option 1', 'Taza');
@@ -31,7 +33,6 @@ test('a merchant imports, edits and exports its catalogue on a desktop', async (
   await fillField(page, 'Extra price 2', '40');
   await pressButton(page, 'More: Minimum to choose');
   await pressButton(page, 'Done');
-  await expect(page.getByRole('button', { name: 'Remove: Photo' })).toBeVisible();
   await page.reload();
   await expectText(page, 'Choose 1 · Taza, Tazón');
   await pressButton(page, 'Save item');
