@@ -15,7 +15,7 @@ interface OutstandingBalanceNoticeProps {
   onPay: (amount: number) => void;
 }
 
-/** Names the order if a single one caused the whole balance. Renders nothing if `amount` is 0. */
+/** Names the order if a single one caused the whole balance. */
 export function OutstandingBalanceNotice({
   amount,
   isCollectedInCash,
@@ -26,7 +26,6 @@ export function OutstandingBalanceNotice({
   const { currency } = useCountry();
   const orderNumbers = new Set(useOutstandingCharges().map(({ orderNumber }) => orderNumber));
   const collection = useBalanceCollection();
-  if (amount === 0) return null;
   if (isPaymentOptional && collection && collection.amount >= amount)
     return (
       <Notice

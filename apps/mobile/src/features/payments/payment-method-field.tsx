@@ -36,11 +36,13 @@ export function PaymentMethodField({ selection }: { selection: PaymentSelection 
           action={hasCardPayments ? { label: translate('topUp'), onPress: startTopUp } : undefined}
         />
       )}
-      <OutstandingBalanceNotice
-        amount={outstandingBalance}
-        isCollectedInCash={payment.paymentMethod === 'cash'}
-        onPay={setPayableAmount}
-      />
+      {outstandingBalance > 0 && (
+        <OutstandingBalanceNotice
+          amount={outstandingBalance}
+          isCollectedInCash={payment.paymentMethod === 'cash'}
+          onPay={setPayableAmount}
+        />
+      )}
       {payableAmount !== undefined && (
         <OutstandingBalanceSheet amount={payableAmount} onClose={() => setPayableAmount(undefined)} />
       )}

@@ -97,7 +97,9 @@ export function WalletSummary({ wallet, onTopUp, onPayOutstanding }: WalletSumma
   return (
     <Stack gap={12}>
       <BalanceCard wallet={wallet} />
-      <OutstandingBalanceNotice amount={wallet.outstandingBalance} isPaymentOptional onPay={onPayOutstanding} />
+      {wallet.outstandingBalance > 0 && (
+        <OutstandingBalanceNotice amount={wallet.outstandingBalance} isPaymentOptional onPay={onPayOutstanding} />
+      )}
       <Row gap={8} align="stretch">
         {hasCardPayments && <ActionTile icon={Plus} label={translate('topUp')} onPress={onTopUp} />}
         <ActionTile icon={ScanLine} label={translate('payAtShop')} onPress={() => navigation.navigate('PayAtShop')} />
