@@ -123,7 +123,7 @@ test('asks again, with the fee, if a courier accepts while a free cancellation i
   await screen.findByRole('button', { name: 'Place order, L 120.00' });
 });
 
-test('says that no fee was charged if the order is picked up while its cancellation is being confirmed', async () => {
+test('says that it is too late if the order is picked up while its cancellation is being confirmed', async () => {
   const { courier, params } = await openTracking({ status: 'courier_assigned' });
   await pressControl('Cancel order');
   await server.call(courier, 'POST /orders/{orderId}/pickup', { params, body: {} });

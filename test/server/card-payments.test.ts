@@ -1,12 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '@superapp/domain/timeouts.ts';
 import { callGateway } from '@superapp/server/modules/payments/call-gateway.ts';
 import { afterEach, expect, test, vi } from 'vitest';
+import { createOrderSteps } from '../support/order-steps.ts';
 import { runConcurrently, setUpServer } from '../support/set-up-server.ts';
 
 const server = await setUpServer();
 const { call, send, gateway, clock } = server;
-
-const getOrder = (fixture, user = fixture.customer) => call(user, 'GET /orders/{orderId}', fixture);
+const { getOrder } = createOrderSteps(server);
 
 function createPendingOrder(outcome = 'lose_response') {
   gateway.scriptOutcomes('authorise', outcome);
